@@ -1,0 +1,73 @@
+import { buildEntry, buildNutrients } from '../diary/testing/diaryFactories.ts';
+import { isTotalUnknown, sumNutrient } from './nutrientTotal.ts';
+
+describe('sumNutrient', () => {
+  it('adds amounts without floating-point error', () => {
+    const entries = [buildEntry({ protein_g: 0.1 }), buildEntry({ protein_g: 0.2 })];
+
+    expect(sumNutrient(entries, 'protein_g')).toMatchObject({
+      knownAmount: 0.3,
+      isIncomplete: false,
+    });
+  });
+
+  it('keeps the known sum and flags it incomplete when an amount is unknown', () => {
+    const total = sumNutrient([buildEntry({ phe_mg: 80 }), buildEntry({ phe_mg: null })], 'phe_mg');
+
+    expect(total).toMatchObject({ knownAmount: 80, isIncomplete: true });
+    expect(isTotalUnknown(total)).toBe(false);
+  });
+
+  it('distinguishes an unknown total from a true zero', () => {
+    expect(isTotalUnknown(sumNutrient([buildEntry({ phe_mg: null })], 'phe_mg'))).toBe(true);
+    expect(isTotalUnknown(sumNutrient([buildEntry({ phe_mg: 0 })], 'phe_mg'))).toBe(false);
+  });
+
+  it('flags an estimate only on the estimated nutrient', () => {
+    const estimates = { phe_mg: { factor: 50, isUpperBound: true } };
+    const entries = [buildEntry({ protein_g: 0, phe_mg: 25 }, { estimates })];
+
+    expect(sumNutrient(entries, 'phe_mg')).toMatchObject({
+      hasEstimates: true,
+      hasUpperBound: true,
+    });
+    expect(sumNutrient(entries, 'protein_g').hasEstimates).toBe(false);
+  });
+
+  it('flags a positive amount that was rounded to 0', () => {
+    const entry = buildEntry({ protein_g: 0 }, { per100g: buildNutrients({ protein_g: 0.3 }) });
+
+    expect(sumNutrient([entry], 'protein_g')).toMatchObject({
+      knownAmount: 0,
+      hasTraceAmount: true,
+    });
+  });
+
+  it.each([
+    ['protein_g', 4],
+    ['protein_equivalent_g', 20],
+    ['total_protein_g', 24],
+  ])(
+    'totals %s as %d for 4 g of food protein and 20 g from formula',
+    (nutrient, expectedAmount) => {
+      const entries = [
+        buildEntry({ protein_g: 4 }),
+        buildEntry({ protein_g: 0, protein_equivalent_g: 20 }),
+      ];
+
+      expect(sumNutrient(entries, nutrient)).toMatchObject({
+        knownAmount: expectedAmount,
+        isIncomplete: false,
+      });
+    },
+  );
+
+  it('keeps the known part of total protein when protein equivalent is unknown', () => {
+    const entries = [buildEntry({ protein_g: 3, protein_equivalent_g: null })];
+
+    expect(sumNutrient(entries, 'total_protein_g')).toMatchObject({
+      knownAmount: 3,
+      isIncomplete: true,
+    });
+  });
+});
