@@ -1,4 +1,5 @@
-import type { LocalDate } from '../dates/dateTypes.ts';
+import type { DateRange, Instant, LocalDate } from '../dates/dateTypes.ts';
+import { addDays } from '../dates/localDate.ts';
 
 export const LAB_COMPARATORS = ['<', '>'] as const;
 export type LabComparator = (typeof LAB_COMPARATORS)[number];
@@ -25,3 +26,21 @@ export type LabResult = {
   specimen: Specimen | null;
   note: string;
 };
+
+const PRE_SAMPLE_DAY_COUNT = 3;
+
+/** Returns a copy, oldest first. Results of one day are ordered by `createdAt` where present. */
+export function sortByTakenAt<Result extends LabResult & { createdAt?: Instant }>(
+  results: readonly Result[],
+): Result[] {
+  const getSortKey = (result: Result): string => `${result.takenAt} ${result.createdAt ?? ''}`;
+  return [...results].sort((first, second) => {
+    const [firstKey, secondKey] = [getSortKey(first), getSortKey(second)];
+    return Number(firstKey > secondKey) - Number(firstKey < secondKey);
+  });
+}
+
+/** Returns the days of diet against which a dietitian reads a sample taken on `takenAt`. */
+export function getPreSampleRange(takenAt: LocalDate): DateRange {
+  return { from: addDays(takenAt, -PRE_SAMPLE_DAY_COUNT), to: addDays(takenAt, -1) };
+}

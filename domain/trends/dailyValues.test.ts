@@ -1,0 +1,34 @@
+import { buildLabSeries } from '../labs/labSeries.ts';
+import { buildLabResult } from '../labs/testing/buildLabResult.ts';
+import { DEFAULT_PROFILE_UNITS } from '../profiles/profile.ts';
+import { calculateMean, getDailyLabValues, getDailyMoods } from './dailyValues.ts';
+
+describe('calculateMean', () => {
+  it('returns null for an empty list', () => {
+    expect(calculateMean([])).toBeNull();
+  });
+});
+
+describe('getDailyMoods', () => {
+  it('averages the moods of one day', () => {
+    const entries = [2, 5, null].map((mood) => ({ localDate: '2026-03-01', mood }));
+
+    expect(getDailyMoods(entries)).toEqual([{ date: '2026-03-01', value: 3.5 }]);
+  });
+
+  it('omits a day whose entries have no mood', () => {
+    expect(getDailyMoods([{ localDate: '2026-03-01', mood: null }])).toEqual([]);
+  });
+});
+
+describe('getDailyLabValues', () => {
+  it('omits results that have a comparator', () => {
+    const results = [
+      buildLabResult({ takenAt: '2026-03-01', value: 240 }),
+      buildLabResult({ takenAt: '2026-03-02', value: 30, comparator: '<' }),
+    ];
+    const [series] = buildLabSeries(results, { condition: 'PKU', units: DEFAULT_PROFILE_UNITS });
+
+    expect(getDailyLabValues(series)).toEqual([{ date: '2026-03-01', value: 240 }]);
+  });
+});

@@ -1,0 +1,43 @@
+import type { LocalDate } from '../dates/dateTypes.ts';
+import type { LabSeries } from '../labs/labSeries.ts';
+import type { MoodSymptomEntry } from '../wellbeing/moodSymptomEntry.ts';
+
+/** A series holds at most one value per date. A day without data has no element. */
+export type DailyValue = { date: LocalDate; value: number };
+
+/** Returns null for an empty list, so that callers cannot display it as 0. */
+export function calculateMean(values: readonly number[]): number | null {
+  if (values.length === 0) return null;
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+function averageByDate(observations: readonly DailyValue[]): DailyValue[] {
+  const totals = new Map<LocalDate, { sum: number; count: number }>();
+  for (const { date, value } of observations) {
+    const { sum, count } = totals.get(date) ?? { sum: 0, count: 0 };
+    totals.set(date, { sum: sum + value, count: count + 1 });
+  }
+  return [...totals]
+    .map(([date, { sum, count }]) => ({ date, value: sum / count }))
+    .sort((first, second) => first.date.localeCompare(second.date));
+}
+
+/** Returns each day's mean mood, oldest first. */
+export function getDailyMoods(
+  entries: readonly Pick<MoodSymptomEntry, 'localDate' | 'mood'>[],
+): DailyValue[] {
+  return averageByDate(
+    entries.flatMap(({ localDate, mood }) =>
+      mood === null ? [] : [{ date: localDate, value: mood }],
+    ),
+  );
+}
+
+/** Returns each day's mean value, oldest first. "<" and ">" results are not exact: omitted. */
+export function getDailyLabValues(series: LabSeries): DailyValue[] {
+  return averageByDate(
+    series.points
+      .filter(({ result }) => result.comparator === null)
+      .map(({ result, value }) => ({ date: result.takenAt, value })),
+  );
+}
