@@ -40,6 +40,9 @@ export function isValidPortionGrams(grams: number): boolean {
 /** One household measure, such as "cup, sliced", and its weight. */
 export type Serving = { label: string; grams: number };
 
+/** The label of a serving that its source does not name. */
+export const DEFAULT_SERVING_LABEL = 'serving';
+
 export type NutrientEstimate = {
   /** mg per g of protein. Null when no single factor applies, as in a recipe. */
   factor: number | null;
@@ -57,6 +60,8 @@ export type FoodDetails = {
   servings: Serving[];
   foodGroup: FoodGroup;
   hasAspartame: boolean;
+  /** The serving that the source label states its values for. Absent when they are per 100. */
+  labelServingGrams?: number;
 };
 
 /** A self-contained copy of a food: enough to log it offline, or after its source is deleted. */

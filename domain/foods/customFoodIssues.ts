@@ -1,0 +1,78 @@
+import { AMINO_ACID_KEYS, type AminoAcidKey } from '../nutrition/nutrients.ts';
+import type { CustomFood } from './customFood.ts';
+import { LABEL_PROTEIN_ROUNDING_G } from './estimates.ts';
+import { containsMedicalFormula, type StoredNutrientKey } from './nutrientAmounts.ts';
+
+const PURE_FAT_KCAL_PER_100G = 902;
+/** A label rounds energy to the nearest 10 kcal a serving. */
+const LABEL_ENERGY_ROUNDING_KCAL = 5;
+
+export type NutrientIssueCode =
+  | 'exceedsPureFat'
+  | 'exceedsFoodWeight'
+  | 'exceedsProtein'
+  | 'zeroWithProtein'
+  | 'zeroWithAspartame';
+
+export type NutrientIssue = { nutrient: StoredNutrientKey; code: NutrientIssueCode };
+
+type LabelValues = Pick<CustomFood, 'per100g' | 'labelBasis' | 'servingG' | 'hasAspartame'>;
+
+function countLabelServingsPer100g({ labelBasis, servingG }: LabelValues): number {
+  return labelBasis === 'perServing' && servingG !== null ? 100 / servingG : 1;
+}
+
+function findEnergyIssues(food: LabelValues): NutrientIssue[] {
+  const toleranceKcal =
+    food.labelBasis === 'perServing'
+      ? LABEL_ENERGY_ROUNDING_KCAL * countLabelServingsPer100g(food)
+      : 0;
+  const isImpossible = (food.per100g.kcal ?? 0) > PURE_FAT_KCAL_PER_100G + toleranceKcal;
+  return isImpossible ? [{ nutrient: 'kcal', code: 'exceedsPureFat' }] : [];
+}
+
+function findWeightIssues({ per100g }: LabelValues): NutrientIssue[] {
+  const proteinKeys = ['protein_g', 'protein_equivalent_g'] as const;
+  return [
+    ...proteinKeys.filter((nutrient) => (per100g[nutrient] ?? 0) > 100),
+    ...AMINO_ACID_KEYS.filter((nutrient) => (per100g[nutrient] ?? 0) > 100_000),
+  ].map((nutrient) => ({ nutrient, code: 'exceedsFoodWeight' }));
+}
+
+/** Names the largest amino acid when together they weigh more than the protein they are part of. */
+function findProteinSumIssues(food: LabelValues): NutrientIssue[] {
+  const { per100g } = food;
+  if (per100g.protein_g === null || containsMedicalFormula(per100g)) return [];
+
+  const getAmountMg = (aminoAcid: AminoAcidKey) => per100g[aminoAcid] ?? 0;
+  const aminoAcids = AMINO_ACID_KEYS.filter((key) => key !== 'phe_mg' || !food.hasAspartame);
+  const sumMg = aminoAcids.reduce((sum, aminoAcid) => sum + getAmountMg(aminoAcid), 0);
+  const toleranceG = LABEL_PROTEIN_ROUNDING_G * countLabelServingsPer100g(food);
+  if (sumMg <= (per100g.protein_g + toleranceG) * 1000) return [];
+
+  const largestAminoAcid = aminoAcids.reduce((largest, aminoAcid) =>
+    getAmountMg(aminoAcid) > getAmountMg(largest) ? aminoAcid : largest,
+  );
+  return [{ nutrient: largestAminoAcid, code: 'exceedsProtein' }];
+}
+
+function findFalseZeroIssues({ per100g, hasAspartame }: LabelValues): NutrientIssue[] {
+  const hasIntactProtein =
+    !containsMedicalFormula(per100g) && (per100g.protein_g ?? 0) >= LABEL_PROTEIN_ROUNDING_G;
+  return AMINO_ACID_KEYS.filter((nutrient) => per100g[nutrient] === 0).flatMap(
+    (nutrient): NutrientIssue[] => {
+      if (nutrient === 'phe_mg' && hasAspartame) return [{ nutrient, code: 'zeroWithAspartame' }];
+      return hasIntactProtein ? [{ nutrient, code: 'zeroWithProtein' }] : [];
+    },
+  );
+}
+
+/** Returns the values that no food can have. Amounts must be non-negative or null. */
+export function findNutrientIssues(food: LabelValues): NutrientIssue[] {
+  return [
+    ...findEnergyIssues(food),
+    ...findWeightIssues(food),
+    ...findProteinSumIssues(food),
+    ...findFalseZeroIssues(food),
+  ];
+}

@@ -1,0 +1,16 @@
+import { splitFoodName } from './foodName.ts';
+
+describe('splitFoodName', () => {
+  it.each([
+    ['Honey', 'Honey', ''],
+    ['Apples, raw, with skin', 'Apples, raw', 'with skin'],
+    ['Potatoes, boiled, cooked in skin, flesh', 'Potatoes, boiled', 'cooked in skin, flesh'],
+    ['Rice, white, long-grain, regular, raw', 'Rice, white, raw', 'long-grain, regular'],
+    ['Beef, dry-aged, lean, cooked', 'Beef, dry-aged, cooked', 'lean'],
+    ['Pasta, gluten-free, corn, dry', 'Pasta, gluten-free, dry', 'corn'],
+    ['Mixed fruit (peach, pear), sliced, sweet', 'Mixed fruit (peach, pear), sliced', 'sweet'],
+    ['Jam, strawberry, reduced sugar', 'Jam, strawberry', 'reduced sugar'],
+  ])('splits %p', (name, title, detail) => {
+    expect(splitFoodName(name)).toEqual({ title, detail });
+  });
+});

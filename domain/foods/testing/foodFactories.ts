@@ -1,0 +1,52 @@
+import type { NutrientAmounts } from '../../nutrition/nutrients.ts';
+import type { CustomFood } from '../customFood.ts';
+import type { FoodDetails, FoodSnapshot } from '../food.ts';
+import { UNKNOWN_NUTRIENTS } from '../nutrientAmounts.ts';
+
+export function buildNutrients(amounts: Partial<NutrientAmounts> = {}): NutrientAmounts {
+  return { ...UNKNOWN_NUTRIENTS, ...amounts };
+}
+
+export function buildSnapshot(
+  per100g: Partial<NutrientAmounts> = {},
+  { name = 'Potatoes, boiled', ...details }: Partial<FoodDetails> & { name?: string } = {},
+): FoodSnapshot {
+  return {
+    foodId: name,
+    foodName: name,
+    per100g: buildNutrients(per100g),
+    estimates: {},
+    foodDetails: {
+      origin: 'usdaSrLegacy',
+      brand: null,
+      baseUnit: 'g',
+      servings: [],
+      foodGroup: 'other',
+      hasAspartame: false,
+      ...details,
+    },
+  };
+}
+
+export function buildCustomFood(
+  per100g: Partial<NutrientAmounts> = {},
+  fields: Partial<CustomFood> = {},
+): CustomFood {
+  return {
+    name: 'Low-protein bread',
+    brand: null,
+    barcode: null,
+    per100g: buildNutrients(per100g),
+    baseUnit: 'g',
+    labelBasis: 'per100',
+    servingG: null,
+    servingLabel: null,
+    foodGroup: 'other',
+    hasAspartame: false,
+    ...fields,
+  };
+}
+
+export function buildGramPortion(amount: number) {
+  return { amount, unit: 'g', servingLabel: null } as const;
+}
