@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { OperatorError } from '../cli/OperatorError.ts';
+
+const DEVELOPMENT_DEFAULTS = {
+  DATABASE_URL: 'postgres://postgres:postgres@127.0.0.1:5432/plumtally',
+  HOST: '127.0.0.1',
+  MAIL_FROM: 'Plumtally <no-reply@localhost>',
+  OPERATOR_NAME: 'the operator of this development server',
+  CONTACT_EMAIL: 'privacy@example.com',
+};
+
+const positiveInteger = z.coerce.number().int().positive();
+
+const configSchema = z
+  .object({
+    NODE_ENV: z.enum(['development', 'test', 'production']).default('development'),
+    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+    DATABASE_POOL_SIZE: positiveInteger.default(10),
+    HOST: z.string().default('0.0.0.0'),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+    ACCESS_TOKEN_TTL_SECONDS: positiveInteger.default(900),
+    API_RATE_LIMIT_PER_MINUTE: positiveInteger.default(3000),
+    AUTH_RATE_LIMIT_PER_MINUTE: positiveInteger.default(20),
+    INVITE_ATTEMPT_LIMIT_PER_HOUR: positiveInteger.default(10),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+    MAIL_FROM: z.string(),
+    OPERATOR_NAME: z.string(),
+    CONTACT_EMAIL: z.email(),
+    RESEARCH_EXPORT_DIRECTORY: z.string().optional(),
+    FOOD_DATA_DIRECTORY: z.string().optional(),
+  })
+  .refine((config) => config.NODE_ENV !== 'production' || config.SMTP_URL !== undefined, {
+    path: ['SMTP_URL'],
+    error: 'is required in production',
+  });
+
+export type Config = z.output<typeof configSchema>;
+
+/** Treats an empty variable as unset. Throws an `OperatorError` that names each invalid one. */
+export function loadConfig(environment: Record<string, string | undefined>): Config {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const defaults = variables.NODE_ENV === 'production' ? {} : DEVELOPMENT_DEFAULTS;
+  const result = configSchema.safeParse(
+    { ...defaults, ...variables },
+    { error: (issue) => (issue.input === undefined ? 'is required in production' : undefined) },
+  );
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+  throw new OperatorError(`Invalid configuration. ${problems.join('; ')}`);
+}

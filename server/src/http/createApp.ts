@@ -1,0 +1,65 @@
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { Config } from '../config/config.ts';
+import type { Dependencies } from '../dependencies.ts';
+import { createRequestLogger } from '../logging/requestLogger.ts';
+import { createRoutes } from '../routes.ts';
+import { authorizeRequest } from './authorize.ts';
+import { convertBodyError, MAX_BODY_BYTES, sendErrorResponse } from './errorHandler.ts';
+import { HttpError } from './HttpError.ts';
+import { createInstanceRateLimiter } from './rateLimits.ts';
+
+// Below this size, compressing costs the server more time than it saves the phone.
+const COMPRESSION_THRESHOLD_BYTES = 64 * 1024;
+
+/** Allows browser pages on loopback and on the development host, such as the app's preview. */
+function createDevelopmentCors(): RequestHandler {
+  return cors<express.Request>((request, applyOptions) => {
+    const originHostname = URL.parse(request.headers.origin ?? '')?.hostname;
+    const allowedHostnames = ['localhost', '127.0.0.1', request.hostname];
+    applyOptions(null, {
+      origin: originHostname !== undefined && allowedHostnames.includes(originHostname),
+      exposedHeaders: ['Retry-After', 'Content-Disposition'],
+      maxAge: 600,
+    });
+  });
+}
+
+function createRequestLimiter(config: Config): RequestHandler {
+  const consumeAttempt = createInstanceRateLimiter({
+    name: 'request',
+    limit: config.API_RATE_LIMIT_PER_MINUTE,
+    windowSeconds: 60,
+  });
+  return async (request, _response, next) => {
+    await consumeAttempt(request.ip ?? '');
+    next();
+  };
+}
+
+export function createApp(dependencies: Dependencies): Express {
+  const { config, logger, pool } = dependencies;
+  const app = express();
+  app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
+  app.set('etag', false);
+
+  app.use(createRequestLogger(logger), helmet());
+  if (config.NODE_ENV !== 'production') app.use(createDevelopmentCors());
+  app.use(createRequestLimiter(config), compression({ threshold: COMPRESSION_THRESHOLD_BYTES }));
+  app.use(express.json({ limit: MAX_BODY_BYTES }), convertBodyError);
+
+  for (const route of createRoutes(dependencies)) {
+    app[route.method](route.path, async (request, response) => {
+      response.set('Cache-Control', 'no-store');
+      await route.respond(request, response, await authorizeRequest(pool, request, route.access));
+    });
+  }
+
+  app.use(() => {
+    throw new HttpError('not_found', 'No route matches the method and path');
+  });
+  app.use(sendErrorResponse);
+  return app;
+}

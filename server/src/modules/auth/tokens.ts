@@ -1,0 +1,11 @@
+import { hash, randomBytes } from 'node:crypto';
+
+const TOKEN_BYTE_COUNT = 32;
+
+export function generateToken(): string {
+  return randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+}
+
+export function hashToken(token: string): Buffer {
+  return hash('sha256', token, 'buffer');
+}

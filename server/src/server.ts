@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import type { Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { OperatorError } from './cli/OperatorError.ts';
+import type { Dependencies } from './dependencies.ts';
+import { createApp } from './http/createApp.ts';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+// Longer than the 60 s idle timeout of common proxies, so that the proxy closes first.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+async function startHttpServer(dependencies: Dependencies): Promise<Server> {
+  const { HOST, PORT } = dependencies.config;
+  const server = createApp(dependencies).listen(PORT, HOST);
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Cannot listen on HOST ${HOST}, PORT ${PORT}: ${error.code}`);
+  });
+  return server;
+}
+
+async function stopHttpServer(server: Server): Promise<void> {
+  // A connection that is busy now becomes idle after its response, and would then stay open.
+  const idleTimer = setInterval(() => server.closeIdleConnections(), 100);
+  const forceTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await once(server.close(), 'close');
+  clearInterval(idleTimer);
+  clearTimeout(forceTimer);
+}
+
+function waitForTerminationSignal(): Promise<void> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
+/** Serves until SIGINT or SIGTERM, then finishes the requests in progress. */
+export async function serveUntilSignal(dependencies: Dependencies): Promise<void> {
+  const server = await startHttpServer(dependencies);
+  const { port } = server.address() as AddressInfo;
+  dependencies.logger.info({ port }, 'Server is listening');
+
+  await waitForTerminationSignal();
+  dependencies.logger.info('Server is shutting down');
+  await stopHttpServer(server);
+}
