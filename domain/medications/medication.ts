@@ -17,7 +17,7 @@ export type DoseTiming =
   | { kind: 'interval'; times: LocalTime[]; intervalDays: number; firstDate: LocalDate }
   | { kind: 'asNeeded' };
 
-/** The dose and timing that apply from `effectiveFrom` until the next revision's date. */
+/** The dose and timing that apply from `effectiveFrom`, until a later revision takes effect. */
 export type MedicationRevision = {
   effectiveFrom: LocalDate;
   dose: string;
@@ -35,8 +35,11 @@ export type Medication = {
   schedule: string;
   active: boolean;
   startDate: LocalDate | null;
+  /** The last day of the course, inclusive. It may be in the future. */
   stopDate: LocalDate | null;
   note: string;
-  /** Oldest first. Empty for a medication that has only the `schedule` text. */
+  /** Append-only, in order of change. Empty for a medication that has only the `schedule` text. */
   revisions: MedicationRevision[];
 };
+
+export type IdentifiedMedication = Medication & { id: string };

@@ -1,0 +1,43 @@
+import { countDosesInRange } from './doseCounts.ts';
+import { buildDoseEntry, buildMedication } from './testing/medicationFactories.ts';
+
+const RANGE = { from: '2026-01-09', to: '2026-01-11' };
+
+describe('countDosesInRange', () => {
+  it('counts due, given, skipped, duplicate and unscheduled doses', () => {
+    const entries = [
+      buildDoseEntry(),
+      buildDoseEntry(),
+      buildDoseEntry({ scheduledTime: '12:30', status: 'skipped' }),
+      buildDoseEntry({ scheduledTime: null }),
+    ];
+
+    expect(countDosesInRange(buildMedication(), entries, RANGE)).toEqual({
+      dueCount: 6,
+      givenCount: 1,
+      skippedCount: 1,
+      duplicateCount: 1,
+      unscheduledCount: 1,
+    });
+  });
+
+  it('ignores other medications and dates outside the range', () => {
+    const entries = [
+      buildDoseEntry({ medicationId: 'tyrosine' }),
+      buildDoseEntry({ localDate: '2026-01-12' }),
+    ];
+
+    expect(countDosesInRange(buildMedication(), entries, RANGE)).toMatchObject({
+      dueCount: 6,
+      givenCount: 0,
+    });
+  });
+
+  it('counts no due dose for a medication without revisions', () => {
+    const medication = buildMedication({ revisions: [] });
+
+    expect(
+      countDosesInRange(medication, [buildDoseEntry({ scheduledTime: null })], RANGE),
+    ).toMatchObject({ dueCount: 0, unscheduledCount: 1 });
+  });
+});

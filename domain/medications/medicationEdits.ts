@@ -1,0 +1,104 @@
+import type { Instant, LocalDate } from '../dates/dateTypes.ts';
+import { addDays } from '../dates/localDate.ts';
+import { areTimingsEqual } from './doseTiming.ts';
+import type { DoseTiming, Medication, MedicationRevision } from './medication.ts';
+import { findRevisionOnDate, getMedicationStatus } from './medicationStatus.ts';
+
+export type MedicationDraft = Omit<Medication, 'revisions'> & { timing: DoseTiming };
+
+export type EditContext = {
+  today: LocalDate;
+  now: Instant;
+  userId: string;
+  /** Defers a new dose or timing, so that today keeps its doses. A stop is never deferred. */
+  startsTomorrow?: boolean;
+};
+
+function createRevision(
+  { dose, timing, active }: MedicationDraft,
+  { today, now, userId, startsTomorrow = false }: EditContext,
+): MedicationRevision {
+  const effectiveFrom = startsTomorrow && active ? addDays(today, 1) : today;
+  return { effectiveFrom, dose, timing, active, changedAt: now, changedByUserId: userId };
+}
+
+/** Makes `active` and `stopDate` agree: a stopped medication has a `stopDate` of today or earlier. */
+function normalizeDraft(draft: MedicationDraft, today: LocalDate): MedicationDraft {
+  if (draft.stopDate !== null && draft.stopDate < today) return { ...draft, active: false };
+  return draft.active ? draft : { ...draft, stopDate: today };
+}
+
+/** A restart clears `stopDate`, so the inactive days that followed it need their own revision. */
+function listPauseRevisions(
+  medication: Medication,
+  restart: MedicationRevision,
+): MedicationRevision[] {
+  if (medication.stopDate === null) return [];
+
+  const effectiveFrom = addDays(medication.stopDate, 1);
+  const revision = findRevisionOnDate(medication, effectiveFrom);
+  if (revision?.active === false) return [];
+  return [{ ...(revision ?? restart), effectiveFrom, active: false, changedByUserId: null }];
+}
+
+function isSameRegimen(first: MedicationRevision, second: MedicationRevision): boolean {
+  return (
+    first.active === second.active &&
+    first.dose === second.dose &&
+    areTimingsEqual(first.timing, second.timing)
+  );
+}
+
+function listNewRevisions(
+  medication: Medication,
+  revision: MedicationRevision,
+  today: LocalDate,
+): MedicationRevision[] {
+  if (revision.active && getMedicationStatus(medication, today) === 'stopped') {
+    return [...listPauseRevisions(medication, revision), revision];
+  }
+  const latestRevision = medication.revisions.at(-1);
+  return latestRevision && isSameRegimen(latestRevision, revision) ? [] : [revision];
+}
+
+/**
+ * Returns the medication to save; `medication` is undefined for a new one. Revisions are only
+ * appended, so a change of dose, timing or `active` leaves earlier days as they were.
+ */
+export function applyMedicationDraft(
+  medication: Medication | undefined,
+  rawDraft: MedicationDraft,
+  context: EditContext,
+): Medication {
+  const draft = normalizeDraft(rawDraft, context.today);
+  const revision = createRevision(draft, context);
+  const revisions = medication
+    ? [...medication.revisions, ...listNewRevisions(medication, revision, context.today)]
+    : [revision];
+
+  const { timing, ...fields } = draft;
+  return { ...fields, revisions };
+}
+
+/** A medication without revisions has no structured timing, and is treated as taken as needed. */
+export function getMedicationTiming(medication: Medication): DoseTiming {
+  return medication.revisions.at(-1)?.timing ?? { kind: 'asNeeded' };
+}
+
+/** Stops or restarts `medication` from today, with its dose and timing unchanged. */
+export function setMedicationActive(
+  medication: Medication,
+  active: boolean,
+  context: EditContext,
+): Medication {
+  const { name, dose, schedule, startDate, note } = medication;
+  const timing = getMedicationTiming(medication);
+  // `startDate` must not follow the `stopDate` that a stop sets.
+  const hasStarted = startDate === null || startDate <= context.today;
+  const dates = { startDate: hasStarted ? startDate : context.today, stopDate: null };
+  return applyMedicationDraft(
+    medication,
+    { name, dose, schedule, note, timing, active, ...dates },
+    context,
+  );
+}

@@ -1,0 +1,24 @@
+import type { Condition } from '../profiles/conditions.ts';
+
+const MEDICATION_NAMES: Record<Condition, readonly string[]> = {
+  PKU: ['Sapropterin', 'Pegvaliase', 'Sepiapterin', 'Tyrosine'],
+  MSUD: ['Isoleucine', 'Valine', 'Thiamine', 'Ondansetron'],
+  HCU: ['Betaine', 'Pyridoxine', 'Folate', 'Vitamin B12'],
+  TYR: ['Nitisinone'],
+  OA: ['Levocarnitine', 'Hydroxocobalamin', 'Carglumic acid', 'Glycine'],
+  UCD: [
+    'Sodium phenylbutyrate',
+    'Glycerol phenylbutyrate',
+    'Sodium benzoate',
+    'Citrulline',
+    'Arginine',
+  ],
+};
+
+/** Returns the condition's names that contain `typedText`, except one that is fully typed. */
+export function suggestMedicationNames(condition: Condition, typedText: string): string[] {
+  const query = typedText.trim().toLowerCase();
+  return MEDICATION_NAMES[condition].filter(
+    (name) => name.toLowerCase().includes(query) && name.toLowerCase() !== query,
+  );
+}
