@@ -83,7 +83,7 @@ export function removeEstimates(food: FoodSnapshot): FoodSnapshot {
 }
 
 /** Tells whether `applyEstimates` produced any of the food's amounts. */
-export function hasAppliedEstimates(food: FoodSnapshot): boolean {
+export function hasAppliedEstimates(food: Pick<FoodSnapshot, 'estimates'>): boolean {
   return Object.values(food.estimates).some((estimate) => estimate.factor !== null);
 }
 

@@ -78,6 +78,10 @@ export function hasKnownWeight({ origin }: FoodDetails): boolean {
   return origin !== 'partnerRecipe';
 }
 
+export function isOwnFood({ foodDetails }: FoodSnapshot): boolean {
+  return foodDetails.origin === 'customFood' || foodDetails.origin === 'customRecipe';
+}
+
 /** Returns the food as it was when logged; null for a quick add or an unmeasured entry. */
 export function getEntrySnapshot(entry: FoodEntry): FoodSnapshot | null {
   const { foodId, foodName, per100g, estimates, foodDetails } = entry;

@@ -1,6 +1,8 @@
 import type { NutrientAmounts } from '../../nutrition/nutrients.ts';
+import { createPortionContent } from '../createEntry.ts';
 import type { CustomFood } from '../customFood.ts';
-import type { FoodDetails, FoodSnapshot } from '../food.ts';
+import type { CatalogFood, FoodDetails, FoodSnapshot } from '../food.ts';
+import type { FoodLibrary } from '../foodLibrary.ts';
 import { UNKNOWN_NUTRIENTS } from '../nutrientAmounts.ts';
 
 export function buildNutrients(amounts: Partial<NutrientAmounts> = {}): NutrientAmounts {
@@ -49,4 +51,42 @@ export function buildCustomFood(
 
 export function buildGramPortion(amount: number) {
   return { amount, unit: 'g', servingLabel: null } as const;
+}
+
+export function buildCatalogFood(
+  name: string,
+  per100g: Partial<NutrientAmounts> = {},
+): CatalogFood {
+  return {
+    id: name,
+    name,
+    brand: null,
+    barcode: null,
+    per100g: buildNutrients(per100g),
+    servingG: null,
+    source: 'core',
+    ownerProfileId: null,
+    baseUnit: 'g',
+    servings: [],
+    dataset: 'usdaSrLegacy',
+    datasetId: '1',
+    foodGroup: 'other',
+    hasAspartame: false,
+  };
+}
+
+export function buildPortionEntry(food: FoodSnapshot, grams = 100, meal = 'lunch') {
+  const timing = { meal, loggedAt: '2026-03-02T12:00:00.000Z', localDate: '2026-03-02' };
+  return { ...createPortionContent(food, buildGramPortion(grams)), ...timing };
+}
+
+export function buildLibrary(fields: Partial<FoodLibrary> = {}): FoodLibrary {
+  return {
+    profile: { trackedNutrients: ['phe_mg'], estimatePolicy: 'unset' },
+    recentEntries: [],
+    preferences: [],
+    customFoods: [],
+    customRecipes: [],
+    ...fields,
+  };
 }
