@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { getTintColor } from '../design/colors';
+import { createThemedStyles, useColors } from '../design/theme';
+import { RADIUS, SIZE, SPACING } from '../design/tokens';
+import { AppText, type TextColor } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { usePressHandler, type PressHandler } from './usePressHandler';
+
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'link' | 'dangerLink';
+
+type ButtonProps = {
+  label: string;
+  onPress: PressHandler;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isCompact?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
+  primary: 'buttonText',
+  secondary: 'text',
+  danger: 'error',
+  link: 'accent',
+  dangerLink: 'error',
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact = variant === 'link' || variant === 'dangerLink',
+  isDisabled = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { handlePress, isRunning } = usePressHandler(onPress);
+  const color = LABEL_COLORS[variant];
+
+  return (
+    <Touchable
+      onPress={handlePress}
+      disabled={isDisabled}
+      aria-label={accessibilityLabel}
+      aria-busy={isRunning}
+      style={[styles.button, isCompact && styles.compact, styles[variant], style]}
+    >
+      {isRunning && <ActivityIndicator color={colors[color]} size="small" aria-hidden />}
+      {icon && !isRunning && <Icon name={icon} size={18} color={color} />}
+      <AppText variant={isCompact ? 'bodyStrong' : 'header'} color={color} align="center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    minHeight: SIZE.button,
+    minWidth: SIZE.touchTarget,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.xxs,
+    borderRadius: RADIUS.pill,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
+  compact: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.md },
+  primary: { backgroundColor: colors.buttonFill },
+  secondary: { borderWidth: 1, borderColor: colors.inputOutline },
+  danger: {
+    borderWidth: 1,
+    borderColor: colors.error,
+    backgroundColor: getTintColor(colors, 'error'),
+  },
+  link: { paddingHorizontal: 0 },
+  dangerLink: { paddingHorizontal: 0 },
+}));

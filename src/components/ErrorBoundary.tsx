@@ -1,0 +1,36 @@
+import { Component, type ReactNode } from 'react';
+import { translate } from '../i18n/translate';
+import { EmptyState } from './EmptyState';
+import { Column } from './layout/Column';
+import { ScreenLayout } from './layout/ScreenLayout';
+
+type ErrorBoundaryState = { hasError: boolean };
+
+/** Shows a recovery screen when a descendant throws, and remounts the descendants on request. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <ScreenLayout>
+        <Column fill style={{ justifyContent: 'center' }}>
+          <EmptyState
+            icon="construct-outline"
+            tone="error"
+            title={translate('common.recovery.title')}
+            message={translate('common.recovery.message')}
+            action={{
+              label: translate('common.recovery.action'),
+              onPress: () => this.setState({ hasError: false }),
+            }}
+          />
+        </Column>
+      </ScreenLayout>
+    );
+  }
+}

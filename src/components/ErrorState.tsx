@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { translate } from '../i18n/translate';
+import { EmptyState } from './EmptyState';
+import type { PressHandler } from './usePressHandler';
+
+type ErrorStateProps = { title?: string; message?: string; onRetry: PressHandler };
+
+export function ErrorState({
+  title = translate('common.loadFailedTitle'),
+  message = translate('common.loadFailedMessage'),
+  onRetry,
+}: ErrorStateProps): ReactElement {
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="error"
+      title={title}
+      message={message}
+      action={{ label: translate('common.retry'), icon: 'refresh-outline', onPress: onRetry }}
+    />
+  );
+}

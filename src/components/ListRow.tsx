@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../design/colors';
+import { SIZE, SPACING } from '../design/tokens';
+import { AppText, type TextColor } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconBox } from './IconBox';
+import { Column } from './layout/Column';
+import { Row } from './layout/Row';
+import { Touchable } from './Touchable';
+import type { PressHandler } from './usePressHandler';
+
+type ListRowProps = {
+  title: string;
+  titleColor?: TextColor;
+  subtitle?: string;
+  /** Shown in a tinted box of `tone`. */
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Shown after the subtitle. */
+  badges?: ReactNode;
+  /** Content that is part of the row's press target, such as a value. */
+  trailing?: ReactNode;
+  /** A control of its own, placed outside the row's press target. */
+  action?: ReactNode;
+  onPress?: PressHandler;
+  hasChevron?: boolean;
+};
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  badges,
+  trailing,
+  action,
+  onPress,
+  hasChevron = Boolean(onPress && !trailing && !action),
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon ? <IconBox icon={icon} tone={tone} /> : leading}
+      <Column fill>
+        <AppText variant="bodyStrong" color={titleColor}>
+          {title}
+        </AppText>
+        <Row wrap style={styles.details}>
+          {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+          {badges}
+        </Row>
+      </Column>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="secondaryText" />}
+    </>
+  );
+
+  return (
+    <Row>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  details: { rowGap: SPACING.xxs },
+  trailing: { maxWidth: '50%', alignItems: 'flex-end' },
+});

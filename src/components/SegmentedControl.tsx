@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../design/theme';
+import { SIZE, SPACING } from '../design/tokens';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export type Option<Value> = { value: Value; label: string };
+
+type SegmentedControlProps<Value> = {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => unknown;
+};
+
+/** Segments wrap onto a second line rather than truncate their labels. */
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <AppText
+                variant="secondaryStrong"
+                color={isSelected ? 'buttonText' : 'secondaryText'}
+                align="center"
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: SPACING.xxs,
+    borderRadius: SPACING.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  target: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minWidth: SIZE.touchTarget,
+    minHeight: SIZE.touchTarget,
+    paddingVertical: SPACING.xxs,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: SPACING.lg,
+  },
+  selected: { backgroundColor: colors.buttonFill },
+}));

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Icon, type IconName } from '../Icon';
+import { ListCard } from '../ListCard';
+import { ListRow } from '../ListRow';
+import type { PressHandler } from '../usePressHandler';
+import { Sheet } from './Sheet';
+
+export type SheetAction = {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  isDestructive?: boolean;
+  /** Marks the current choice when the sheet lists options. */
+  isSelected?: boolean;
+  onPress: PressHandler;
+};
+
+type ActionSheetProps = {
+  title: string;
+  subtitle?: string;
+  actions: readonly SheetAction[];
+  onClose: () => void;
+};
+
+/** A menu that closes before it runs the chosen action. */
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+  return (
+    <Sheet {...sheetProps}>
+      <ListCard>
+        {actions.map(({ label, description, icon, isDestructive, isSelected, onPress }) => (
+          <ListRow
+            key={label}
+            title={label}
+            titleColor={isDestructive ? 'error' : 'text'}
+            subtitle={description}
+            leading={icon && <Icon name={icon} color={isDestructive ? 'error' : 'secondaryText'} />}
+            trailing={isSelected && <Icon name="checkmark-circle" color="accent" />}
+            hasChevron={false}
+            onPress={() => {
+              sheetProps.onClose();
+              return onPress();
+            }}
+          />
+        ))}
+      </ListCard>
+    </Sheet>
+  );
+}

@@ -1,0 +1,57 @@
+import { useEffect, type ReactElement } from 'react';
+import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../design/tokens';
+import { translate } from '../../i18n/translate';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Backdrop } from './Backdrop';
+import { answerConfirmation, type ConfirmationOptions } from './confirmationStore';
+
+function cancelConfirmation(): true {
+  answerConfirmation(false);
+  return true;
+}
+
+/** Not a native modal: iOS cannot present one while a sheet is still being dismissed. */
+export function ConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = translate('common.cancel'),
+  isDestructive = false,
+}: ConfirmationOptions): ReactElement {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', cancelConfirmation);
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Backdrop onPress={cancelConfirmation} />
+      <Card role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <AppText variant="title" role="heading" aria-level={2}>
+            {title}
+          </AppText>
+          {message ? <AppText color="secondaryText">{message}</AppText> : null}
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => answerConfirmation(true)}
+            style={styles.firstButton}
+          />
+          <Button variant="secondary" label={cancelLabel} onPress={cancelConfirmation} />
+        </ScrollView>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+  dialog: { width: '100%', maxWidth: 380, maxHeight: '85%', padding: 0 },
+  content: { padding: SPACING.lg, gap: SPACING.xs },
+  firstButton: { marginTop: SPACING.sm },
+});

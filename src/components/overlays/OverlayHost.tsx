@@ -1,0 +1,19 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Column } from '../layout/Column';
+import { ConfirmationDialog } from './ConfirmationDialog';
+import { useConfirmationStore } from './confirmationStore';
+import { ToastHost } from './ToastHost';
+
+/** Draws the toast and the confirmation dialog above `children`. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const confirmation = useConfirmationStore((state) => state.confirmation);
+  return (
+    <Column fill>
+      <Column fill aria-hidden={confirmation !== null}>
+        {children}
+        <ToastHost />
+      </Column>
+      {confirmation && <ConfirmationDialog {...confirmation} />}
+    </Column>
+  );
+}

@@ -1,0 +1,52 @@
+import {
+  CommonActions,
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useColors, useThemeName } from '../design/theme';
+import { useNavigationRequestStore } from '../state/navigationRequestStore';
+import { ACCOUNT_SCREENS, PROFILE_SCREENS, SIGNED_OUT_SCREENS } from './stackScreens';
+
+type AppNavigatorProps = { isSignedIn: boolean; profileId: string | null };
+
+const Stack = createNativeStackNavigator();
+
+function selectScreens({ isSignedIn, profileId }: AppNavigatorProps): object {
+  if (!isSignedIn) return SIGNED_OUT_SCREENS;
+  return profileId === null ? ACCOUNT_SCREENS : { ...PROFILE_SCREENS, ...ACCOUNT_SCREENS };
+}
+
+export function AppNavigator(props: AppNavigatorProps): ReactElement {
+  const colors = useColors();
+  const baseTheme = useThemeName() === 'dark' ? DarkTheme : DefaultTheme;
+  const navigation = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const request = useNavigationRequestStore((state) => state.request);
+
+  useEffect(() => {
+    if (!isReady || request?.profileId !== props.profileId) return;
+    useNavigationRequestStore.setState({ request: null });
+    navigation.dispatch(CommonActions.navigate(request.name, request.params));
+  }, [isReady, navigation, props.profileId, request]);
+
+  const screens: [string, ComponentType][] = Object.entries(selectScreens(props));
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setIsReady(true)}
+      documentTitle={{ enabled: false }}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {screens.map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

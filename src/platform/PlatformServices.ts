@@ -1,0 +1,22 @@
+import { createContext, useContext } from 'react';
+import type { Pickers } from './datePicker/Pickers';
+import type { Links } from './links/Links';
+import type { Reminders } from './reminders/Reminders';
+import type { Sharing } from './sharing/Sharing';
+
+/** What only a phone has. Each entry point builds its own set. */
+export type PlatformServices = {
+  apiUrl: string;
+  links: Links;
+  pickers: Pickers;
+  reminders: Reminders;
+  sharing: Sharing;
+};
+
+export const PlatformServicesContext = createContext<PlatformServices | null>(null);
+
+export function usePlatformServices(): PlatformServices {
+  const services = useContext(PlatformServicesContext);
+  if (!services) throw new Error('usePlatformServices requires a PlatformServicesContext ancestor');
+  return services;
+}

@@ -1,0 +1,7 @@
+import type { ScreenComponents } from '../../navigation/routeTypes';
+
+export type PasswordResetParams = {
+  ForgotPassword: { email?: string } | undefined;
+};
+
+export const passwordResetScreens: Partial<ScreenComponents<PasswordResetParams>> = {};
