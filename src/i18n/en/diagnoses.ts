@@ -1,1 +1,18 @@
-export const diagnoses = {};
+export const diagnoses = {
+  emptyTitle: 'No diagnoses yet',
+  emptyMessage:
+    'Add anything else a doctor should know about %{name}, such as asthma or an allergy.',
+  emptyAction: 'Add a diagnosis',
+  diagnosedOn: 'Diagnosed %{date}',
+  emergencyCardHint: 'Shows diagnoses and active medications',
+  newTitle: 'New diagnosis',
+  editTitle: 'Edit diagnosis',
+  name: 'Name',
+  nameRequired: 'Enter the name of the diagnosis',
+  date: 'Date diagnosed (optional)',
+  note: 'Note (optional)',
+  saved: 'Diagnosis saved',
+  delete: 'Delete diagnosis',
+  deleteTitle: 'Delete this diagnosis?',
+  deleted: 'Diagnosis deleted',
+};

@@ -1,1 +1,10 @@
-export const records = {};
+export const records = {
+  title: 'Medical records',
+  paneLabel: 'Kind of record',
+  panes: { medications: 'Medications', labs: 'Labs', diagnoses: 'Diagnoses' },
+  add: { medications: 'Add medication', labs: 'Add lab result', diagnoses: 'Add diagnosis' },
+  byAuthor: 'by %{name}',
+  deleteMessage: 'It will be removed for everyone who shares this profile.',
+  emergencyCard: 'Emergency card',
+  useTypedText: 'Use “%{text}”',
+};

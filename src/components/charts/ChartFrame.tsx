@@ -1,0 +1,58 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import type { Axis } from './chartAxes';
+import { ChartGrid } from './ChartGrid';
+import { CHART_HEIGHT, createPlot, type ChartReading, type Plot } from './chartLayout';
+import { ChartTouchLayer } from './ChartTouchLayer';
+
+type ChartFrameProps = {
+  /** What the chart shows, in words, for screen readers. */
+  summary: string;
+  xAxis: Axis;
+  yAxis: Axis;
+  readings: readonly ChartReading[];
+  isScatterPlot?: boolean;
+  /** Draws behind the grid. */
+  renderBackground?: (plot: Plot) => ReactNode;
+  renderMarks: (plot: Plot) => ReactNode;
+};
+
+/** The part that all charts share: sizing, axes, touch readings and the accessible summary. */
+export function ChartFrame({
+  summary,
+  xAxis,
+  yAxis,
+  readings,
+  isScatterPlot = false,
+  renderBackground,
+  renderMarks,
+}: ChartFrameProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  const plot = createPlot(width, xAxis, yAxis);
+
+  return (
+    <View style={styles.frame} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill}>
+        {width > 0 && (
+          <Svg width={width} height={CHART_HEIGHT}>
+            {renderBackground?.(plot)}
+            <ChartGrid plot={plot} xAxis={xAxis} yAxis={yAxis} />
+            {renderMarks(plot)}
+          </Svg>
+        )}
+      </View>
+      {/* The key clears the selection when the data changes. */}
+      <ChartTouchLayer
+        key={summary}
+        plot={plot}
+        readings={readings}
+        isScatterPlot={isScatterPlot}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: CHART_HEIGHT },
+});
