@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { v5 as createUuidV5 } from 'uuid';
+import type {
+  CollectionFields,
+  CollectionName,
+  SyncedRecord,
+} from '../../../domain/records/collections.ts';
+import { getNaturalKey, RECORD_ID_NAMESPACE } from '../../../domain/records/naturalKeys.ts';
+import { sendRequest, type ApiCaller } from './sendRequest.ts';
+
+type PutOptions = { id?: string; idempotencyKey?: string };
+
+/** A collection with a natural key derives the record's id from `fields` and ignores `id`. */
+export function putRecord<Name extends CollectionName>(
+  member: ApiCaller,
+  profileId: string,
+  collection: Name,
+  fields: CollectionFields[Name],
+  { id = randomUUID(), idempotencyKey = randomUUID() }: PutOptions = {},
+): Promise<SyncedRecord<Name>> {
+  const naturalKey = getNaturalKey(collection, fields);
+  const recordId = naturalKey === null ? id : createUuidV5(naturalKey, RECORD_ID_NAMESPACE);
+  return sendRequest(member, 'PUT', `/profiles/${profileId}/${collection}/${recordId}`, fields, {
+    'Idempotency-Key': idempotencyKey,
+  });
+}
+
+/** Returns the first page of the collection. */
+export async function listRecords<Name extends CollectionName>(
+  member: ApiCaller,
+  profileId: string,
+  collection: Name,
+): Promise<SyncedRecord<Name>[]> {
+  const path = `/profiles/${profileId}/${collection}`;
+  return (await sendRequest<{ items: SyncedRecord<Name>[] }>(member, 'GET', path)).items;
+}
