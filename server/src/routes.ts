@@ -1,8 +1,22 @@
 import type { Dependencies } from './dependencies.ts';
 import type { Route } from './http/defineRoute.ts';
 import { createHealthRoutes } from './modules/health/health.routes.ts';
+import { createAuthRoutes } from './modules/auth/auth.routes.ts';
+import { createProfileRoutes } from './modules/profiles/profiles.routes.ts';
+import { createMemberRoutes } from './modules/members/members.routes.ts';
+import { createInviteRoutes } from './modules/invites/invites.routes.ts';
+import { createSyncRoutes } from './modules/sync/sync.routes.ts';
+import { createRecordRoutes } from './modules/records/records.routes.ts';
 
-const ROUTE_FACTORIES: ((dependencies: Dependencies) => Route[])[] = [createHealthRoutes];
+const ROUTE_FACTORIES: ((dependencies: Dependencies) => Route[])[] = [
+  createHealthRoutes,
+  createAuthRoutes,
+  createProfileRoutes,
+  createMemberRoutes,
+  createInviteRoutes,
+  createSyncRoutes,
+  createRecordRoutes,
+];
 
 export function createRoutes(dependencies: Dependencies): Route[] {
   return ROUTE_FACTORIES.flatMap((createModuleRoutes) => createModuleRoutes(dependencies));

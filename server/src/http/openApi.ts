@@ -54,7 +54,7 @@ function describeOperation(route: Route, components: Components): object {
     security: route.access === 'public' ? [] : [{ accessToken: [] }],
     parameters: describeParameters(route, components),
     requestBody: route.body && {
-      required: true,
+      required: !route.body.safeParse(undefined).success,
       content: { 'application/json': { schema: convertSchema(route.body, 'input', components) } },
     },
     responses: {

@@ -1,0 +1,89 @@
+import type { DateRange } from '../../../../domain/dates/dateTypes.ts';
+import type { CollectionName, SyncedRecord } from '../../../../domain/records/collections.ts';
+import type { Queryable } from '../../db/pool.ts';
+import { mapCollections } from './collections.ts';
+import { COLLECTION_TABLES, METADATA_COLUMNS } from './collectionTables.ts';
+
+export type RecordKey<Name extends CollectionName = CollectionName> = {
+  profileId: string;
+  collection: Name;
+  id: string;
+};
+
+export type Tombstone = { id: string; version: number; deleted: true };
+
+/** The subquery's LIMIT makes it an index lookup, also when table statistics are stale. */
+function buildSelectStatement(collection: CollectionName, condition = 'true'): string {
+  const { table, columns } = COLLECTION_TABLES[collection];
+  return `
+    SELECT ${columns.map(({ field, column }) => `${column} AS "${field}"`).join(', ')}, metadata.*
+    FROM ${table} AS fields, LATERAL (
+      SELECT ${METADATA_COLUMNS} FROM record_versions
+      WHERE profile_id = fields.profile_id AND collection = '${collection}' AND id = fields.id
+      LIMIT 1
+    ) AS metadata
+    WHERE fields.profile_id = $1 AND ${condition}`;
+}
+
+const FIND_BY_IDS_STATEMENTS = mapCollections((collection) =>
+  buildSelectStatement(collection, 'fields.id = ANY($2)'),
+);
+
+export async function findRecordsByIds<Name extends CollectionName>(
+  database: Queryable,
+  profileId: string,
+  collection: Name,
+  ids: string[],
+): Promise<SyncedRecord<Name>[]> {
+  const { rows } = await database.query<SyncedRecord<Name>>({
+    name: `findRecordsByIds:${collection}`,
+    text: FIND_BY_IDS_STATEMENTS[collection],
+    values: [profileId, ids],
+  });
+  return rows;
+}
+
+/** Returns up to `limit` records in id order, starting after `afterId`. */
+export async function listRecordPage<Name extends CollectionName>(
+  database: Queryable,
+  profileId: string,
+  collection: Name,
+  { afterId, limit }: { afterId?: string; limit: number },
+): Promise<SyncedRecord<Name>[]> {
+  const { rows } = await database.query<SyncedRecord<Name>>(
+    `${buildSelectStatement(collection, '($2::uuid IS NULL OR fields.id > $2)')}
+     ORDER BY fields.id LIMIT $3`,
+    [profileId, afterId, limit],
+  );
+  return rows;
+}
+
+/** Returns every record, oldest first. `range` applies if the collection has a `dateField`. */
+export async function listRecords<Name extends CollectionName>(
+  database: Queryable,
+  profileId: string,
+  collection: Name,
+  range?: DateRange,
+): Promise<SyncedRecord<Name>[]> {
+  const { dateColumn } = COLLECTION_TABLES[collection];
+  const dateBounds = dateColumn && range ? [range.from, range.to] : [];
+  const condition = dateBounds.length > 0 ? `${dateColumn} BETWEEN $2 AND $3` : undefined;
+  const order = dateColumn ? `${dateColumn}, "createdAt"` : '"createdAt"';
+  const { rows } = await database.query<SyncedRecord<Name>>(
+    `${buildSelectStatement(collection, condition)} ORDER BY ${order}`,
+    [profileId, ...dateBounds],
+  );
+  return rows;
+}
+
+export async function findTombstone(
+  database: Queryable,
+  { profileId, collection, id }: RecordKey,
+): Promise<Tombstone | undefined> {
+  const { rows } = await database.query<Tombstone>(
+    `SELECT id, version, true AS deleted FROM record_versions
+     WHERE profile_id = $1 AND collection = $2 AND id = $3 AND is_deleted`,
+    [profileId, collection, id],
+  );
+  return rows[0];
+}
