@@ -19,10 +19,6 @@ export function calculateUncountedTotal(
   return uncountedEntries.length > 0 ? sumNutrient(uncountedEntries, nutrient) : null;
 }
 
-export function containsFormula(entry: FoodEntry): boolean {
-  return entry.nutrients.protein_equivalent_g !== undefined;
-}
-
 export function listUnknownNutrients(
   entry: FoodEntry,
   nutrients: readonly TrackedNutrientKey[],

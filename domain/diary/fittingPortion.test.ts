@@ -1,5 +1,6 @@
+import { buildNutrients } from '../foods/testing/foodFactories.ts';
 import { calculateFittingPortion } from './fittingPortion.ts';
-import { buildDay, buildEntry, buildLimitSet, buildNutrients } from './testing/diaryFactories.ts';
+import { buildDay, buildEntry, buildLimitSet } from './testing/diaryFactories.ts';
 
 const limitSet = buildLimitSet({
   leu_mg: { min: null, max: 600 },

@@ -1,4 +1,6 @@
+import { containsMedicalFormula } from '../foods/nutrientAmounts.ts';
 import {
+  calculateLimitFraction,
   calculateLimitStatus,
   getComparedNutrient,
   type LimitStatus,
@@ -6,7 +8,7 @@ import {
 import type { TrackedNutrientKey } from '../nutrition/nutrients.ts';
 import type { NutrientTotal } from '../nutrition/nutrientTotal.ts';
 import type { Limit } from '../profiles/limitSet.ts';
-import { calculateCountedTotal, containsFormula } from './dailyTotals.ts';
+import { calculateCountedTotal } from './dailyTotals.ts';
 import type { DaySummary } from './daySummary.ts';
 
 export type NutrientProgress = {
@@ -42,6 +44,12 @@ export function listDisplayedNutrients(
   trackedNutrients: readonly TrackedNutrientKey[],
 ): TrackedNutrientKey[] {
   const nutrients = new Set(trackedNutrients);
-  if (day.entries.some(containsFormula)) nutrients.add('protein_equivalent_g');
+  const hasFormula = day.entries.some((entry) => containsMedicalFormula(entry.nutrients));
+  if (hasFormula) nutrients.add('protein_equivalent_g');
   return [...nutrients];
+}
+
+/** Returns the filled share of a bar, from 0 to 1; 0 when the total is not compared with a limit. */
+export function calculateProgressFraction({ total, limit, status }: NutrientProgress): number {
+  return limit && status ? calculateLimitFraction(total.knownAmount, limit) : 0;
 }

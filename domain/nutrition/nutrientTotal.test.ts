@@ -1,4 +1,5 @@
-import { buildEntry, buildNutrients } from '../diary/testing/diaryFactories.ts';
+import { buildNutrients } from '../foods/testing/foodFactories.ts';
+import { buildEntry } from '../diary/testing/diaryFactories.ts';
 import { isTotalUnknown, sumNutrient } from './nutrientTotal.ts';
 
 describe('sumNutrient', () => {

@@ -1,24 +1,10 @@
+import { buildNutrients } from '../../foods/testing/foodFactories.ts';
 import type { NutrientAmounts } from '../../nutrition/nutrients.ts';
 import type { LimitSet } from '../../profiles/limitSet.ts';
 import type { DaySummary } from '../daySummary.ts';
 import type { FoodEntry } from '../foodEntry.ts';
 
 /** Every nutrient that `amounts` omits is unknown. */
-export function buildNutrients(amounts: Partial<NutrientAmounts> = {}): NutrientAmounts {
-  return {
-    kcal: null,
-    protein_g: null,
-    phe_mg: null,
-    leu_mg: null,
-    ile_mg: null,
-    val_mg: null,
-    met_mg: null,
-    lys_mg: null,
-    tyr_mg: null,
-    ...amounts,
-  };
-}
-
 export function buildEntry(
   amounts: Partial<NutrientAmounts>,
   overrides: Partial<FoodEntry> = {},

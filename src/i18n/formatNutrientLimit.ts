@@ -1,0 +1,80 @@
+import type { NutrientProgress } from '../../domain/diary/nutrientProgress.ts';
+import { roundDown } from '../../domain/numbers/rounding.ts';
+import { toDisplayAmount } from '../../domain/nutrition/exchanges.ts';
+import type { TrackedNutrientKey } from '../../domain/nutrition/nutrients.ts';
+import type { Limit } from '../../domain/profiles/limitSet.ts';
+import type { ProfileUnits } from '../../domain/profiles/profile.ts';
+import { formatNumber } from './formatNumber';
+import {
+  formatDisplayAmount,
+  formatNutrientUnit,
+  formatTotalParts,
+  joinAmountParts,
+  type AmountParts,
+} from './formatNutrient';
+import { translate } from './translate';
+
+type BalanceKind = 'excess' | 'remaining' | 'shortfall';
+
+/** The difference between a total and one bound of its limit. */
+export type Balance = AmountParts & { kind: BalanceKind };
+
+const BALANCE_KINDS: readonly BalanceKind[] = ['excess', 'remaining', 'shortfall'];
+
+function formatBounds(
+  { min, max }: Limit,
+  nutrient: TrackedNutrientKey,
+  units: ProfileUnits,
+): string {
+  const bounds = [...new Set([min, max])]
+    .flatMap((bound) => bound ?? [])
+    .map((bound) => formatNumber(toDisplayAmount(bound, nutrient, units), 2));
+  return `${bounds.join('–')} ${formatNutrientUnit(nutrient, units)}`;
+}
+
+/** Returns "max 300 mg", "min 40 g PE", "350–500 mg", or "no limit" when `limit` is absent. */
+export function formatLimit(
+  limit: Limit | null | undefined,
+  nutrient: TrackedNutrientKey,
+  units: ProfileUnits,
+): string {
+  if (!limit) return translate('nutrition.noLimit');
+  const amount = formatBounds(limit, nutrient, units);
+  if (limit.min === null) return translate('nutrition.maximum', { amount });
+  return limit.max === null ? translate('nutrition.minimum', { amount }) : amount;
+}
+
+/** Returns "187 / 300 mg", or the total alone when it is not compared with a limit. */
+export function formatProgress(
+  { nutrient, total, limit, status }: NutrientProgress,
+  units: ProfileUnits,
+): string {
+  const parts = formatTotalParts(total, nutrient, units);
+  if (!limit || !status) return joinAmountParts(parts);
+  return `${joinAmountParts({ ...parts, unit: null })} / ${formatBounds(limit, nutrient, units)}`;
+}
+
+/**
+ * Returns the balances that apply, with that of the maximum first. `joinAmountParts` turns one into
+ * "113 mg left", "at most 113 mg left", "1.4 g over" or "20 g PE to reach".
+ */
+export function listBalances(
+  { nutrient, total, status }: NutrientProgress,
+  units: ProfileUnits,
+): Balance[] {
+  return BALANCE_KINDS.flatMap((kind) => {
+    const storedAmount = status?.[`${kind}Amount`] ?? null;
+    if (storedAmount === null) return [];
+
+    const displayAmount = toDisplayAmount(storedAmount, nutrient, units);
+    // A remaining amount is never overstated, and one that rounds down to 0 reads "<0.1".
+    const roundedAmount = kind === 'remaining' ? roundDown(displayAmount, 1) : displayAmount;
+    const qualifier = translate(kind === 'excess' ? 'nutrition.atLeast' : 'nutrition.atMost');
+    return {
+      kind,
+      qualifier: total.isIncomplete ? qualifier : null,
+      number: formatDisplayAmount(roundedAmount || displayAmount),
+      unit: `${formatNutrientUnit(nutrient, units)} ${translate(`nutrition.balances.${kind}`)}`,
+    };
+  });
+}
