@@ -1,0 +1,7 @@
+import type { SecureStore } from '../../../src/platform/secureStore/SecureStore';
+
+export const localStorageSecureStore: SecureStore = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  deleteItem: async (key) => localStorage.removeItem(key),
+};

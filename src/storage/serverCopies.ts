@@ -1,0 +1,49 @@
+import type { Transaction } from './localDatabase';
+import type { ServerCopy, ServerProfile, StoredCollection } from './recordTypes';
+import { getSortKey } from './sortKeys';
+
+// One statement per page: each call into the native module costs more than an inserted row.
+// "WHERE true" resolves the parsing ambiguity between a join's ON and ON CONFLICT.
+const UPSERT_RECORDS = `
+  INSERT INTO records (profile_id, collection, id, version, sort_date, sort_time, body)
+  SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
+  FROM json_each(?) WHERE true
+  ON CONFLICT DO UPDATE SET version = excluded.version, sort_date = excluded.sort_date,
+    sort_time = excluded.sort_time, body = excluded.body, is_unconfirmed = 0`;
+
+function serializeCopies(copies: readonly ServerCopy[]): string {
+  const rows = copies.map(({ collection, id, version, record }) => {
+    const { date, time } = getSortKey(collection, record);
+    return [collection, id, version, date, time, record && JSON.stringify(record)];
+  });
+  return JSON.stringify(rows);
+}
+
+export function toProfileCopy(profile: ServerProfile): ServerCopy {
+  return { collection: 'profiles', id: profile.id, version: profile.version, record: profile };
+}
+
+/** Stores each copy unless a higher version is stored. Returns the collections of `copies`. */
+export async function mergeServerCopies(
+  transaction: Transaction,
+  profileId: string,
+  copies: readonly ServerCopy[],
+): Promise<StoredCollection[]> {
+  await transaction.query(`${UPSERT_RECORDS} WHERE excluded.version >= records.version`, [
+    profileId,
+    serializeCopies(copies),
+  ]);
+  return [...new Set(copies.map(({ collection }) => collection))];
+}
+
+/**
+ * Stores the response to a push whatever its version: a profile that is created again after a
+ * database restore restarts its counter.
+ */
+export async function replaceServerCopy(
+  transaction: Transaction,
+  profileId: string,
+  copy: ServerCopy,
+): Promise<void> {
+  await transaction.query(UPSERT_RECORDS, [profileId, serializeCopies([copy])]);
+}
