@@ -3,7 +3,7 @@ import type { CustomFood } from './customFood.ts';
 import { LABEL_PROTEIN_ROUNDING_G } from './estimates.ts';
 import { containsMedicalFormula, type StoredNutrientKey } from './nutrientAmounts.ts';
 
-const PURE_FAT_KCAL_PER_100G = 902;
+export const PURE_FAT_KCAL_PER_100G = 902;
 /** A label rounds energy to the nearest 10 kcal a serving. */
 const LABEL_ENERGY_ROUNDING_KCAL = 5;
 

@@ -1,5 +1,6 @@
 import type { Dependencies } from './dependencies.ts';
 import type { Route } from './http/defineRoute.ts';
+import { createFoodRoutes } from './modules/foods/foods.routes.ts';
 import { createHealthRoutes } from './modules/health/health.routes.ts';
 import { createAuthRoutes } from './modules/auth/auth.routes.ts';
 import { createProfileRoutes } from './modules/profiles/profiles.routes.ts';
@@ -16,6 +17,7 @@ const ROUTE_FACTORIES: ((dependencies: Dependencies) => Route[])[] = [
   createInviteRoutes,
   createSyncRoutes,
   createRecordRoutes,
+  createFoodRoutes,
 ];
 
 export function createRoutes(dependencies: Dependencies): Route[] {

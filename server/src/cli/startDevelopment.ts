@@ -1,5 +1,6 @@
 import { createDatabaseIfMissing } from '../db/createDatabase.ts';
 import { migrateDatabase } from '../db/migrateDatabase.ts';
+import { importCatalog } from '../modules/foods/import/importCatalog.ts';
 import { serveUntilSignal } from '../server.ts';
 import { runCommand, withDependencies } from './runCommand.ts';
 
@@ -7,6 +8,7 @@ await runCommand(async (config) => {
   await createDatabaseIfMissing(config.DATABASE_URL);
   await withDependencies(config, async (dependencies) => {
     await migrateDatabase(dependencies.pool);
+    await importCatalog(dependencies, { writeLine: console.log });
     await serveUntilSignal(dependencies);
   });
 });

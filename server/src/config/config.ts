@@ -30,6 +30,15 @@ const configSchema = z
     CONTACT_EMAIL: z.email(),
     RESEARCH_EXPORT_DIRECTORY: z.string().optional(),
     FOOD_DATA_DIRECTORY: z.string().optional(),
+    FOOD_DOWNLOAD_TIMEOUT_MS: positiveInteger.default(4000),
+    SR_LEGACY_ARCHIVE_URL: z
+      .url({ protocol: /^https?$/ })
+      .default(
+        'https://fdc.nal.usda.gov/fdc-datasets/FoodData_Central_sr_legacy_food_csv_2018-04.zip',
+      ),
+    BLS_ARCHIVE_URL: z
+      .url({ protocol: /^https?$/ })
+      .default('https://blsdb.de/assets/uploads/BLS_4_0_2025_DE.zip'),
   })
   .refine((config) => config.NODE_ENV !== 'production' || config.SMTP_URL !== undefined, {
     path: ['SMTP_URL'],

@@ -1,0 +1,32 @@
+import { mentionsArtificialSweetener, mentionsAspartame } from './sweeteners.ts';
+
+describe('mentionsAspartame', () => {
+  it.each([
+    'Cola, with aspartame',
+    'WATER, SWEETENER (E951)',
+    'SORBITOL, E 962',
+    'PHENYLKETONURICS: CONTAINS PHENYLALANINE',
+  ])('is true for "%s"', (text) => {
+    expect(mentionsAspartame(text)).toBe(true);
+  });
+
+  it.each(['Aspartame-free cola', 'Cola without aspartame', 'Cola with sucralose'])(
+    'is false for "%s"',
+    (text) => {
+      expect(mentionsAspartame(text)).toBe(false);
+    },
+  );
+});
+
+describe('mentionsArtificialSweetener', () => {
+  it.each(['Cola with artificial sweeteners', 'Fruit gum sugar-free', 'WATER, SUCRALOSE'])(
+    'is true for "%s"',
+    (text) => {
+      expect(mentionsArtificialSweetener(text)).toBe(true);
+    },
+  );
+
+  it.each(['Sweetener, syrup, agave', 'Applesauce, sweetened'])('is false for "%s"', (text) => {
+    expect(mentionsArtificialSweetener(text)).toBe(false);
+  });
+});

@@ -1,0 +1,19 @@
+const ASPARTAME_PATTERN = /aspartam|nutrasweet|\be ?(951|962)\b|phenylketonurics/i;
+const NEGATED_ASPARTAME_PATTERN = /\b(no|without|free (of|from)) aspartame|aspartame[- ]free/gi;
+const NAMED_SWEETENER_PATTERN = /sucralose|acesulfame|saccharin|cyclamate|neotame|advantame/i;
+const UNNAMED_SWEETENER_PATTERN =
+  /(artificial|low.calorie) sweetener|artificially sweetened|sugar.?(free|less)|\bdiet(etic)?\b|carbonated.*low calorie/i;
+
+/** `text` is a food's name or ingredient list. E962 is a salt of aspartame. */
+export function mentionsAspartame(text: string): boolean {
+  return ASPARTAME_PATTERN.test(text.replace(NEGATED_ASPARTAME_PATTERN, ''));
+}
+
+/** True when `text` indicates an artificial sweetener, which can be or accompany aspartame. */
+export function mentionsArtificialSweetener(text: string): boolean {
+  return (
+    mentionsAspartame(text) ||
+    NAMED_SWEETENER_PATTERN.test(text) ||
+    UNNAMED_SWEETENER_PATTERN.test(text)
+  );
+}

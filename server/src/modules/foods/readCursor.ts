@@ -1,0 +1,18 @@
+import type { QueryResultRow } from 'pg';
+import type { Queryable } from '../../db/pool.ts';
+
+const FETCH_ROW_COUNT = 2000;
+
+/** Streams the rows of `query` in batches. `transaction` can run other statements between them. */
+export async function* readCursor<Row extends QueryResultRow>(
+  transaction: Queryable,
+  query: string,
+): AsyncGenerator<Row[]> {
+  await transaction.query(`DECLARE row_cursor NO SCROLL CURSOR FOR ${query}`);
+  for (;;) {
+    const { rows } = await transaction.query<Row>(`FETCH ${FETCH_ROW_COUNT} FROM row_cursor`);
+    if (rows.length === 0) break;
+    yield rows;
+  }
+  await transaction.query('CLOSE row_cursor');
+}

@@ -1,0 +1,117 @@
+import { stemSearchWord } from '../../../../../domain/foods/searchText.ts';
+import { calculateEditDistance, canBeWithinDistance, createLetterBits } from './editDistance.ts';
+
+const PREFIX_PENALTY = 3;
+/** For a completion of what is already a word: "pea" means peas before peaches. */
+const COMPLETE_WORD_PREFIX_PENALTY = 60;
+const TYPO_PENALTY = 8;
+const RARE_TERM_PENALTY = 12;
+const MAX_COMPLETION_COUNT = 20;
+const MIN_LENGTH_FOR_ONE_TYPO = 4;
+const MIN_LENGTH_FOR_TWO_TYPOS = 6;
+
+/** The foods in which a term has the same weight. */
+type PostingList = {
+  credit: number;
+  isHeadNoun: boolean;
+  isBranded: boolean;
+  foodIndexes: number[];
+};
+
+/** A stem, and the foods that contain it. */
+export type Term = { postingLists: PostingList[]; genericFoodCount: number };
+export type TermMatch = { term: Term; penalty: number };
+
+type Entry = { word: string; letterBits: number; term: Term };
+
+export type Vocabulary = {
+  termsByStem: Map<string, Term>;
+  /** Each list is sorted by word. */
+  genericEntries: Entry[];
+  brandedEntries: Entry[];
+};
+
+export function createVocabulary(
+  termsByStem: Map<string, Term>,
+  termsByWord: Map<string, Term>,
+): Vocabulary {
+  const entries = [...termsByWord]
+    .map(([word, term]) => ({ word, term, letterBits: createLetterBits(word) }))
+    .sort((first, second) => (first.word < second.word ? -1 : 1));
+  return {
+    termsByStem,
+    genericEntries: entries.filter(({ term }) => term.genericFoodCount > 0),
+    brandedEntries: entries.filter(({ term }) => term.genericFoodCount === 0),
+  };
+}
+
+function findInsertionIndex(entries: Entry[], word: string): number {
+  let [low, high] = [0, entries.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((entries[middle]?.word ?? word) < word) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function findCompletions(entries: Entry[], prefix: string): Term[] {
+  return entries
+    .slice(findInsertionIndex(entries, prefix), findInsertionIndex(entries, `${prefix}\uffff`))
+    .map(({ term }) => term);
+}
+
+/** Returns the terms that are the fewest edits away from `word`. */
+function findCorrections(entries: Entry[], word: string): Term[] {
+  if (word.length < MIN_LENGTH_FOR_ONE_TYPO) return [];
+  const maxDistance = word.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
+  const letterBits = createLetterBits(word);
+  const candidates = entries
+    .filter(
+      (entry) =>
+        canBeWithinDistance(letterBits, entry.letterBits, maxDistance) &&
+        Math.abs(entry.word.length - word.length) <= maxDistance,
+    )
+    .map((entry) => ({ term: entry.term, distance: calculateEditDistance(word, entry.word) }));
+  const minDistance = Math.min(maxDistance, ...candidates.map(({ distance }) => distance));
+  return candidates.filter(({ distance }) => distance === minDistance).map(({ term }) => term);
+}
+
+/** Keeps the most frequent `terms`. A rare term is the less probable meaning of an inexact word. */
+function createInexactMatches(terms: Term[], penalty: number): TermMatch[] {
+  return [...new Set(terms)]
+    .sort((first, second) => second.genericFoodCount - first.genericFoodCount)
+    .slice(0, MAX_COMPLETION_COUNT)
+    .map((term) => ({
+      term,
+      penalty: penalty + Math.round(RARE_TERM_PENALTY / Math.sqrt(term.genericFoodCount + 1)),
+    }));
+}
+
+/** Returns the terms that a typed `word` can mean, best first: exact, completed, then corrected. */
+export function resolveWord(vocabulary: Vocabulary, word: string): TermMatch[] {
+  const { termsByStem, genericEntries, brandedEntries } = vocabulary;
+  const exactTerm = termsByStem.get(stemSearchWord(word));
+  const genericCompletions = findCompletions(genericEntries, word);
+  const completions =
+    genericCompletions.length >= MAX_COMPLETION_COUNT
+      ? genericCompletions
+      : [...genericCompletions, ...findCompletions(brandedEntries, word)];
+  const isGenericWord = Boolean(exactTerm?.genericFoodCount);
+  const matches = [
+    ...(exactTerm ? [{ term: exactTerm, penalty: 0 }] : []),
+    ...createInexactMatches(
+      completions.filter((term) => term !== exactTerm),
+      isGenericWord ? COMPLETE_WORD_PREFIX_PENALTY : PREFIX_PENALTY,
+    ),
+  ];
+  // Labels contain misspellings too, so a match among branded foods does not rule out a typo.
+  if (isGenericWord || genericCompletions.length > 0) return matches;
+
+  const corrections = findCorrections(genericEntries, word);
+  if (matches.length > 0) {
+    return [...matches, ...createInexactMatches(corrections, COMPLETE_WORD_PREFIX_PENALTY)];
+  }
+  const terms = corrections.length > 0 ? corrections : findCorrections(brandedEntries, word);
+  return createInexactMatches(terms, TYPO_PENALTY);
+}
