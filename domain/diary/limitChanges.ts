@@ -1,19 +1,14 @@
-import type { Instant, LocalDate } from '../dates/dateTypes.ts';
+import type { LocalDate } from '../dates/dateTypes.ts';
 import { addDays } from '../dates/localDate.ts';
 import { TRACKED_NUTRIENT_KEYS, type TrackedNutrientKey } from '../nutrition/nutrients.ts';
 import { findLimitSetOnDate, type LimitSet } from '../profiles/limitSet.ts';
-import type { SyncedRecord } from '../records/collections.ts';
 
-export type LimitChange = {
-  /** Differs for each edit of the record, so that a later edit is announced again. */
-  key: string;
-  limitSet: SyncedRecord<'limit-sets'>;
+export type LimitChange<Stored extends LimitSet = LimitSet> = {
+  limitSet: Stored;
   previousLimitSet: LimitSet | null;
   /** Empty when an edit made `limitSet` equal to `previousLimitSet` again. */
   changedNutrients: TrackedNutrientKey[];
 };
-
-type Viewer = { userId: string; addedAt: Instant };
 
 function isLimitChanged(
   nutrient: TrackedNutrientKey,
@@ -26,30 +21,26 @@ function isLimitChanged(
   return nutrient === 'protein_g' && next.proteinBasis !== (previous?.proteinBasis ?? null);
 }
 
-/** Returns the current and upcoming limit sets that another member wrote after `viewer` joined. */
-export function listLimitChangesByOthers(
-  limitSets: readonly SyncedRecord<'limit-sets'>[],
-  viewer: Viewer,
+/** Compares `limitSet` with the set of `limitSets` that was in force on the day before it. */
+export function getLimitChange<Stored extends LimitSet>(
+  limitSet: Stored,
+  limitSets: readonly LimitSet[],
+): LimitChange<Stored> {
+  const previousDate = addDays(limitSet.effectiveFrom, -1);
+  const previousLimitSet = findLimitSetOnDate(limitSets, previousDate) ?? null;
+  const changedNutrients = TRACKED_NUTRIENT_KEYS.filter((nutrient) =>
+    isLimitChanged(nutrient, limitSet, previousLimitSet),
+  );
+  return { limitSet, previousLimitSet, changedNutrients };
+}
+
+/** Returns the changes made by the limit set in force on `today` and by upcoming ones. */
+export function listCurrentLimitChanges<Stored extends LimitSet>(
+  limitSets: readonly Stored[],
   today: LocalDate,
-): LimitChange[] {
+): LimitChange<Stored>[] {
   const currentFrom = findLimitSetOnDate(limitSets, today)?.effectiveFrom ?? today;
   return limitSets
-    .filter(
-      (limitSet) =>
-        limitSet.effectiveFrom >= currentFrom &&
-        limitSet.updatedByUserId !== viewer.userId &&
-        limitSet.updatedAt >= viewer.addedAt,
-    )
-    .map((limitSet) => {
-      const previousLimitSet =
-        findLimitSetOnDate(limitSets, addDays(limitSet.effectiveFrom, -1)) ?? null;
-      return {
-        key: `${limitSet.id}/${limitSet.updatedAt}`,
-        limitSet,
-        previousLimitSet,
-        changedNutrients: TRACKED_NUTRIENT_KEYS.filter((nutrient) =>
-          isLimitChanged(nutrient, limitSet, previousLimitSet),
-        ),
-      };
-    });
+    .filter((limitSet) => limitSet.effectiveFrom >= currentFrom)
+    .map((limitSet) => getLimitChange(limitSet, limitSets));
 }

@@ -2,7 +2,7 @@ import type { NutrientProgress } from '../../domain/diary/nutrientProgress.ts';
 import { roundDown } from '../../domain/numbers/rounding.ts';
 import { toDisplayAmount } from '../../domain/nutrition/exchanges.ts';
 import type { TrackedNutrientKey } from '../../domain/nutrition/nutrients.ts';
-import type { Limit } from '../../domain/profiles/limitSet.ts';
+import type { Limit, LimitSet } from '../../domain/profiles/limitSet.ts';
 import type { ProfileUnits } from '../../domain/profiles/profile.ts';
 import { formatNumber } from './formatNumber';
 import {
@@ -77,4 +77,13 @@ export function listBalances(
       unit: `${formatNutrientUnit(nutrient, units)} ${translate(`nutrition.balances.${kind}`)}`,
     };
   });
+}
+
+/** Returns "food only" or "food plus formula" for a protein limit, and null for any other. */
+export function formatProteinBasis(
+  nutrient: TrackedNutrientKey,
+  limitSet: LimitSet | null,
+): string | null {
+  if (nutrient !== 'protein_g' || !limitSet?.proteinBasis) return null;
+  return translate(`nutrition.proteinBases.${limitSet.proteinBasis}`);
 }

@@ -1,1 +1,98 @@
-export const today = {};
+export const today = {
+  header: {
+    switchProfile: '%{name}, switch profile',
+    timeline: 'Timeline',
+    chooseDay: 'Choose a day',
+    conditions: { PKU: 'PKU', MSUD: 'MSUD', HCU: 'HCU', TYR: 'Tyrosinemia', OA: 'OA', UCD: 'UCD' },
+  },
+  week: {
+    label: 'Days',
+    nothingLogged: 'nothing logged',
+    previous: 'Previous week',
+    next: 'Next week',
+    backToToday: 'Back to today',
+  },
+  summary: {
+    synced: 'Synced %{time}',
+    soFar: '%{unit} so far',
+    inTotal: '%{unit} in total',
+    showFoods: 'Shows the foods that contributed most',
+    uncounted: 'Not counted: %{amounts}',
+    estimates: 'Totals include estimates from protein',
+    incompleteFoods: {
+      one: '1 food has unknown values',
+      other: '%{count} foods have unknown values',
+    },
+    review: 'Review',
+    noLimit: 'Add the daily limit from your clinic to see what’s left.',
+    setLimit: 'Set a limit',
+  },
+  firstSync: {
+    title: 'Getting %{name}’s diary',
+    message: 'Totals appear once it is all on this phone. You can log in the meantime.',
+    interruptedTitle: '%{name}’s diary isn’t on this phone yet',
+    interruptedMessage: 'Totals appear after the first sync. Anything you log now is kept.',
+  },
+  quickActions: { food: 'Food', mood: 'Mood/Symptom', medication: 'Medication' },
+  empty: {
+    today: 'Nothing logged today',
+    pastDay: 'Nothing logged on this day',
+    message: 'Add a food to start the day’s count.',
+    copyMessage: 'Add a food, or start from yesterday’s %{meal}.',
+    addFood: 'Add a food',
+    copyMeal: 'Copy yesterday’s %{meal}',
+    copyDay: 'Copy all of yesterday',
+  },
+  entry: { author: 'by %{name}', othersUnknown: 'others unknown' },
+  meal: {
+    options: '%{meal} options',
+    addFood: 'Add a food',
+    copy: 'Copy this meal',
+    delete: 'Delete this meal',
+  },
+  deleted: { one: '%{name} deleted', other: '%{count} foods deleted' },
+  copy: {
+    date: 'Copy to',
+    submit: { one: 'Copy 1 food', other: 'Copy %{count} foods' },
+    done: { one: '1 food copied', other: '%{count} foods copied' },
+  },
+  contributors: {
+    title: 'Foods that contributed most',
+    none: 'No counted food has added to this total.',
+    changeLimit: 'Change limits',
+    entryCount: '%{entryCount} times',
+  },
+  review: {
+    title: 'Unknown values',
+    message:
+      'These foods aren’t fully in the totals, so the real amounts may be higher. Open one to change it or to use an estimate.',
+    unknownNutrients: 'Unknown: %{names}',
+  },
+  day: {
+    mark: 'Mark this day',
+    markDescription: 'As a sick day, or not fully logged',
+    copy: 'Copy this day',
+    statusDescriptions: {
+      sick: 'Follow your clinic’s plan. Totals aren’t compared with the usual limits.',
+      notFullyLogged: 'Some food is missing, so totals aren’t compared with the usual limits.',
+    },
+    ordinary: 'Ordinary day',
+    ordinaryDescription: 'Totals are compared with the usual limits.',
+    removeMark: 'Remove this mark',
+  },
+  emergency: {
+    title: 'Emergency card',
+    description: 'Sick-day plan and who to call',
+    empty:
+      'Add your clinic’s sick-day plan and phone numbers, so they are here when you need them.',
+    open: 'Open the card',
+    create: 'Fill in the card',
+  },
+  unknownMember: 'Someone on the care team',
+  limitChange: {
+    title: '%{name} changed the daily limits.',
+    message: 'From %{date}: %{changes}.',
+    change: '%{name} %{limit} (was %{previousLimit})',
+    current: '%{name} %{limit}',
+  },
+};
