@@ -34,3 +34,14 @@ export async function listRecords<Name extends CollectionName>(
   const path = `/profiles/${profileId}/${collection}`;
   return (await sendRequest<{ items: SyncedRecord<Name>[] }>(member, 'GET', path)).items;
 }
+
+/** Reads the changes feed from `cursor` to its end, and returns the last cursor. */
+export async function pullToEnd(
+  member: ApiCaller,
+  profileId: string,
+  cursor = '',
+): Promise<string> {
+  const path = `/profiles/${profileId}/changes?cursor=${cursor}`;
+  const page = await sendRequest<{ cursor: string; hasMore: boolean }>(member, 'GET', path);
+  return page.hasMore ? pullToEnd(member, profileId, page.cursor) : page.cursor;
+}
