@@ -77,9 +77,10 @@ export async function getCatalogVersion(database: Queryable): Promise<number> {
   return rows[0]?.version ?? 0;
 }
 
-/** Passes every food to `visitFood`, without holding the table in memory. */
+/** Passes every food of one `kind` to `visitFood`, without holding the table in memory. */
 export async function scanSearchableFoods(
   pool: Pool,
+  kind: 'generic' | 'branded',
   visitFood: (food: SearchableFood) => void,
 ): Promise<void> {
   const knownNutrientBits = NUTRIENT_KEYS.map(
@@ -89,7 +90,8 @@ export async function scanSearchableFoods(
                    alternative_names AS "alternativeNames", is_common AS "isCommon",
                    jsonb_array_length(servings) AS "servingCount",
                    ${knownNutrientBits.join(' | ')} AS "knownNutrientBits"
-                 FROM foods ORDER BY search_key`;
+                 FROM foods WHERE dataset ${kind === 'branded' ? '=' : '<>'} 'usdaBranded'
+                 ORDER BY search_key`;
   await withTransaction(pool, async (transaction) => {
     for await (const foods of readCursor<SearchableFood>(transaction, query))
       foods.forEach(visitFood);

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { Pool } from 'pg';
 import type { CatalogFood } from '../../../../domain/foods/food.ts';
 import { findFoodsBy, getCatalogVersion, scanSearchableFoods } from './foods.repository.ts';
@@ -5,33 +6,44 @@ import { rankFoods, type SearchRequest } from './search/rankFoods.ts';
 import { createIndexBuilder, type SearchIndex } from './search/searchIndex.ts';
 
 const VERSION_CHECK_INTERVAL_MS = 1000;
-
-type VersionedIndex = { version: number; index: SearchIndex };
-
-async function refreshIndex(pool: Pool, current?: VersionedIndex): Promise<VersionedIndex> {
-  const version = await getCatalogVersion(pool);
-  if (version === current?.version) return current;
-  const builder = createIndexBuilder();
-  await scanSearchableFoods(pool, builder.addFood);
-  return { version, index: builder.buildIndex() };
-}
+/** After this time, searches use the previous index while a large catalog is still loading. */
+const REBUILD_WAIT_TIMEOUT_MS = 3000;
 
 /**
  * Returns a search function. It ranks in an index that this process derives from the `foods` table
  * and rebuilds after an import, and reads the matching rows from the table.
  */
 export function createFoodSearch(pool: Pool): (request: SearchRequest) => Promise<CatalogFood[]> {
-  let current: VersionedIndex | undefined;
-  let pendingRefresh: Promise<VersionedIndex> | undefined;
+  let index: SearchIndex | undefined;
+  let indexedVersion: number | undefined;
+  let refresh: { completion: Promise<SearchIndex>; wait: Promise<unknown> } | undefined;
   let lastCheckTime = 0;
 
+  async function refreshIndex(): Promise<SearchIndex> {
+    const version = await getCatalogVersion(pool);
+    if (index && version === indexedVersion) return index;
+    const builder = createIndexBuilder();
+    await scanSearchableFoods(pool, 'generic', builder.addFood);
+    index ??= builder.buildIndex();
+    await scanSearchableFoods(pool, 'branded', builder.addFood);
+    [index, indexedVersion] = [builder.buildIndex(), version];
+    return index;
+  }
+
+  function startRefresh(): NonNullable<typeof refresh> {
+    const completion = refreshIndex().finally(() => {
+      [refresh, lastCheckTime] = [undefined, performance.now()];
+    });
+    const timeout = setTimeout(REBUILD_WAIT_TIMEOUT_MS, undefined, { ref: false });
+    return { completion, wait: Promise.race([completion, timeout]) };
+  }
+
   async function getIndex(): Promise<SearchIndex> {
-    if (!current || performance.now() - lastCheckTime >= VERSION_CHECK_INTERVAL_MS) {
-      pendingRefresh ??= refreshIndex(pool, current).finally(() => (pendingRefresh = undefined));
-      current = await pendingRefresh;
-      lastCheckTime = performance.now();
-    }
-    return current.index;
+    const isCheckDue = performance.now() - lastCheckTime >= VERSION_CHECK_INTERVAL_MS;
+    if (index && !refresh && !isCheckDue) return index;
+    const { completion, wait } = (refresh ??= startRefresh());
+    await wait;
+    return index ?? completion;
   }
 
   return async (request) => findFoodsBy(pool, 'search_key', rankFoods(await getIndex(), request));

@@ -1,7 +1,8 @@
 import type { CatalogDataset, CatalogFood } from '../../../../../domain/foods/food.ts';
-import { createWords, weighNameWords, type WeightedWord } from './nameWords.ts';
+import { weighNameWords } from './nameWords.ts';
 import { listSynonymWords } from './synonyms.ts';
 import { createVocabulary, type Term, type Vocabulary } from './vocabulary.ts';
+import { createWords, type WeightedWord } from './weightedWord.ts';
 
 /** BLS values are often calculated and its foods have no servings, so USDA ranks first. */
 const DATASET_PENALTIES: Record<CatalogDataset, number> = {
@@ -33,18 +34,24 @@ export type SearchIndex = {
   penalties: Int16Array;
 };
 
+/** An index ignores the foods that are added after `buildIndex` has returned it. */
 type IndexBuilder = { addFood: (food: SearchableFood) => void; buildIndex: () => SearchIndex };
 
-/** Returns one word per stem. The name's own words take precedence. */
+/** Returns one word per stem. A repeated word counts once, at its highest credit. */
 function listFoodWords(food: SearchableFood): WeightedWord[] {
   const nameWords = weighNameWords(food.name, food.foodGroup);
-  const words = [
-    ...nameWords,
-    ...listSynonymWords(nameWords),
-    ...createWords(food.alternativeNames ?? '', 0, ALTERNATIVE_NAME_CREDIT),
-    ...createWords(food.brand ?? '', 0),
-  ];
-  return words.filter(({ stem }, index) => words.findIndex((word) => word.stem === stem) === index);
+  const otherWords = listSynonymWords(nameWords).concat(
+    createWords(food.alternativeNames, 0, ALTERNATIVE_NAME_CREDIT),
+    createWords(food.brand, 0),
+  );
+  const wordsByStem = new Map<string, WeightedWord>();
+  for (const word of nameWords.concat(otherWords)) {
+    const keptWord = wordsByStem.get(word.stem);
+    if (!keptWord) wordsByStem.set(word.stem, word);
+    else if (word.credit > keptWord.credit)
+      wordsByStem.set(word.stem, { ...word, cost: Math.max(word.cost, keptWord.cost) });
+  }
+  return [...wordsByStem.values()];
 }
 
 /** USDA weighs more household measures for the foods that people eat most. */

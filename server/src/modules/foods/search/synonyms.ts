@@ -1,24 +1,24 @@
-import { splitSearchWords, stemSearchWord } from '../../../../../domain/foods/searchText.ts';
-import type { WeightedWord } from './nameWords.ts';
-import { EQUIVALENT_PHRASES, ONE_WAY_PHRASES } from './synonymPhrases.ts';
+import { createWords, type WeightedWord } from './weightedWord.ts';
+import { EQUIVALENT_PHRASES, EVERYDAY_NAMES } from './synonymPhrases.ts';
 
 /** Ranks a name that has the typed word above one that has its synonym. */
 const SYNONYM_PENALTY = 2;
 
-type SynonymRule = { stems: string[]; synonyms: string[][] };
+type SynonymRule = { stems: string[]; isContiguous: boolean; synonyms: WeightedWord[][] };
 
-function createRule(phrase: string, synonyms: string): SynonymRule {
+function createRule(phrase: string, synonyms: string, isContiguous: boolean): SynonymRule {
   return {
-    stems: splitSearchWords(phrase).map(stemSearchWord),
-    synonyms: synonyms.split(',').map(splitSearchWords),
+    stems: createWords(phrase, 0).map(({ stem }) => stem),
+    isContiguous,
+    synonyms: synonyms.split(',').map((synonym) => createWords(synonym, 0)),
   };
 }
 
 const RULES = [
   ...EQUIVALENT_PHRASES.flatMap((group) =>
-    group.split(',').map((phrase) => createRule(phrase, group)),
+    group.split(',').map((phrase) => createRule(phrase, group, true)),
   ),
-  ...Object.entries(ONE_WAY_PHRASES).map(([phrase, synonyms]) => createRule(phrase, synonyms)),
+  ...Object.entries(EVERYDAY_NAMES).map(([words, synonyms]) => createRule(words, synonyms, false)),
 ];
 
 const RULES_BY_FIRST_STEM = new Map<string | undefined, SynonymRule[]>();
@@ -28,26 +28,39 @@ for (const rule of RULES) {
 }
 
 /** Shares the credit of the `phrase` words that `synonym` replaces among the words that it adds. */
-function weighSynonym(phrase: WeightedWord[], synonym: string[]): WeightedWord[] {
-  const words = synonym.map((text) => ({ text, stem: stemSearchWord(text) }));
-  const addedWords = words.filter(({ stem }) => !phrase.some((word) => word.stem === stem));
-  const replacedWords = phrase.filter(({ stem }) => !words.some((word) => word.stem === stem));
+function weighSynonym(phrase: WeightedWord[], synonym: WeightedWord[]): WeightedWord[] {
+  const addedWords = synonym.filter(({ stem }) => !phrase.some((word) => word.stem === stem));
+  const replacedWords = phrase.filter(({ stem }) => !synonym.some((word) => word.stem === stem));
   const totalCredit = replacedWords.reduce((sum, word) => sum + word.credit, 0) - SYNONYM_PENALTY;
   return addedWords.map((word) => ({
     ...word,
-    cost: 0,
     credit: Math.floor(totalCredit / addedWords.length),
-    isHeadNoun: word === words.at(-1) && replacedWords.some(({ isHeadNoun }) => isHeadNoun),
+    isHeadNoun: word === synonym.at(-1) && replacedWords.some(({ isHeadNoun }) => isHeadNoun),
   }));
+}
+
+function findPhrase(
+  nameWords: WeightedWord[],
+  rule: SynonymRule,
+  startIndex: number,
+): WeightedWord[] {
+  return rule.stems.flatMap((stem, offset) => {
+    const word = rule.isContiguous
+      ? nameWords[startIndex + offset]
+      : nameWords.find((other) => other.stem === stem);
+    return word?.stem === stem ? [word] : [];
+  });
 }
 
 /** Returns the words of the other names that the phrases in `nameWords` have. */
 export function listSynonymWords(nameWords: WeightedWord[]): WeightedWord[] {
-  return nameWords.flatMap(({ stem }, startIndex) =>
-    (RULES_BY_FIRST_STEM.get(stem) ?? []).flatMap(({ stems, synonyms }) => {
-      const phrase = nameWords.slice(startIndex, startIndex + stems.length);
-      const isMatch = stems.every((ruleStem, index) => phrase[index]?.stem === ruleStem);
-      return isMatch ? synonyms.flatMap((synonym) => weighSynonym(phrase, synonym)) : [];
-    }),
-  );
+  const synonymWords: WeightedWord[] = [];
+  nameWords.forEach(({ stem }, startIndex) => {
+    for (const rule of RULES_BY_FIRST_STEM.get(stem) ?? []) {
+      const phrase = findPhrase(nameWords, rule, startIndex);
+      if (phrase.length < rule.stems.length) continue;
+      synonymWords.push(...rule.synonyms.flatMap((synonym) => weighSynonym(phrase, synonym)));
+    }
+  });
+  return synonymWords.sort((first, second) => second.credit - first.credit);
 }

@@ -72,7 +72,13 @@ function findCorrections(entries: Entry[], word: string): Term[] {
         canBeWithinDistance(letterBits, entry.letterBits, maxDistance) &&
         Math.abs(entry.word.length - word.length) <= maxDistance,
     )
-    .map((entry) => ({ term: entry.term, distance: calculateEditDistance(word, entry.word) }));
+    .map((entry) => ({
+      term: entry.term,
+      hasSameInitial: entry.word[0] === word[0],
+      distance: calculateEditDistance(word, entry.word),
+    }))
+    // People rarely mistype the first letter, so a change to it is accepted only on its own.
+    .filter(({ distance, hasSameInitial }) => hasSameInitial || distance === 1);
   const minDistance = Math.min(maxDistance, ...candidates.map(({ distance }) => distance));
   return candidates.filter(({ distance }) => distance === minDistance).map(({ term }) => term);
 }

@@ -9,23 +9,42 @@ export const STOP_WORDS = createStemSet('a an and or of the to for by as n');
 /** The words after one of these describe what accompanies the food. */
 export const PREPOSITIONS = createStemSet('with without in from on made');
 
+/** The words after one of these name what the food lacks. */
+export const NEGATIONS = createStemSet('without no not');
+
 /** People add these to a query without meaning a different food. */
 export const OPTIONAL_QUERY_WORDS = createStemSet(`
-  fresh plain organic natural regular homemade ripe raw cooked boiled steamed sliced slice chopped
-  diced grated piece small medium large cup glass bowl with in on`);
+  fresh plain organic natural regular homemade ripe raw cooked boiled steamed sliced chopped diced
+  grated slice piece fillet small medium large cup glass bowl with in on`);
+
+/** Single out the standard product among its variants. */
+export const STANDARD_WORDS = createStemSet(
+  'plain regular original whole ripe all purpose enriched',
+);
 
 /** Describe the ordinary form of a food. */
 export const NEUTRAL_WORDS = createStemSet(`
-  fresh whole plain regular common all type variety commercial commercially prepared species class
-  year round average ripe mature fluid milkfat added vitamin d enriched pasteurised drained solid
-  includes flesh broiler fryer only separable trimmed grade composite retail cut tap table generic
-  ready serve eat heat moist domesticated kernel granulated salted infusion brewed unheated`);
+  fresh common type variety commercial commercially prepared
+  species class year round average mature fluid milkfat added vitamin d pasteurised
+  drained solid includes flesh broiler fryer only separable trimmed grade composite retail cut tap
+  table generic ready serve heat moist domesticated kernel granulated salted infusion brewed
+  unheated unfortified seedless equal volume popped`);
 
 /** Distinguish equally ordinary variants of a food. */
 export const VARIANT_WORDS = createStemSet(`
   white red green yellow brown black sweet summer winter long grain wheat skin peel peeled unpeeled
   salt lean fat meat reduced lowfat nonfat skim skimmed semi unenriched unsweetened unsalted smooth
-  style seed ground sliced chopped bottled drinking cooking fortified min max matter atlantic`);
+  style seed ground sliced chopped bottled drinking cooking fortified min max matter atlantic home
+  recipe mixed firm bleached light water strained junior toddler air`);
+
+/** After a food's name, one of these makes it another food: "Lemon peel", "Beet greens". */
+export const PART_WORDS = createStemSet('peel skin seed leaves greens fat salt water wheat');
+
+/** The kinds that most households buy. They decide the order for a wide query such as "cheese". */
+export const EVERYDAY_WORDS = createStemSet(`
+  apple orange strawberry grape tomato potato vegetable olive canola sunflower vanilla chocolate
+  butter cheddar mozzarella parmesan swiss cheese chicken beef pork breast cod salmon tuna almond
+  cashew kidney pinto wheat corn oat rice iceberg romaine cantaloupe butternut`);
 
 export const COOKING_WORDS = createStemSet(`
   cooked boiled baked roasted steamed grilled broiled braised stewed poached simmered microwaved`);
@@ -36,13 +55,25 @@ export const PRESERVATION_WORDS = createStemSet(`
 /** Mark a form, a part or a market that few people mean unless they type it. */
 export const UNCOMMON_WORDS = createStemSet(`
   powder powdered dehydrated concentrate condensed evaporated imitation substitute alternative
-  meatless mix dough instant industrial candied sprouted leaves babyfood infant toddler junior
-  strained restaurant school alaska native navajo apache hopi shoshone indian imported zealand
-  australian giblet liver heart kidney gizzard brain tongue feet neck back tail stomach lung spleen
-  mechanically overripe`);
+  meatless mix dough instant industrial candied sprouted babyfood
+  restaurant school alaska native navajo apache hopi shoshone imported zealand australian giblet
+  liver heart gizzard brain tongue feet neck back tail stomach lung spleen mechanically dietary`);
 
-export const RAW_STEM = 'raw';
+/** These words stop mattering once a name says "prepared with" water or milk. */
+export const UNPREPARED_FORM_WORDS = createStemSet('powder concentrate condensed mix dry frozen');
 
-/** USDA starts many names with one of these categories, and names the food after it. */
-export const CATEGORY_PATTERN =
-  /^(nuts|seeds|fish|crustaceans|mollusks|spices|melons|squash(, (summer|winter))?|cheese|(alcoholic |carbonated )?beverages?(, carbonated)?|cereals( ready-to-eat)?|candies|snacks|sweeteners?|desserts|game meat|leavening agents|fast foods?|salad dressing),/i;
+/** Notes in parentheses, and fixed USDA phrases that say nothing about how plain a food is. */
+export const NOTE_PATTERN =
+  /\([^)]*\)|\d+ grams protein.*|calcium sulfate.*|dry heat|salad or cooking|canned or bottled|ready.to.(bake or -fry|drink|serve|heat|feed)/gi;
+
+/** A segment of a name that leaves only a trimming of the food: "Chicken, skin only". */
+export const TRIMMING_PATTERN =
+  /^\s*(skin|skin only|(separable |external |seam )?fat( only)?)\s*$/i;
+
+/** USDA starts many names with a category that people do not say: "Nuts, almonds". */
+export const IMPLIED_CATEGORY_PATTERN =
+  /^(nuts|seeds|fish|crustaceans|mollusks|spices|melons|beverages(?!, carbonated)|snacks|sweeteners?|desserts|game meat|leavening agents|pork, cured),/i;
+
+/** A category that can change the meaning of the word after it: "Cheese, cream". */
+export const DEFINING_CATEGORY_PATTERN =
+  /^(squash(, (summer|winter))?|cheese|(alcoholic|carbonated) beverages?|beverages, carbonated|cereals( ready-to-eat)?|candies|fast foods?|salad dressing),/i;
