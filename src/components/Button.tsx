@@ -17,6 +17,8 @@ type ButtonProps = {
   icon?: IconName;
   isCompact?: boolean;
   isDisabled?: boolean;
+  /** Shows progress for work that `onPress` does not return as a promise. */
+  isBusy?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 };
@@ -36,12 +38,14 @@ export function Button({
   icon,
   isCompact = variant === 'link' || variant === 'dangerLink',
   isDisabled = false,
+  isBusy = false,
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { handlePress, isRunning } = usePressHandler(onPress);
+  const showsProgress = isRunning || isBusy;
   const color = LABEL_COLORS[variant];
 
   return (
@@ -49,11 +53,11 @@ export function Button({
       onPress={handlePress}
       disabled={isDisabled}
       aria-label={accessibilityLabel}
-      aria-busy={isRunning}
+      aria-busy={showsProgress}
       style={[styles.button, isCompact && styles.compact, styles[variant], style]}
     >
-      {isRunning && <ActivityIndicator color={colors[color]} size="small" aria-hidden />}
-      {icon && !isRunning && <Icon name={icon} size={18} color={color} />}
+      {showsProgress && <ActivityIndicator color={colors[color]} size="small" aria-hidden />}
+      {icon && !showsProgress && <Icon name={icon} size={18} color={color} />}
       <AppText variant={isCompact ? 'bodyStrong' : 'header'} color={color} align="center">
         {label}
       </AppText>

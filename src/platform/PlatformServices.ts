@@ -1,12 +1,14 @@
 import { createContext, useContext } from 'react';
+import type { DataServices } from '../services/session/sessionTypes';
+import type { BarcodeScanner } from './barcodeScanner/BarcodeScanner';
 import type { Pickers } from './datePicker/Pickers';
 import type { Links } from './links/Links';
 import type { Reminders } from './reminders/Reminders';
 import type { Sharing } from './sharing/Sharing';
 
 /** What only a phone has. Each entry point builds its own set. */
-export type PlatformServices = {
-  apiUrl: string;
+export type PlatformServices = DataServices & {
+  barcodeScanner: BarcodeScanner;
   links: Links;
   pickers: Pickers;
   reminders: Reminders;

@@ -1,1 +1,25 @@
-export const auth = {};
+export const auth = {
+  headline: 'Every bite,\ncounted together.',
+  tagline:
+    'Plumtally keeps food, labs and medication in one place for PKU, MSUD, HCU and related conditions.',
+  email: 'Email',
+  emailInvalid: 'Enter an email address, like name@example.com',
+  password: 'Password',
+  passwordMissing: 'Enter your password',
+  passwordRule: 'Use at least %{minLength} characters',
+  signIn: 'Sign in',
+  forgotPassword: 'Forgot password?',
+  sessionExpired: 'Please sign in again. Everything you logged is still on this phone.',
+  newHere: 'New here?',
+  register: {
+    link: 'Create an account',
+    title: 'Create an account',
+    headline: 'First, about you',
+    explanation: 'This account is yours. Next you can add a profile for yourself or for a child.',
+    name: 'Your name',
+    nameHint: 'Others on the care team see this beside what you log.',
+    birthDate: 'Your date of birth',
+    privacyNotice: 'Read the privacy notice',
+    submit: 'Create account',
+  },
+};

@@ -1,1 +1,30 @@
-export const emergency = {};
+export const emergency = {
+  title: 'Emergency card',
+  edit: 'Edit emergency card',
+  born: 'Born %{date}',
+  sickDayPlan: 'Sick-day plan from the clinic',
+  contacts: 'Contacts',
+  call: 'Call %{name}',
+  medications: 'Active medications',
+  diagnoses: 'Other diagnoses',
+  updated: 'Typed by the family · updated %{date}',
+  share: 'Share as text',
+  emptyTitle: 'Add your clinic’s plan',
+  emptyMessage:
+    'Type the sick-day plan and phone numbers your clinic gave you. They open without a signal.',
+  emptyAction: 'Fill in the card',
+  editor: {
+    conditionDetails: 'About the condition',
+    conditionDetailsHint: 'Anything a doctor who doesn’t know %{name} should read first.',
+    sickDayPlanHint: 'Use your clinic’s own words. Plumtally adds no advice.',
+    contact: 'Contact %{number}',
+    contactName: 'Name',
+    contactNameLabel: 'Contact %{number} name',
+    contactNameMissing: 'Enter a name',
+    contactPhone: 'Phone',
+    contactPhoneLabel: 'Contact %{number} phone',
+    contactPhoneInvalid: 'Enter a phone number with digits, like +1 555 010 0199',
+    addContact: 'Add a contact',
+    removeContact: 'Remove contact %{number}',
+  },
+};

@@ -7,6 +7,7 @@ import { discover } from './discover';
 import { emergency } from './emergency';
 import { errors } from './errors';
 import { labs } from './labs';
+import { limits } from './limits';
 import { logging } from './logging';
 import { medications } from './medications';
 import { mood } from './mood';
@@ -33,6 +34,7 @@ export const en = {
   emergency,
   errors,
   labs,
+  limits,
   logging,
   medications,
   mood,

@@ -1,0 +1,31 @@
+import '@expo/metro-runtime';
+import { randomUUID } from 'expo-crypto';
+import { readApiUrl } from '../../src/platform/readApiUrl';
+import { expoDatabaseDriver } from '../../src/platform/database/expoDatabaseDriver';
+import { registerApp } from '../../src/registerApp';
+import { mountDevPanel } from './devPanel/mountDevPanel';
+import { browserLinks } from './standIns/browserLinks';
+import { browserConnectivity, fetchInBrowser } from './standIns/browserNetwork';
+import { browserPickers } from './standIns/browserPickers';
+import { browserSharing } from './standIns/browserSharing';
+import { localStorageSecureStore } from './standIns/localStorageSecureStore';
+import { createRemindersStandIn } from './standIns/remindersStandIn';
+import { simulatedBarcodeScanner } from './standIns/simulatedBarcodeScanner';
+
+const apiUrlParameter = new URLSearchParams(location.search).get('apiUrl');
+
+mountDevPanel();
+
+registerApp({
+  apiUrl: readApiUrl(apiUrlParameter ?? process.env.EXPO_PUBLIC_API_URL, false),
+  barcodeScanner: simulatedBarcodeScanner,
+  connectivity: browserConnectivity,
+  createUuid: randomUUID,
+  databaseDriver: expoDatabaseDriver,
+  fetch: fetchInBrowser,
+  links: browserLinks,
+  pickers: browserPickers,
+  reminders: createRemindersStandIn(),
+  secureStore: localStorageSecureStore,
+  sharing: browserSharing,
+});

@@ -1,0 +1,50 @@
+import { showToast } from '../../../src/components/overlays/toastStore';
+import type {
+  ReminderNotification,
+  ReminderPressListener,
+  Reminders,
+} from '../../../src/platform/reminders/Reminders';
+import { defineDevAction, defineDevSwitch } from '../devPanel/devControls';
+
+/** Keeps the schedule in memory. The dev panel delivers the next notification as a toast. */
+export function createRemindersStandIn(): Reminders {
+  const isDenied = defineDevSwitch('Notifications denied');
+  const areExactAlarmsDenied = defineDevSwitch('Exact alarms denied');
+  let pendingNotifications: readonly ReminderNotification[] = [];
+  let pressListener: ReminderPressListener | null = null;
+
+  defineDevAction('Deliver next reminder', () => {
+    const [notification] = pendingNotifications;
+    if (!notification) return showToast({ message: 'No reminder is scheduled' });
+    showToast({
+      message: `${notification.title}: ${notification.body}`,
+      action: { label: 'Open', onPress: () => pressListener?.(notification.id) },
+    });
+  });
+
+  async function openSettings(): Promise<void> {
+    showToast({ message: 'On a phone, this opens its settings' });
+  }
+
+  return {
+    getPermission: async () => ({
+      canNotify: !isDenied.getValue(),
+      canUseExactAlarms: !areExactAlarmsDenied.getValue(),
+    }),
+    requestPermission: async () => undefined,
+    openNotificationSettings: openSettings,
+    openExactAlarmSettings: openSettings,
+    replaceSchedule: async ({ notifications }) => {
+      pendingNotifications = notifications;
+    },
+    cancelAll: async () => {
+      pendingNotifications = [];
+    },
+    subscribeToPresses: (listener) => {
+      pressListener = listener;
+      return () => {
+        pressListener = null;
+      };
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import { toDialString } from './emergencyCard.ts';
+
+it.each([
+  ['(555) 010-0199', '5550100199'],
+  ['+1 555 010 0199', '+15550100199'],
+  ['+44 (0)20 7946 0000', '+442079460000'],
+  ['555.010.0199 ext. 42', '5550100199,42'],
+  ['555 010 0199 pager 1234', '5550100199'],
+  ['911', '911'],
+])('dials %j as %j', (phone, expected) => {
+  expect(toDialString(phone)).toBe(expected);
+});
+
+it('returns null for text without a number', () => {
+  expect(toDialString('ask at the desk')).toBeNull();
+});

@@ -1,0 +1,27 @@
+import { randomUUID } from 'expo-crypto';
+import { readApiUrl } from './src/platform/readApiUrl';
+import { cameraBarcodeScanner } from './src/platform/barcodeScanner/cameraBarcodeScanner';
+import { createNetInfoConnectivity } from './src/platform/connectivity/createNetInfoConnectivity';
+import { expoDatabaseDriver } from './src/platform/database/expoDatabaseDriver';
+import { systemPickers } from './src/platform/datePicker/systemPickers';
+import { systemLinks } from './src/platform/links/systemLinks';
+import { createNotifeeReminders } from './src/platform/reminders/notifeeReminders';
+import { expoSecureStore } from './src/platform/secureStore/expoSecureStore';
+import { systemSharing } from './src/platform/sharing/systemSharing';
+import { registerApp } from './src/registerApp';
+
+const apiUrl = readApiUrl(process.env.EXPO_PUBLIC_API_URL, !__DEV__);
+
+registerApp({
+  apiUrl,
+  barcodeScanner: cameraBarcodeScanner,
+  connectivity: createNetInfoConnectivity(apiUrl),
+  createUuid: randomUUID,
+  databaseDriver: expoDatabaseDriver,
+  fetch: (url, init) => fetch(url, init),
+  links: systemLinks,
+  pickers: systemPickers,
+  reminders: createNotifeeReminders(),
+  secureStore: expoSecureStore,
+  sharing: systemSharing,
+});

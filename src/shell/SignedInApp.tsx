@@ -1,0 +1,22 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { AppNavigator } from '../navigation/AppNavigator';
+import { useActiveProfile } from '../services/data/useActiveProfile';
+
+// A request fails at once when offline, so that its screen can say so and offer a retry.
+const QUERY_OPTIONS = { networkMode: 'always', retry: false, staleTime: 60_000 } as const;
+
+/** Mounted once per account, so that no cached response outlives a sign-out. */
+export function SignedInApp(): ReactElement {
+  const [queryClient] = useState(
+    () => new QueryClient({ defaultOptions: { queries: QUERY_OPTIONS } }),
+  );
+  const profileId = useActiveProfile()?.id ?? null;
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      {/* The key discards the screens of the previous profile, so that none writes to the next. */}
+      <AppNavigator key={profileId} isSignedIn profileId={profileId} />
+    </QueryClientProvider>
+  );
+}
