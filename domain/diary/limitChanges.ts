@@ -21,6 +21,13 @@ function isLimitChanged(
   return nutrient === 'protein_g' && next.proteinBasis !== (previous?.proteinBasis ?? null);
 }
 
+export function listChangedNutrients(
+  next: LimitSet,
+  previous: LimitSet | null,
+): TrackedNutrientKey[] {
+  return TRACKED_NUTRIENT_KEYS.filter((nutrient) => isLimitChanged(nutrient, next, previous));
+}
+
 /** Compares `limitSet` with the set of `limitSets` that was in force on the day before it. */
 export function getLimitChange<Stored extends LimitSet>(
   limitSet: Stored,
@@ -28,9 +35,7 @@ export function getLimitChange<Stored extends LimitSet>(
 ): LimitChange<Stored> {
   const previousDate = addDays(limitSet.effectiveFrom, -1);
   const previousLimitSet = findLimitSetOnDate(limitSets, previousDate) ?? null;
-  const changedNutrients = TRACKED_NUTRIENT_KEYS.filter((nutrient) =>
-    isLimitChanged(nutrient, limitSet, previousLimitSet),
-  );
+  const changedNutrients = listChangedNutrients(limitSet, previousLimitSet);
   return { limitSet, previousLimitSet, changedNutrients };
 }
 

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
+import { groupEntriesByMeal } from '../../../domain/diary/meals.ts';
+import type { DiaryDay } from '../../services/diary/useDaySummaries';
+import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { DayOptionsCard } from './day/DayOptionsCard';
+import { DayStatusBanner } from './day/DayStatusBanner';
+import { EmergencyPreviewCard } from './day/EmergencyPreviewCard';
+import { EmptyDay } from './day/EmptyDay';
+import { FirstSyncCard } from './FirstSyncCard';
+import { MealCard } from './meals/MealCard';
+import { QuickActions } from './QuickActions';
+import { SummaryCard } from './summary/SummaryCard';
+
+type DayViewProps = { day: DiaryDay; onSelectDate: (date: LocalDate) => void };
+
+export function DayView({ day, onSelectDate }: DayViewProps): ReactElement {
+  const { hasCompletedFirstPull } = useSyncStatus();
+  const hasEntries = day.entries.length > 0;
+  // A past day without entries is a gap in the diary, not a total of zero.
+  const hasTotals = hasEntries || day.isInProgress;
+
+  return (
+    <>
+      {day.dayStatus && <DayStatusBanner date={day.date} dayStatus={day.dayStatus} />}
+      {hasCompletedFirstPull ? hasTotals && <SummaryCard day={day} /> : <FirstSyncCard />}
+      {day.dayStatus && <EmergencyPreviewCard />}
+      <QuickActions date={day.date} />
+      {hasCompletedFirstPull && !hasEntries && <EmptyDay day={day} />}
+      {groupEntriesByMeal(day.entries).map((group) => (
+        <MealCard key={group.meal} date={day.date} group={group} onCopied={onSelectDate} />
+      ))}
+      <DayOptionsCard day={day} onCopied={onSelectDate} />
+    </>
+  );
+}

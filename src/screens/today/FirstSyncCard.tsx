@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { useColors } from '../../design/theme';
+import { translate } from '../../i18n/translate';
+import { useCurrentProfile } from '../../services/data/useCurrentProfile';
+import { useSyncStatus } from '../../services/sync/useSyncStatus';
+
+/** Replaces the totals while the phone may hold only part of the profile's entries. */
+export function FirstSyncCard(): ReactElement {
+  const colors = useColors();
+  const { name } = useCurrentProfile();
+  const { isSyncing, syncNow } = useSyncStatus();
+
+  if (isSyncing) {
+    return (
+      <EmptyState
+        icon="cloud-download-outline"
+        tone="blue"
+        title={translate('today.firstSync.title', { name })}
+        message={translate('today.firstSync.message')}
+      >
+        <ActivityIndicator color={colors.blue} aria-label={translate('common.loading')} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      tone="blue"
+      title={translate('today.firstSync.interruptedTitle', { name })}
+      message={translate('today.firstSync.interruptedMessage')}
+      action={{ label: translate('common.retry'), icon: 'refresh-outline', onPress: syncNow }}
+    />
+  );
+}

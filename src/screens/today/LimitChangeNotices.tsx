@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { listCurrentLimitChanges } from '../../../domain/diary/limitChanges.ts';
+import { describeLimitChange } from '../../i18n/describeLimitChange';
+import { translate } from '../../i18n/translate';
+import { useCurrentProfile } from '../../services/data/useCurrentProfile';
+import { useRecords } from '../../services/data/useRecords';
+import { useToday } from '../../services/diary/useToday';
+import { ChangeNotices } from '../shared/ChangeNotices';
+
+export function LimitChangeNotices(): ReactElement {
+  const today = useToday();
+  const profile = useCurrentProfile();
+  const { data: limitSets = [] } = useRecords('limit-sets');
+
+  const notices = listCurrentLimitChanges(limitSets, today).map((change) => ({
+    id: change.limitSet.id,
+    changedByUserId: change.limitSet.updatedByUserId,
+    changedAt: change.limitSet.updatedAt,
+    formatTitle: (name: string) => translate('today.limitChange.title', { name }),
+    message: describeLimitChange(change, profile),
+  }));
+
+  return <ChangeNotices notices={notices} icon="options-outline" />;
+}

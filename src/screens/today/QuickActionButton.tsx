@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import type { IconName } from '../../components/Icon';
+import { IconBox } from '../../components/IconBox';
+import { Column } from '../../components/layout/Column';
+import { Touchable } from '../../components/Touchable';
+import type { Tone } from '../../design/colors';
+import { createThemedStyles } from '../../design/theme';
+import { RADIUS, SPACING } from '../../design/tokens';
+
+type QuickActionButtonProps = {
+  label: string;
+  detail?: string | null;
+  icon: IconName;
+  tone: Tone;
+  onPress: () => void;
+};
+
+export function QuickActionButton({
+  label,
+  detail,
+  icon,
+  tone,
+  onPress,
+}: QuickActionButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.button}>
+      <IconBox icon={icon} tone={tone} />
+      <Column>
+        <AppText variant="secondaryStrong" align="center">
+          {label}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" align="center">
+            {detail}
+          </AppText>
+        ) : null}
+      </Column>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    flexGrow: 1,
+    minWidth: '27%',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.xxs,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  calculateProgressFraction,
+  isOverLimit,
+  type NutrientProgress,
+} from '../../../../domain/diary/nutrientProgress.ts';
+import type { LimitSet } from '../../../../domain/profiles/limitSet.ts';
+import { AppText } from '../../../components/AppText';
+import { Row } from '../../../components/layout/Row';
+import { getProgressTone } from '../../../components/nutrition/nutrientTone';
+import { OverLimitBadge } from '../../../components/nutrition/OverLimitBadge';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Touchable } from '../../../components/Touchable';
+import { SIZE, SPACING } from '../../../design/tokens';
+import {
+  formatNutrientName,
+  formatNutrientShortName,
+  joinAmountParts,
+} from '../../../i18n/formatNutrient';
+import {
+  formatProgress,
+  formatProteinBasis,
+  listBalances,
+} from '../../../i18n/formatNutrientLimit';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { translate } from '../../../i18n/translate';
+import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
+
+type NutrientBarProps = {
+  progress: NutrientProgress;
+  /** The position among the displayed nutrients; 0 is the primary nutrient. */
+  index: number;
+  limitSet: LimitSet | null;
+  onPress: () => void;
+};
+
+export function NutrientBar({
+  progress,
+  index,
+  limitSet,
+  onPress,
+}: NutrientBarProps): ReactElement {
+  const { units } = useCurrentProfile();
+  const { nutrient } = progress;
+  const tone = getProgressTone(progress, index);
+  const progressText = formatProgress(progress, units);
+  const proteinBasis = formatProteinBasis(nutrient, limitSet);
+  const balances = listBalances(progress, units).map(joinAmountParts);
+  // The card's header and ring already show the primary nutrient's badge and first balance.
+  const isPrimary = index === 0;
+  const caption = joinDetails(proteinBasis, ...balances.slice(isPrimary ? 1 : 0));
+  const label = joinDetails(
+    `${formatNutrientName(nutrient)} ${progressText}`,
+    isOverLimit(progress) && translate('nutrition.assessments.over'),
+    proteinBasis,
+    ...balances,
+  );
+
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityHint={translate('today.summary.showFoods')}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Row justify="space-between" wrap style={styles.line}>
+        <AppText variant="secondary">{formatNutrientShortName(nutrient)}</AppText>
+        <AppText variant="secondaryStrong" color={tone}>
+          {progressText}
+        </AppText>
+      </Row>
+      {progress.status && (
+        <ProgressBar fraction={calculateProgressFraction(progress)} tone={tone} />
+      )}
+      {caption ? (
+        <Row justify="space-between" wrap style={styles.line}>
+          <AppText variant="caption">{caption}</AppText>
+          {!isPrimary && isOverLimit(progress) && <OverLimitBadge />}
+        </Row>
+      ) : null}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: SIZE.touchTarget,
+    justifyContent: 'center',
+    gap: SPACING.xxs,
+    paddingVertical: 2,
+  },
+  line: { rowGap: 0, columnGap: SPACING.xxs },
+});

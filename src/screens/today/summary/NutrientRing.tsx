@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import {
+  calculateProgressFraction,
+  type NutrientProgress,
+} from '../../../../domain/diary/nutrientProgress.ts';
+import type { ProfileUnits } from '../../../../domain/profiles/profile.ts';
+import { AppText } from '../../../components/AppText';
+import { Column } from '../../../components/layout/Column';
+import { getProgressTone } from '../../../components/nutrition/nutrientTone';
+import { ProgressRing } from '../../../components/ProgressRing';
+import { formatTotalParts, joinAmountParts, type AmountParts } from '../../../i18n/formatNutrient';
+import { listBalances } from '../../../i18n/formatNutrientLimit';
+import { translate } from '../../../i18n/translate';
+import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
+
+type NutrientRingProps = { progress: NutrientProgress; isInProgress: boolean; size: number };
+
+const MAX_LARGE_NUMBER_LENGTH = 5;
+
+function formatDayTotal(
+  { total, nutrient }: NutrientProgress,
+  isInProgress: boolean,
+  units: ProfileUnits,
+): AmountParts {
+  const { unit, ...parts } = formatTotalParts(total, nutrient, units);
+  const messageKey = isInProgress ? 'today.summary.soFar' : 'today.summary.inTotal';
+  return { ...parts, unit: unit && translate(messageKey, { unit }) };
+}
+
+/** Shows the primary nutrient's first balance, or its total when it has none. */
+export function NutrientRing({ progress, isInProgress, size }: NutrientRingProps): ReactElement {
+  const { units } = useCurrentProfile();
+  const [parts = formatDayTotal(progress, isInProgress, units)] = listBalances(progress, units);
+  const textProps = { align: 'center', maxFontSizeMultiplier: 1.15 } as const;
+
+  return (
+    <ProgressRing
+      fraction={calculateProgressFraction(progress)}
+      tone={getProgressTone(progress, 0)}
+      size={size}
+    >
+      <Column accessible role="img" aria-label={joinAmountParts(parts)}>
+        {parts.qualifier && (
+          <AppText variant="caption" {...textProps}>
+            {parts.qualifier}
+          </AppText>
+        )}
+        <AppText
+          variant={parts.number.length > MAX_LARGE_NUMBER_LENGTH ? 'header' : 'largeNumber'}
+          {...textProps}
+        >
+          {parts.number}
+        </AppText>
+        {parts.unit && (
+          <AppText variant="secondary" {...textProps}>
+            {parts.unit}
+          </AppText>
+        )}
+      </Column>
+    </ProgressRing>
+  );
+}

@@ -1,0 +1,31 @@
+import { copyFoodEntry, type CopyTarget } from '../../../domain/diary/copyFoodEntry.ts';
+import type { FoodEntry } from '../../../domain/diary/foodEntry.ts';
+import { showToast } from '../../components/overlays/toastStore';
+import { playSaveHaptic } from '../../components/playSaveHaptic';
+import { translate } from '../../i18n/translate';
+import { useRecordWriter } from '../../services/data/useRecordWriter';
+
+type CopyEntries = (entries: readonly FoodEntry[], target: CopyTarget) => Promise<void>;
+
+/** Returns a function that copies `entries` to `target` in one transaction and offers Undo. */
+export function useCopyEntries(): CopyEntries {
+  const { deleteRecords, saveRecords } = useRecordWriter();
+
+  return async function copyEntries(entries, target) {
+    const now = new Date();
+    const ids = await saveRecords(
+      entries.map((entry) => ({
+        collection: 'food-entries',
+        fields: copyFoodEntry(entry, target, now),
+      })),
+    );
+    playSaveHaptic();
+    showToast({
+      message: translate('today.copy.done', { count: ids.length }),
+      action: {
+        label: translate('common.undo'),
+        onPress: () => deleteRecords('food-entries', ids),
+      },
+    });
+  };
+}
