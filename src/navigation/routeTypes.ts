@@ -8,7 +8,7 @@ import type { DiagnosesParams } from '../screens/diagnoses/routes';
 import type { DiscoverParams } from '../screens/discover/routes';
 import type { EmergencyParams } from '../screens/emergency/routes';
 import type { LabsParams } from '../screens/labs/routes';
-import type { LimitsParams } from '../screens/limits/routes';
+import type { ProfileEditorParams } from '../screens/profileEditor/routes';
 import type { LoggingParams } from '../screens/logging/routes';
 import type { MedicationsParams } from '../screens/medications/routes';
 import type { MoodParams } from '../screens/mood/routes';
@@ -30,7 +30,7 @@ export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined }
   DiscoverParams &
   EmergencyParams &
   LabsParams &
-  LimitsParams &
+  ProfileEditorParams &
   LoggingParams &
   MedicationsParams &
   MoodParams &

@@ -5,7 +5,7 @@ import { diagnosesScreens } from '../screens/diagnoses/routes';
 import { discoverScreens } from '../screens/discover/routes';
 import { emergencyScreens } from '../screens/emergency/routes';
 import { labsScreens } from '../screens/labs/routes';
-import { limitsScreens } from '../screens/limits/routes';
+import { profileEditorScreens } from '../screens/profileEditor/routes';
 import { loggingScreens } from '../screens/logging/routes';
 import { medicationsScreens } from '../screens/medications/routes';
 import { moodScreens } from '../screens/mood/routes';
@@ -26,7 +26,7 @@ export const SIGNED_OUT_SCREENS = { ...authScreens, ...passwordResetScreens };
 /** Mounted only while a profile is active, so these screens can rely on one. */
 export const PROFILE_SCREENS = {
   Tabs: MainTabs,
-  ...limitsScreens,
+  ...profileEditorScreens,
   ...emergencyScreens,
   ...loggingScreens,
   ...ownFoodsScreens,

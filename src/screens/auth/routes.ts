@@ -1,8 +1,10 @@
 import type { ScreenComponents } from '../../navigation/routeTypes';
+import { RegisterScreen } from './RegisterScreen';
+import { SignInScreen } from './SignInScreen';
 
-export type AuthParams = {
-  SignIn: undefined;
-  Register: undefined;
+export type AuthParams = { SignIn: undefined; Register: undefined };
+
+export const authScreens: ScreenComponents<AuthParams> = {
+  SignIn: SignInScreen,
+  Register: RegisterScreen,
 };
-
-export const authScreens: Partial<ScreenComponents<AuthParams>> = {};

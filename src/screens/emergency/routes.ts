@@ -1,7 +1,10 @@
 import type { ScreenComponents } from '../../navigation/routeTypes';
+import { EmergencyCardEditorScreen } from './EmergencyCardEditorScreen';
+import { EmergencyCardScreen } from './EmergencyCardScreen';
 
-export type EmergencyParams = {
-  EmergencyCard: undefined;
+export type EmergencyParams = Record<'EmergencyCard' | 'EmergencyCardEditor', undefined>;
+
+export const emergencyScreens: ScreenComponents<EmergencyParams> = {
+  EmergencyCard: EmergencyCardScreen,
+  EmergencyCardEditor: EmergencyCardEditorScreen,
 };
-
-export const emergencyScreens: Partial<ScreenComponents<EmergencyParams>> = {};

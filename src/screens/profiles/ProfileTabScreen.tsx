@@ -1,12 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { PageHeader } from '../../components/layout/PageHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
 import { translate } from '../../i18n/translate';
+import { useCurrentProfile } from '../../services/data/useCurrentProfile';
+import { useCurrentUser } from '../../services/session/useCurrentUser';
+import { SyncBanner } from '../shared/SyncBanner';
+import { ProfileRow } from './ProfileRow';
+import { useProfileMenu } from './useProfileMenu';
 
 export function ProfileTabScreen(): ReactElement {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const profile = useCurrentProfile();
+  const menuGroups = useProfileMenu();
+
   return (
-    <ScreenLayout header={<PageHeader title={translate('common.tabs.profile')} />}>
-      {null}
+    <ScreenLayout
+      header={
+        <PageHeader
+          title={translate('common.tabs.profile')}
+          subtitle={translate('profiles.signedInAs', { email: user.email })}
+          action={
+            <IconButton
+              icon="settings-outline"
+              label={translate('profiles.settings')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          }
+        />
+      }
+    >
+      <SyncBanner />
+      <ListCard>
+        <ProfileRow
+          profile={profile}
+          action={
+            <Button
+              variant="secondary"
+              isCompact
+              label={translate('profiles.tab.switch')}
+              accessibilityLabel={translate('profiles.tab.switchLabel')}
+              onPress={() => navigation.navigate('ProfilePicker')}
+            />
+          }
+        />
+      </ListCard>
+      {menuGroups.map((items, index) => (
+        <ListCard key={index}>
+          {items.map(({ route, ...row }) => (
+            <ListRow key={route} {...row} onPress={() => navigation.navigate(route)} />
+          ))}
+        </ListCard>
+      ))}
     </ScreenLayout>
   );
 }

@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { toLocalDate } from '../../../domain/dates/localDate.ts';
+import { canHoldAccount } from '../../../domain/profiles/age.ts';
+import { MAX_PERSON_NAME_LENGTH } from '../../../domain/profiles/profile.ts';
+import { Button } from '../../components/Button';
+import {
+  createOptionalTextSchema,
+  createRequiredPastDateSchema,
+} from '../../components/forms/fieldSchemas';
+import { FormDateField } from '../../components/forms/FormDateField';
+import { FormPasswordField } from '../../components/forms/FormPasswordField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
+import { PageHeader } from '../../components/layout/PageHeader';
+import { translate } from '../../i18n/translate';
+import { usePlatformServices } from '../../platform/PlatformServices';
+import { useToday } from '../../services/diary/useToday';
+import { useSessionActions } from '../../services/session/useSessionActions';
+import { describeError } from '../shared/describeError';
+import { emailSchema, newPasswordSchema, PASSWORD_RULE } from './credentialSchemas';
+import { FormEmailField } from './FormEmailField';
+
+const registrationSchema = z.object({
+  name: createOptionalTextSchema(MAX_PERSON_NAME_LENGTH).transform((name) => name || undefined),
+  email: emailSchema,
+  password: newPasswordSchema,
+  birthDate: createRequiredPastDateSchema().refine(
+    (birthDate) => canHoldAccount(birthDate, toLocalDate(new Date())),
+    translate('errors.codes.under_minimum_age'),
+  ),
+});
+
+export function RegisterScreen(): ReactElement {
+  const today = useToday();
+  const { apiUrl, links } = usePlatformServices();
+  const { register } = useSessionActions();
+  const { control, formState, handleSubmit, setError } = useForm({
+    resolver: zodResolver(registrationSchema),
+    defaultValues: { name: '', email: '', password: '', birthDate: null },
+  });
+  useUnsavedChangesGuard(formState.isDirty);
+
+  return (
+    <FormScreen
+      title={translate('auth.register.title')}
+      submitLabel={translate('auth.register.submit')}
+      submitError={formState.errors.root?.message}
+      onSubmit={handleSubmit((registration) =>
+        register(registration).catch((error) =>
+          setError('root', { message: describeError(error) }),
+        ),
+      )}
+    >
+      <PageHeader
+        title={translate('auth.register.headline')}
+        subtitle={translate('auth.register.explanation')}
+      />
+      <FormTextField
+        control={control}
+        name="name"
+        label={translate('auth.register.name')}
+        hint={translate('auth.register.nameHint')}
+        autoComplete="given-name"
+        autoCapitalize="words"
+      />
+      <FormEmailField control={control} name="email" />
+      <FormPasswordField
+        control={control}
+        name="password"
+        label={translate('auth.password')}
+        hint={PASSWORD_RULE}
+        autoComplete="new-password"
+      />
+      <FormDateField
+        control={control}
+        name="birthDate"
+        label={translate('auth.register.birthDate')}
+        maximumDate={today}
+        isBirthDate
+      />
+      <Button
+        variant="link"
+        label={translate('auth.register.privacyNotice')}
+        onPress={() => links.openWebPage(`${apiUrl}/privacy`)}
+      />
+    </FormScreen>
+  );
+}

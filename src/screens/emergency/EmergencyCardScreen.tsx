@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/layout/Row';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { AppText } from '../../components/AppText';
+import { SyncBadge } from '../../components/SyncBadge';
+import { formatTimestamp } from '../../i18n/formatDate';
+import { translate } from '../../i18n/translate';
+import type { StackScreenProps } from '../../navigation/routeTypes';
+import { usePlatformServices } from '../../platform/PlatformServices';
+import { combineQueries } from '../../services/data/localQuery';
+import { useCurrentProfile } from '../../services/data/useCurrentProfile';
+import { useRecords } from '../../services/data/useRecords';
+import { useToday } from '../../services/diary/useToday';
+import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { QueryScreen } from '../shared/QueryScreen';
+import { SyncBanner } from '../shared/SyncBanner';
+import { buildEmergencyCardContent, formatEmergencyCardText } from './emergencyCardContent';
+import { EmergencyCardView } from './EmergencyCardView';
+
+export function EmergencyCardScreen({
+  navigation,
+}: StackScreenProps<'EmergencyCard'>): ReactElement {
+  const profile = useCurrentProfile();
+  const today = useToday();
+  const { sharing } = usePlatformServices();
+  const { hasCompletedFirstPull } = useSyncStatus();
+  const query = combineQueries({
+    cards: useRecords('emergency-cards'),
+    medications: useRecords('medications'),
+    diagnoses: useRecords('diagnoses'),
+  });
+  const title = translate('emergency.title');
+
+  function openEditor(): void {
+    navigation.navigate('EmergencyCardEditor');
+  }
+
+  return (
+    <QueryScreen title={title} query={query}>
+      {({ cards: [card], medications, diagnoses }) => {
+        const content = buildEmergencyCardContent(profile, { card, medications, diagnoses }, today);
+        return (
+          <ScreenLayout
+            header={
+              <StackHeader
+                title={title}
+                action={
+                  <IconButton
+                    icon="create-outline"
+                    label={translate('emergency.edit')}
+                    onPress={openEditor}
+                  />
+                }
+              />
+            }
+            footer={
+              <Button
+                variant="secondary"
+                icon="share-outline"
+                label={translate('emergency.share')}
+                onPress={() => sharing.shareText(formatEmergencyCardText(content))}
+              />
+            }
+          >
+            {!hasCompletedFirstPull && <SyncBanner />}
+            <EmergencyCardView content={content} />
+            {card ? (
+              <Row justify="center" wrap>
+                <AppText variant="caption">
+                  {translate('emergency.updated', { date: formatTimestamp(card.updatedAt) })}
+                </AppText>
+                <SyncBadge syncState={card.syncState} />
+              </Row>
+            ) : (
+              <EmptyState
+                icon="call-outline"
+                tone="error"
+                title={translate('emergency.emptyTitle')}
+                message={translate('emergency.emptyMessage')}
+                action={{
+                  label: translate('emergency.emptyAction'),
+                  icon: 'create-outline',
+                  onPress: openEditor,
+                }}
+              />
+            )}
+          </ScreenLayout>
+        );
+      }}
+    </QueryScreen>
+  );
+}

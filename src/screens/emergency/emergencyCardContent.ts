@@ -1,0 +1,77 @@
+import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
+import type { Diagnosis } from '../../../domain/diagnoses/diagnosis.ts';
+import type { Medication } from '../../../domain/medications/medication.ts';
+import {
+  findRevisionOnDate,
+  getMedicationStatus,
+} from '../../../domain/medications/medicationStatus.ts';
+import type { EmergencyCard } from '../../../domain/profiles/emergencyCard.ts';
+import type { ProfileFields } from '../../../domain/profiles/profile.ts';
+import { formatDate } from '../../i18n/formatDate';
+import { formatAge, formatConditionName } from '../../i18n/formatProfile';
+import { joinDetails } from '../../i18n/joinDetails';
+import { translate } from '../../i18n/translate';
+
+type EmergencyRecords = { card?: EmergencyCard; medications: Medication[]; diagnoses: Diagnosis[] };
+
+type TextSection = { title: string; lines: string[] };
+
+/** What the card shows on screen and in shared text. */
+export type EmergencyCardContent = {
+  name: string;
+  summary: string;
+  conditionDetails: string;
+  contacts: EmergencyCard['contacts'];
+  /** Holds no empty section. */
+  sections: TextSection[];
+};
+
+function describeMedication(medication: Medication, today: LocalDate): string {
+  const { dose } = findRevisionOnDate(medication, today) ?? medication;
+  return joinDetails(medication.name, dose, medication.schedule);
+}
+
+export function buildEmergencyCardContent(
+  profile: ProfileFields,
+  { card, medications, diagnoses }: EmergencyRecords,
+  today: LocalDate,
+): EmergencyCardContent {
+  const activeMedications = medications.filter(
+    (medication) => getMedicationStatus(medication, today) === 'active',
+  );
+  const sections = [
+    {
+      title: translate('emergency.sickDayPlan'),
+      lines: card?.sickDayPlan ? [card.sickDayPlan] : [],
+    },
+    {
+      title: translate('emergency.medications'),
+      lines: activeMedications.map((medication) => describeMedication(medication, today)),
+    },
+    { title: translate('emergency.diagnoses'), lines: diagnoses.map(({ name }) => name) },
+  ];
+  return {
+    name: profile.name,
+    summary: joinDetails(
+      formatConditionName(profile.condition),
+      formatAge(profile.birthDate, today),
+      translate('emergency.born', { date: formatDate(profile.birthDate, 'dayMonthYear') }),
+    ),
+    conditionDetails: card?.conditionDetails ?? '',
+    contacts: card?.contacts ?? [],
+    sections: sections.filter(({ lines }) => lines.length > 0),
+  };
+}
+
+export function formatEmergencyCardText(content: EmergencyCardContent): string {
+  const contactLines = content.contacts.map(({ name, phone }) => `${name}: ${phone}`);
+  const paragraphs = [
+    [`${translate('emergency.title')}: ${content.name}`, content.summary, content.conditionDetails],
+    contactLines.length > 0 ? [`${translate('emergency.contacts')}:`, ...contactLines] : [],
+    ...content.sections.map(({ title, lines }) => [`${title}:`, ...lines]),
+  ];
+  return paragraphs
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import {
+  CONDITIONS,
+  DEFAULT_TRACKED_NUTRIENTS,
+  type Condition,
+} from '../../../domain/profiles/conditions.ts';
+import type { ProfileFields } from '../../../domain/profiles/profile.ts';
+import { AppText } from '../../components/AppText';
+import { ChoiceCard } from '../../components/ChoiceCard';
+import { FieldError } from '../../components/forms/FieldError';
+import { FormDateField } from '../../components/forms/FormDateField';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Row } from '../../components/layout/Row';
+import { SectionLabel } from '../../components/SectionLabel';
+import { formatConditionName } from '../../i18n/formatProfile';
+import { translate } from '../../i18n/translate';
+import { useToday } from '../../services/diary/useToday';
+import type { ProfileFormValues } from './profileFormValues';
+import { useProfileField } from './useProfileField';
+
+export function IdentityFields({ profile }: { profile?: ProfileFields }): ReactElement {
+  const today = useToday();
+  const { control, setValue } = useFormContext<ProfileFormValues>();
+  const condition = useProfileField('condition');
+
+  function selectCondition(selectedCondition: Condition): void {
+    if (selectedCondition === condition.value) return;
+    const nutrients =
+      selectedCondition === profile?.condition
+        ? profile.trackedNutrients
+        : DEFAULT_TRACKED_NUTRIENTS[selectedCondition];
+    setValue('trackedNutrients', [...nutrients]);
+    condition.setValue(selectedCondition);
+  }
+
+  return (
+    <>
+      <Row align="flex-start" wrap>
+        <FormTextField
+          control={control}
+          name="name"
+          label={translate('profiles.editor.name')}
+          autoCapitalize="words"
+          style={styles.name}
+        />
+        <FormDateField
+          control={control}
+          name="birthDate"
+          label={translate('profiles.editor.birthDate')}
+          maximumDate={today}
+          isBirthDate
+          style={styles.birthDate}
+        />
+      </Row>
+      <SectionLabel label={translate('profiles.editor.condition')} />
+      <Row
+        role="radiogroup"
+        aria-label={translate('profiles.editor.condition')}
+        align="stretch"
+        wrap
+      >
+        {CONDITIONS.map((option) => (
+          <ChoiceCard
+            key={option}
+            title={formatConditionName(option)}
+            description={translate(`profiles.conditions.${option}.nutrients`)}
+            isSelected={option === condition.value}
+            onPress={() => selectCondition(option)}
+            style={styles.condition}
+          />
+        ))}
+      </Row>
+      <FieldError message={condition.error} />
+      {condition.value && (
+        <AppText variant="secondary">
+          {translate(`profiles.conditions.${condition.value}.description`)}
+        </AppText>
+      )}
+      {profile && profile.condition !== condition.value && (
+        <AppText variant="secondary">{translate('profiles.editor.conditionChange')}</AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flexGrow: 1, flexBasis: 130 },
+  birthDate: { flexGrow: 1, flexBasis: 170 },
+  condition: { flexGrow: 1, minWidth: '45%', flexBasis: '45%' },
+});

@@ -1,0 +1,105 @@
+import { useState, type ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import {
+  TRACKED_NUTRIENT_KEYS,
+  type TrackedNutrientKey,
+} from '../../../domain/nutrition/nutrients.ts';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FormDateField } from '../../components/forms/FormDateField';
+import { ActionSheet, type SheetAction } from '../../components/overlays/ActionSheet';
+import { SectionLabel } from '../../components/SectionLabel';
+import { formatNutrientName } from '../../i18n/formatNutrient';
+import { translate } from '../../i18n/translate';
+import { describeNutrient } from './describeNutrient';
+import { NutrientLimitCard } from './NutrientLimitCard';
+import type { ProfileFormValues } from './profileFormValues';
+import { useProfileField } from './useProfileField';
+
+// Formula is the nutrient that families add most often.
+const OFFERED_NUTRIENTS = [
+  ...new Set<TrackedNutrientKey>([
+    'protein_equivalent_g',
+    'protein_g',
+    'total_protein_g',
+    ...TRACKED_NUTRIENT_KEYS,
+  ]),
+];
+
+export function LimitFields({
+  hasEffectiveDate,
+}: {
+  hasEffectiveDate: boolean;
+}): ReactElement | null {
+  const { control } = useFormContext<ProfileFormValues>();
+  const { value: trackedNutrients, setValue: setTrackedNutrients } =
+    useProfileField('trackedNutrients');
+  const [isAdding, setIsAdding] = useState(false);
+  if (trackedNutrients.length === 0) return null;
+
+  const untrackedNutrients = OFFERED_NUTRIENTS.filter(
+    (nutrient) => !trackedNutrients.includes(nutrient),
+  );
+
+  function listMenuActions(nutrient: TrackedNutrientKey): SheetAction[] {
+    const otherNutrients = trackedNutrients.filter((other) => other !== nutrient);
+    if (otherNutrients.length === 0) return [];
+    const makePrimary: SheetAction = {
+      icon: 'star-outline',
+      label: translate('limits.makePrimary'),
+      description: translate('limits.makePrimaryDetail'),
+      onPress: () => setTrackedNutrients([nutrient, ...otherNutrients]),
+    };
+    const stopTracking: SheetAction = {
+      icon: 'remove-circle-outline',
+      label: translate('limits.stopTracking'),
+      description: translate('limits.stopTrackingDetail'),
+      isDestructive: true,
+      onPress: () => setTrackedNutrients(otherNutrients),
+    };
+    return nutrient === trackedNutrients[0] ? [stopTracking] : [makePrimary, stopTracking];
+  }
+
+  return (
+    <>
+      <SectionLabel label={translate('limits.section')} />
+      <AppText variant="secondary">{translate('limits.optionalHint')}</AppText>
+      {trackedNutrients.map((nutrient, index) => (
+        <NutrientLimitCard
+          key={nutrient}
+          nutrient={nutrient}
+          hasPrimaryBadge={index === 0 && trackedNutrients.length > 1}
+          menuActions={listMenuActions(nutrient)}
+        />
+      ))}
+      {untrackedNutrients.length > 0 && (
+        <Button
+          variant="link"
+          icon="add-circle-outline"
+          label={translate('limits.addNutrient')}
+          onPress={() => setIsAdding(true)}
+          style={{ alignSelf: 'flex-start' }}
+        />
+      )}
+      {hasEffectiveDate && (
+        <FormDateField
+          control={control}
+          name="effectiveFrom"
+          label={translate('limits.effectiveFrom')}
+          hint={translate('limits.effectiveFromHint')}
+        />
+      )}
+      {isAdding && (
+        <ActionSheet
+          title={translate('limits.addNutrientTitle')}
+          onClose={() => setIsAdding(false)}
+          actions={untrackedNutrients.map((nutrient) => ({
+            label: formatNutrientName(nutrient),
+            description: describeNutrient(nutrient),
+            onPress: () => setTrackedNutrients([...trackedNutrients, nutrient]),
+          }))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { getLimitChange } from '../../../domain/diary/limitChanges.ts';
+import { IconButton } from '../../components/IconButton';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { requestConfirmation } from '../../components/overlays/confirmationStore';
+import { SectionLabel } from '../../components/SectionLabel';
+import { SyncBadge } from '../../components/SyncBadge';
+import { describeLimitChange } from '../../i18n/describeLimitChange';
+import { formatDate, formatTimestamp } from '../../i18n/formatDate';
+import { translate } from '../../i18n/translate';
+import { useAuthorName } from '../../services/data/useAuthorName';
+import { useCurrentProfile } from '../../services/data/useCurrentProfile';
+import { useRecordWriter } from '../../services/data/useRecordWriter';
+import { useCurrentUser } from '../../services/session/useCurrentUser';
+import type { LocalRecord } from '../../storage/recordTypes';
+
+type LimitHistoryProps = {
+  /** Oldest first. */
+  limitSets: LocalRecord<'limit-sets'>[];
+  /** The form's fields no longer show the limits in force once a set is deleted. */
+  onDeleted: () => void;
+};
+
+export function LimitHistory({ limitSets, onDeleted }: LimitHistoryProps): ReactElement | null {
+  const profile = useCurrentProfile();
+  const user = useCurrentUser();
+  const getAuthorName = useAuthorName();
+  const { deleteRecord } = useRecordWriter();
+  if (limitSets.length === 0) return null;
+
+  function describeEditor({ updatedByUserId, updatedAt }: LocalRecord<'limit-sets'>): string {
+    const name =
+      updatedByUserId === user.id
+        ? translate('limits.history.you')
+        : (getAuthorName(updatedByUserId) ?? translate('limits.history.formerMember'));
+    return translate('limits.history.savedBy', { name, time: formatTimestamp(updatedAt) });
+  }
+
+  async function deleteLimitSet({ id, effectiveFrom }: LocalRecord<'limit-sets'>): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: translate('limits.history.deleteTitle'),
+      message: translate('limits.history.deleteMessage', { date: formatDate(effectiveFrom) }),
+      confirmLabel: translate('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteRecord('limit-sets', id);
+    onDeleted();
+  }
+
+  return (
+    <>
+      <SectionLabel label={translate('limits.history.section')} />
+      <ListCard>
+        {[...limitSets].reverse().map((limitSet) => (
+          <ListRow
+            key={limitSet.id}
+            title={describeLimitChange(getLimitChange(limitSet, limitSets), profile)}
+            subtitle={describeEditor(limitSet)}
+            badges={<SyncBadge syncState={limitSet.syncState} />}
+            action={
+              <IconButton
+                icon="trash-outline"
+                variant="plain"
+                color="secondaryText"
+                label={translate('limits.history.delete', {
+                  date: formatDate(limitSet.effectiveFrom),
+                })}
+                onPress={() => deleteLimitSet(limitSet)}
+              />
+            }
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { listChangedNutrients } from '../../../domain/diary/limitChanges.ts';
+import { findLimitSetOnDate } from '../../../domain/profiles/limitSet.ts';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
+import { playSaveHaptic } from '../../components/playSaveHaptic';
+import { translate } from '../../i18n/translate';
+import { useProfileActions } from '../../services/data/useProfileActions';
+import { useToday } from '../../services/diary/useToday';
+import { useCurrentUser } from '../../services/session/useCurrentUser';
+import type { LocalProfile, LocalRecord } from '../../storage/recordTypes';
+import { IdentityFields } from './IdentityFields';
+import { LimitFields } from './LimitFields';
+import { LimitHistory } from './LimitHistory';
+import { createProfileFormSchema } from './profileFormSchema';
+import {
+  createProfileFormValues,
+  readLimitSet,
+  type ValidProfileFormValues,
+} from './profileFormValues';
+import { UnitFields } from './UnitFields';
+import { useSaveProfileForm } from './useSaveProfileForm';
+
+type ProfileFormProps = {
+  title: string;
+  /** Absent for a new profile. */
+  profile?: LocalProfile;
+  limitSets: LocalRecord<'limit-sets'>[];
+  hasIdentityFields: boolean;
+};
+
+export function ProfileForm({
+  title,
+  profile,
+  limitSets,
+  hasIdentityFields,
+}: ProfileFormProps): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const user = useCurrentUser();
+  const { selectProfile } = useProfileActions();
+  const saveProfileForm = useSaveProfileForm(profile?.id, limitSets);
+  const [initialValues] = useState(() =>
+    createProfileFormValues(profile, findLimitSetOnDate(limitSets, today), today),
+  );
+  const isOwner = !profile || profile.role === 'owner';
+  const form = useForm({
+    resolver: zodResolver(createProfileFormSchema(isOwner ? user.birthDate : null, today)),
+    defaultValues: initialValues,
+  });
+  const { isDirty, errors } = form.formState;
+  const { leaveScreen } = useUnsavedChangesGuard(isDirty);
+
+  function returnToToday(): void {
+    leaveScreen(() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Today' })));
+  }
+
+  async function submitValues(values: ValidProfileFormValues): Promise<void> {
+    const hasEditedLimits =
+      values.effectiveFrom !== initialValues.effectiveFrom ||
+      listChangedNutrients(readLimitSet(values), readLimitSet(initialValues)).length > 0;
+    const profileId = await saveProfileForm(values, { hasEditedLimits });
+    playSaveHaptic();
+    if (profile) returnToToday();
+    else await selectProfile(profileId);
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={title}
+        subtitle={profile?.name}
+        submitLabel={translate(hasIdentityFields ? 'profiles.editor.save' : 'common.save')}
+        hasFieldErrors={Object.keys(errors).length > 0}
+        onSubmit={form.handleSubmit(submitValues)}
+      >
+        {hasIdentityFields && <IdentityFields profile={profile} />}
+        <LimitFields hasEffectiveDate={profile !== undefined} />
+        <UnitFields />
+        {!hasIdentityFields && <LimitHistory limitSets={limitSets} onDeleted={returnToToday} />}
+      </FormScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { ListRow } from '../../components/ListRow';
+import { SyncBadge } from '../../components/SyncBadge';
+import type { PressHandler } from '../../components/usePressHandler';
+import { formatAge, formatConditionName, formatRoleName } from '../../i18n/formatProfile';
+import { joinDetails } from '../../i18n/joinDetails';
+import { useToday } from '../../services/diary/useToday';
+import type { LocalProfile } from '../../storage/recordTypes';
+
+type ProfileRowProps = {
+  profile: LocalProfile;
+  onPress?: PressHandler;
+  /** Replaces the role badge. */
+  action?: ReactNode;
+};
+
+export function ProfileRow({ profile, onPress, action }: ProfileRowProps): ReactElement {
+  const today = useToday();
+  const roleTone = profile.role === 'owner' ? 'accent' : 'neutral';
+  return (
+    <ListRow
+      leading={<Avatar name={profile.name} size={52} />}
+      title={profile.name}
+      subtitle={joinDetails(
+        formatConditionName(profile.condition),
+        formatAge(profile.birthDate, today),
+      )}
+      badges={<SyncBadge syncState={profile.syncState} />}
+      trailing={!action && <Badge label={formatRoleName(profile.role)} tone={roleTone} />}
+      action={action}
+      hasChevron={onPress !== undefined}
+      onPress={onPress}
+    />
+  );
+}
