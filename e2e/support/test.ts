@@ -19,7 +19,7 @@ type PhoneOptions = BrowserContextOptions & {
 };
 
 type PhoneFixtures = {
-  /** Each call is a separate phone with empty storage. An uncaught error on it fails the test. */
+  /** Each call is a separate phone with empty storage. An uncaught or logged error on it fails the test. */
   openPhone: (options?: PhoneOptions) => Promise<Phone>;
 };
 
@@ -46,13 +46,18 @@ export const test = backendTest.extend<PhoneFixtures, { previewUrl: string }>({
       context.on('weberror', (webError) => {
         pageErrors.push(webError.error().stack ?? String(webError.error()));
       });
+      // React reports an error that a boundary caught to the console only.
+      context.on('console', (message) => {
+        const isNetworkFailure = message.text().startsWith('Failed to load resource');
+        if (message.type() === 'error' && !isNetworkFailure) pageErrors.push(message.text());
+      });
       if (now) await context.clock.install({ time: now });
       const appUrl = new URL(`/index.html?${new URLSearchParams({ apiUrl })}`, previewUrl);
       return launchPhone(context, appUrl);
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+    expect(pageErrors, 'errors in the app').toEqual([]);
   },
 });
 
