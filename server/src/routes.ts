@@ -1,13 +1,18 @@
 import type { Dependencies } from './dependencies.ts';
 import type { Route } from './http/defineRoute.ts';
+import { createAccountRoutes } from './modules/account/account.routes.ts';
+import { createAuthRoutes } from './modules/auth/auth.routes.ts';
+import { createDataExportRoutes } from './modules/dataExport/dataExport.routes.ts';
 import { createFoodRoutes } from './modules/foods/foods.routes.ts';
 import { createHealthRoutes } from './modules/health/health.routes.ts';
-import { createAuthRoutes } from './modules/auth/auth.routes.ts';
-import { createProfileRoutes } from './modules/profiles/profiles.routes.ts';
-import { createMemberRoutes } from './modules/members/members.routes.ts';
 import { createInviteRoutes } from './modules/invites/invites.routes.ts';
-import { createSyncRoutes } from './modules/sync/sync.routes.ts';
+import { createMemberRoutes } from './modules/members/members.routes.ts';
+import { createPageRoutes } from './modules/pages/pages.routes.ts';
+import { createPasswordResetRoutes } from './modules/passwordReset/passwordReset.routes.ts';
+import { createProfileRoutes } from './modules/profiles/profiles.routes.ts';
 import { createRecordRoutes } from './modules/records/records.routes.ts';
+import { createResearchRoutes } from './modules/research/research.routes.ts';
+import { createSyncRoutes } from './modules/sync/sync.routes.ts';
 
 const ROUTE_FACTORIES: ((dependencies: Dependencies) => Route[])[] = [
   createHealthRoutes,
@@ -18,6 +23,11 @@ const ROUTE_FACTORIES: ((dependencies: Dependencies) => Route[])[] = [
   createSyncRoutes,
   createRecordRoutes,
   createFoodRoutes,
+  createPasswordResetRoutes,
+  createAccountRoutes,
+  createResearchRoutes,
+  createDataExportRoutes,
+  createPageRoutes,
 ];
 
 export function createRoutes(dependencies: Dependencies): Route[] {

@@ -1,9 +1,11 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { run as startWorker } from 'graphile-worker';
 import { OperatorError } from './cli/OperatorError.ts';
 import type { Dependencies } from './dependencies.ts';
 import { createApp } from './http/createApp.ts';
+import { createWorkerOptions } from './jobs/workerOptions.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 // Longer than the 60 s idle timeout of common proxies, so that the proxy closes first.
@@ -32,13 +34,19 @@ function waitForTerminationSignal(): Promise<void> {
   return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 }
 
-/** Serves until SIGINT or SIGTERM, then finishes the requests in progress. */
+/** Serves requests and runs jobs until SIGINT or SIGTERM, then finishes those in progress. */
 export async function serveUntilSignal(dependencies: Dependencies): Promise<void> {
-  const server = await startHttpServer(dependencies);
-  const { port } = server.address() as AddressInfo;
-  dependencies.logger.info({ port }, 'Server is listening');
+  const terminationSignal = waitForTerminationSignal();
+  const worker = await startWorker(createWorkerOptions(dependencies));
+  try {
+    const server = await startHttpServer(dependencies);
+    const { port } = server.address() as AddressInfo;
+    dependencies.logger.info({ port }, 'Server is listening');
 
-  await waitForTerminationSignal();
-  dependencies.logger.info('Server is shutting down');
-  await stopHttpServer(server);
+    await terminationSignal;
+    dependencies.logger.info('Server is shutting down');
+    await stopHttpServer(server);
+  } finally {
+    await worker.stop();
+  }
 }

@@ -24,6 +24,7 @@ const configSchema = z
     API_RATE_LIMIT_PER_MINUTE: positiveInteger.default(3000),
     AUTH_RATE_LIMIT_PER_MINUTE: positiveInteger.default(20),
     INVITE_ATTEMPT_LIMIT_PER_HOUR: positiveInteger.default(10),
+    EXPORT_LIMIT_PER_HOUR: positiveInteger.default(20),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string(),
     OPERATOR_NAME: z.string(),

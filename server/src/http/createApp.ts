@@ -7,7 +7,8 @@ import type { Dependencies } from '../dependencies.ts';
 import { createRequestLogger } from '../logging/requestLogger.ts';
 import { createRoutes } from '../routes.ts';
 import { authorizeRequest } from './authorize.ts';
-import { convertBodyError, MAX_BODY_BYTES, sendErrorResponse } from './errorHandler.ts';
+import { createBodyParser } from './bodyParser.ts';
+import { sendErrorResponse } from './errorHandler.ts';
 import { HttpError } from './HttpError.ts';
 import { createInstanceRateLimiter } from './rateLimits.ts';
 
@@ -48,10 +49,10 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createRequestLogger(logger), helmet());
   if (config.NODE_ENV !== 'production') app.use(createDevelopmentCors());
   app.use(createRequestLimiter(config), compression({ threshold: COMPRESSION_THRESHOLD_BYTES }));
-  app.use(express.json({ limit: MAX_BODY_BYTES }), convertBodyError);
 
   for (const route of createRoutes(dependencies)) {
-    app[route.method](route.path, async (request, response) => {
+    const bodyParsers = route.body ? [createBodyParser(route.bodyType)] : [];
+    app[route.method](route.path, ...bodyParsers, async (request, response) => {
       response.set('Cache-Control', 'no-store');
       await route.respond(request, response, await authorizeRequest(pool, request, route.access));
     });

@@ -5,8 +5,10 @@ import { createValidationError } from './HttpError.ts';
 
 const MAX_REPORTED_FIELD_COUNT = 20;
 
-/** With `fileName`, the response is a download. */
-export type FileResult = { content: Buffer | string; fileName?: string };
+/** With `fileName`, the response is a download. `status` lets an HTML page report a refusal. */
+type FileResult = { content: Buffer | string; fileName?: string; status?: number };
+
+export type BodyType = 'application/json' | 'application/x-www-form-urlencoded';
 
 /** A schema for a JSON body, a content type for a file, or null for 204 No Content. */
 type ResponseDeclaration = z.ZodType | { contentType: string } | null;
@@ -29,6 +31,8 @@ type RouteDeclaration<Level, Params, Query, Headers, Body, Declaration> = {
   /** Keys are lowercase header names. */
   headers?: z.ZodType<Headers>;
   body?: z.ZodType<Body>;
+  /** Defaults to JSON. */
+  bodyType?: BodyType;
   response: Declaration;
   /** Defaults to 200, or to 204 when `response` is null. */
   status?: number;
@@ -51,6 +55,7 @@ export type Route<Level extends Access = Access> = RouteDeclaration<
   unknown,
   ResponseDeclaration
 > & {
+  bodyType: BodyType;
   status: number;
   respond(request: Request, response: Response, caller: CallerByAccess[Level]): Promise<void>;
 };
@@ -71,7 +76,8 @@ function sendResult(response: Response, declaration: ResponseDeclaration, result
   if (declaration === null) {
     response.end();
   } else if ('contentType' in declaration) {
-    const { content, fileName } = result as FileResult;
+    const { content, fileName, status } = result as FileResult;
+    if (status) response.status(status);
     if (fileName) response.attachment(fileName);
     response.type(declaration.contentType).send(content);
   } else {
@@ -95,6 +101,7 @@ export function defineRoute<
 ): Route<Level> {
   const status = declaration.status ?? (declaration.response === null ? 204 : 200);
   return {
+    bodyType: 'application/json',
     ...declaration,
     status,
     async respond(request, response, caller) {

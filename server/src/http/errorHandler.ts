@@ -1,31 +1,6 @@
 import type { NextFunction, Request, Response } from 'express';
 import { createValidationError, HttpError } from './HttpError.ts';
 
-export const MAX_BODY_BYTES = 512 * 1024;
-
-/** Express and its body parser mark the errors that the client caused with a 4xx `status`. */
-function getClientErrorStatus(error: unknown): number | null {
-  const hasStatus = error instanceof Error && 'status' in error && typeof error.status === 'number';
-  const status = hasStatus ? Number(error.status) : 500;
-  return status >= 400 && status < 500 ? status : null;
-}
-
-/** Converts the errors of `express.json`, whose messages can quote the body. */
-export function convertBodyError(
-  error: unknown,
-  _request: Request,
-  _response: Response,
-  next: NextFunction,
-): void {
-  const status = getClientErrorStatus(error);
-  if (status === null) return next(error);
-  next(
-    status === 413
-      ? new HttpError('body_too_large', `body must be at most ${MAX_BODY_BYTES} bytes`)
-      : createValidationError({ body: 'must be a JSON object in UTF-8' }),
-  );
-}
-
 function toHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
   if (error instanceof URIError) return createValidationError({ path: 'has an invalid escape' });

@@ -55,7 +55,7 @@ function describeOperation(route: Route, components: Components): object {
     parameters: describeParameters(route, components),
     requestBody: route.body && {
       required: !route.body.safeParse(undefined).success,
-      content: { 'application/json': { schema: convertSchema(route.body, 'input', components) } },
+      content: { [route.bodyType]: { schema: convertSchema(route.body, 'input', components) } },
     },
     responses: {
       [route.status]: {

@@ -21,6 +21,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
     API_RATE_LIMIT_PER_MINUTE: UNLIMITED,
     AUTH_RATE_LIMIT_PER_MINUTE: UNLIMITED,
     INVITE_ATTEMPT_LIMIT_PER_HOUR: UNLIMITED,
+    EXPORT_LIMIT_PER_HOUR: UNLIMITED,
     ...environment,
   });
   const logLines: string[] = [];

@@ -53,7 +53,7 @@ export async function insertUser(
   return rows[0];
 }
 
-type Login = { userId: string; passwordHash: string };
+export type Login = { userId: string; passwordHash: string };
 
 export async function findLogin(database: Queryable, email: string): Promise<Login | undefined> {
   const { rows } = await database.query<Login>(

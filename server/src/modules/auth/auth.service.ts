@@ -7,7 +7,13 @@ import { withTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { HttpError } from '../../http/HttpError.ts';
 import type { User } from '../account/account.schemas.ts';
-import { findLogin, getUser, insertUser, lockUser } from '../account/users.repository.ts';
+import {
+  findLogin,
+  getUser,
+  insertUser,
+  lockUser,
+  type Login,
+} from '../account/users.repository.ts';
 import type { Credentials, Registration, Session } from './auth.schemas.ts';
 import { hashPassword, verifyPassword } from './passwords.ts';
 import {
@@ -43,18 +49,30 @@ export async function registerUser(
   return startSession(pool, config, user);
 }
 
+function createCredentialsError(): HttpError {
+  return new HttpError('invalid_credentials', 'email or password is incorrect');
+}
+
+export async function verifyCredentials(
+  database: Queryable,
+  { email, password }: Credentials,
+): Promise<Login> {
+  const login = await findLogin(database, email);
+  const isPasswordCorrect = await verifyPassword(login?.passwordHash, password);
+  if (!login || !isPasswordCorrect) throw createCredentialsError();
+  return login;
+}
+
 export async function logInUser(
   { pool, config }: Dependencies,
-  { email, password }: Credentials,
+  credentials: Credentials,
 ): Promise<Session> {
-  const refusal = new HttpError('invalid_credentials', 'email or password is incorrect');
-  const login = await findLogin(pool, email);
-  if (!(await verifyPassword(login?.passwordHash, password)) || !login) throw refusal;
-
+  const login = await verifyCredentials(pool, credentials);
   return withTransaction(pool, async (client) => {
     // A password change during the slow verification must not leave this session alive.
     const user = await lockUser(client, login.userId);
-    if ((await findLogin(client, email))?.passwordHash !== login.passwordHash) throw refusal;
+    const currentLogin = await findLogin(client, user.email);
+    if (currentLogin?.passwordHash !== login.passwordHash) throw createCredentialsError();
     return startSession(client, config, user);
   });
 }

@@ -1,6 +1,6 @@
 import type { CollectionName } from '../../../../domain/records/collections.ts';
 import type { Queryable } from '../../db/pool.ts';
-import type { MemberCaller } from '../../http/authorize.ts';
+import { createNonMemberError, type MemberCaller } from '../../http/authorize.ts';
 import { MEMBERS_SUBQUERY } from '../members/members.repository.ts';
 import { PROFILE_COLUMNS, PROFILE_SOURCE } from '../profiles/profiles.repository.ts';
 import type { Profile } from '../profiles/profiles.schemas.ts';
@@ -27,15 +27,16 @@ const SYNC_STATE_STATEMENT = `
   WHERE profiles.id = $1 AND membership.user_id = $2`;
 
 /** Reads all that a pull without changed records needs, in one query. */
-export async function findSyncState(
+export async function getSyncState(
   database: Queryable,
   { profileId, userId }: MemberCaller,
-): Promise<SyncState | undefined> {
+): Promise<SyncState> {
   const { rows } = await database.query<SyncState>({
-    name: 'findSyncState',
+    name: 'getSyncState',
     text: SYNC_STATE_STATEMENT,
     values: [profileId, userId],
   });
+  if (!rows[0]) throw createNonMemberError();
   return rows[0];
 }
 

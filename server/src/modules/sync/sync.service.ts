@@ -1,7 +1,7 @@
 import type { Queryable } from '../../db/pool.ts';
-import { createNonMemberError, type MemberCaller } from '../../http/authorize.ts';
+import type { MemberCaller } from '../../http/authorize.ts';
 import { findRecordsByIds } from '../records/recordReads.repository.ts';
-import { findSyncState, listRecordVersions, type RecordVersion } from './sync.repository.ts';
+import { getSyncState, listRecordVersions, type RecordVersion } from './sync.repository.ts';
 import type { Change, ChangesPage } from './sync.schemas.ts';
 
 /** Returns null for a cursor that belongs to a history that the database no longer has. */
@@ -37,8 +37,7 @@ export async function pullChanges(
   { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<ChangesPage> {
   // The counter is read first: every version up to it is already committed.
-  const state = await findSyncState(database, caller);
-  if (!state) throw createNonMemberError();
+  const state = await getSyncState(database, caller);
   const { epoch, changeCounter, members, authors, ...profile } = state;
 
   const cursorVersion = cursor ? parseCursorVersion(cursor, epoch, changeCounter) : 0;

@@ -1,0 +1,15 @@
+import type { Dependencies } from '../dependencies.ts';
+import { createPasswordResetJobs } from '../modules/passwordReset/passwordReset.jobs.ts';
+import { createResearchJobs } from '../modules/research/research.jobs.ts';
+import type { Job } from './job.ts';
+import { createPurgeJobs } from './purge.ts';
+
+const JOB_FACTORIES: ((dependencies: Dependencies) => Job[])[] = [
+  createPurgeJobs,
+  createPasswordResetJobs,
+  createResearchJobs,
+];
+
+export function createJobs(dependencies: Dependencies): Job[] {
+  return JOB_FACTORIES.flatMap((createModuleJobs) => createModuleJobs(dependencies));
+}
