@@ -4,18 +4,21 @@ import { roundHalfUp } from '../../../../../domain/numbers/rounding.ts';
 
 const MAX_SERVING_COUNT = 8;
 const MAX_LABEL_LENGTH = 40;
-const MAX_SINGLE_PORTION_GRAMS = 350;
+/** A larger measure, such as a cup of oil or a whole melon, is listed last. */
+const MAX_SINGLE_PORTION = { grams: 450, kcal: 450 };
 
 const MEASURE_TEXT_PATTERN =
   /^(?:about |approx\.? )?(\d+ \d+\/\d+|[\d./]+|[¼-¾⅐-⅞])\s*(\p{L}.*)$/iu;
 /** The app offers weight units itself, and a yield is not an amount that anyone serves. */
 const UNUSABLE_LABEL_PATTERN =
-  /^(oz|onz|ounce|lb|pound|g|gr|grm|gram|ml|mlt|cubic inch|amount|per)\b|yield|^\P{L}|^$/u;
+  /^(oz|onz|ounce|lb|pound|g|gr|grm|gram|ml|mlt|cubic inch|amount|per|of|in)\b|yield|^\P{L}|^$/u;
 const SELF_EXPLANATORY_PATTERN = /\b(cup|tbsp|tsp|fl oz|small|medium|large|jumbo|serving|fruit)\b/;
 
 const LABEL_REPLACEMENTS: [RegExp, string][] = [
   [/^(nlea )?serving\b(?! \p{L}).*/u, 'serving'],
   [/\bnlea /, ''],
+  [/ ?\|.*/, ''],
+  [/, , /, ', '],
   [/,? (without|excluding) refuse/, ''],
   [/^(oza|fl\.? ?oz|fluid ounce)s?\b\.?/, 'fl oz'],
   [/^(tablespoon|tbsp|tbs)s?\b\.?/, 'tbsp'],
@@ -59,9 +62,12 @@ function createLabel({ unit, unitCount }: SourceMeasure): string {
     (label, [pattern, replacement]) => label.replace(pattern, replacement),
     unit.toLowerCase().replace(/\s+/g, ' ').replace(', (', ' (').trim(),
   );
-  const shortLabel = fullLabel.replace(/ ?\(.*?(\)|$)/g, '').replace(/[ ,.]+$/, '');
-  // A note such as "(6 oz)" describes all of the units, so it is true only of a count of 1.
-  if (unitCount !== 1) return unitCount > 1 ? singularizeLabel(shortLabel) : shortLabel;
+  const shortLabel = fullLabel.replace(/ ?\(.*?(\)|$)/g, '').replace(/[ ,.:&]+$/, '');
+  if (unitCount !== 1) {
+    // A size such as "(6 oz)" can describe all of the units together.
+    const unitLabel = shortLabel.replace(/[ ,]*[\d.].*/, '');
+    return unitCount > 1 ? singularizeLabel(unitLabel) : unitLabel;
+  }
   const needsNote =
     !SELF_EXPLANATORY_PATTERN.test(shortLabel) &&
     !fullLabel.includes('yield') &&
@@ -69,13 +75,17 @@ function createLabel({ unit, unitCount }: SourceMeasure): string {
   return needsNote || /from 1 lb/.test(fullLabel) ? fullLabel : shortLabel;
 }
 
-function getServingRank({ label, grams }: Serving): number {
-  if (grams > MAX_SINGLE_PORTION_GRAMS) return BULK_RANK;
+function getServingRank({ label, grams }: Serving, kcalPer100g: number | null): number {
+  const kcal = ((kcalPer100g ?? 0) * grams) / 100;
+  if (grams > MAX_SINGLE_PORTION.grams || kcal > MAX_SINGLE_PORTION.kcal) return BULK_RANK;
   return LABEL_RANKS.find(([pattern]) => pattern.test(label))?.[1] ?? ITEM_RANK;
 }
 
 /** Returns short, distinct labels for one unit each, with the most natural portion first. */
-export function createServings(measures: SourceMeasure[]): Serving[] {
+export function createServings(
+  measures: SourceMeasure[],
+  kcalPer100g: number | null = null,
+): Serving[] {
   return measures
     .map((measure) => ({
       label: createLabel(measure),
@@ -84,6 +94,8 @@ export function createServings(measures: SourceMeasure[]): Serving[] {
     .filter(({ label }) => label.length <= MAX_LABEL_LENGTH && !UNUSABLE_LABEL_PATTERN.test(label))
     .filter(({ grams }) => isValidPortionGrams(grams))
     .filter(({ label }, index, all) => all.findIndex((other) => other.label === label) === index)
-    .sort((first, second) => getServingRank(first) - getServingRank(second))
+    .sort(
+      (first, second) => getServingRank(first, kcalPer100g) - getServingRank(second, kcalPer100g),
+    )
     .slice(0, MAX_SERVING_COUNT);
 }

@@ -34,7 +34,7 @@ function parseComposition(record: string[]): Composition {
       kcal: getAmount(KCAL_INDEX),
       protein_g: getAmount(PROTEIN_INDEX),
     },
-    servings: createServings(measures),
+    servings: createServings(measures, getAmount(KCAL_INDEX)),
   };
 }
 

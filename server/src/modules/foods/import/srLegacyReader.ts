@@ -34,12 +34,13 @@ async function* readFoods(context: ReaderContext): AsyncGenerator<SourceFood> {
   const groupCodes = await readGroupCodes(context.getFilePath(CATEGORY_FILE_NAME));
   for await (const rows of joinFdcFiles(context, FILES)) {
     const [{ fdc_id, description, food_category_id }] = rows['food.csv'];
+    const per100g = parseFdcNutrients(rows['food_nutrient.csv']);
     yield {
       id: createUsdaFoodId(rows['sr_legacy_food.csv'][0].ndb_number),
       datasetId: fdc_id,
       name: description,
-      per100g: parseFdcNutrients(rows['food_nutrient.csv']),
-      servings: createServings(rows['food_portion.csv'].flatMap(parsePortion)),
+      per100g,
+      servings: createServings(rows['food_portion.csv'].flatMap(parsePortion), per100g.kcal),
       foodGroup: getUsdaFoodGroup(groupCodes.get(food_category_id) ?? '', description),
     };
   }
