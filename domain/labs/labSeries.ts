@@ -1,3 +1,5 @@
+import type { DateRange } from '../dates/dateTypes.ts';
+import { isDateInRange } from '../dates/localDate.ts';
 import type { ProfileFields } from '../profiles/profile.ts';
 import { findAnalyte, getAnalyteKey, listAnalyteCodes } from './analytes.ts';
 import { convertLabValue } from './convertLabValue.ts';
@@ -19,7 +21,7 @@ export type LabSeries<Result extends LabResult = LabResult> = {
   analyte: string;
   unit: string;
   isUrine: boolean;
-  /** Oldest first; never empty. */
+  /** Oldest first. */
   points: LabPoint<Result>[];
 };
 
@@ -98,4 +100,12 @@ export function buildLabSeries<Result extends LabResult>(
     resultsByAnalyte.set(analyteKey, analyteResults);
   }
   return [...resultsByAnalyte.values()].flatMap((group) => splitByAxis(group, units.lab));
+}
+
+export function clipLabSeries<Result extends LabResult>(
+  series: LabSeries<Result>,
+  range: DateRange,
+): LabSeries<Result> {
+  const points = series.points.filter(({ result }) => isDateInRange(result.takenAt, range));
+  return { ...series, points };
 }

@@ -1,7 +1,12 @@
 import { buildLabSeries } from '../labs/labSeries.ts';
 import { buildLabResult } from '../labs/testing/buildLabResult.ts';
 import { DEFAULT_PROFILE_UNITS } from '../profiles/profile.ts';
-import { calculateMean, getDailyLabValues, getDailyMoods } from './dailyValues.ts';
+import {
+  calculateDailyAverage,
+  calculateMean,
+  getDailyLabValues,
+  getDailyMoods,
+} from './dailyValues.ts';
 
 describe('calculateMean', () => {
   it('returns null for an empty list', () => {
@@ -30,5 +35,25 @@ describe('getDailyLabValues', () => {
     const [series] = buildLabSeries(results, { condition: 'PKU', units: DEFAULT_PROFILE_UNITS });
 
     expect(getDailyLabValues(series)).toEqual([{ date: '2026-03-01', value: 240 }]);
+  });
+});
+
+describe('calculateDailyAverage', () => {
+  const values = [
+    { date: '2026-03-01', value: 8000 },
+    { date: '2026-03-02', value: 500 },
+    { date: '2026-03-04', value: 6000 },
+    { date: '2026-03-05', value: 100 },
+  ];
+
+  it('leaves out today, sick days and days without a value', () => {
+    expect(calculateDailyAverage(values, '2026-03-05', new Set(['2026-03-02']))).toEqual({
+      mean: 7000,
+      dayCount: 2,
+    });
+  });
+
+  it('returns null when only today has a value', () => {
+    expect(calculateDailyAverage(values.slice(-1), '2026-03-05', new Set())).toBeNull();
   });
 });

@@ -41,3 +41,16 @@ export function getDailyLabValues(series: LabSeries): DailyValue[] {
       .map(({ result, value }) => ({ date: result.takenAt, value })),
   );
 }
+
+export type DailyAverage = { mean: number; dayCount: number };
+
+/** Leaves out today, which is not over yet, and sick days. Returns null when no day remains. */
+export function calculateDailyAverage(
+  values: readonly DailyValue[],
+  today: LocalDate,
+  sickDates: ReadonlySet<LocalDate>,
+): DailyAverage | null {
+  const averagedValues = values.filter(({ date }) => date < today && !sickDates.has(date));
+  const mean = calculateMean(averagedValues.map(({ value }) => value));
+  return mean === null ? null : { mean, dayCount: averagedValues.length };
+}

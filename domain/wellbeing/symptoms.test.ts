@@ -1,4 +1,11 @@
-import { findSymptomCode, getSymptomKey, getSymptomName, SYMPTOM_NAMES } from './symptoms.ts';
+import {
+  findSymptomCode,
+  getSymptomKey,
+  getSymptomName,
+  listOfferedSymptoms,
+  CONDITION_SYMPTOMS,
+  SYMPTOM_NAMES,
+} from './symptoms.ts';
 
 describe('findSymptomCode', () => {
   it.each(Object.entries(SYMPTOM_NAMES))('resolves the English name of %s', (code, name) => {
@@ -21,5 +28,19 @@ describe('an unlisted symptom', () => {
 
   it('has one key for every letter case', () => {
     expect(getSymptomKey('sore THROAT')).toBe(getSymptomKey('Sore throat'));
+  });
+});
+
+describe('listOfferedSymptoms', () => {
+  it("appends each used symptom once to the condition's list", () => {
+    const usedSymptoms = ['Sore throat', 'Headache', 'Fever', 'Sore throat'].map((code) => ({
+      code,
+    }));
+
+    expect(listOfferedSymptoms('PKU', usedSymptoms)).toEqual([
+      ...CONDITION_SYMPTOMS.PKU,
+      'Sore throat',
+      'fever',
+    ]);
   });
 });

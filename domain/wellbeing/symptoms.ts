@@ -97,3 +97,15 @@ export function getSymptomName(symptom: string): string {
   const code = findSymptomCode(symptom);
   return code ? SYMPTOM_NAMES[code] : symptom.trim();
 }
+
+/** Returns the condition's symptoms, then each other symptom of `usedSymptoms` once. */
+export function listOfferedSymptoms(
+  condition: Condition,
+  usedSymptoms: readonly { code: string }[],
+): string[] {
+  const codes = [
+    ...CONDITION_SYMPTOMS[condition],
+    ...usedSymptoms.map(({ code }) => findSymptomCode(code) ?? code),
+  ];
+  return [...new Map(codes.map((code) => [getSymptomKey(code), code])).values()];
+}

@@ -3,7 +3,6 @@ export const diagnoses = {
   emptyMessage:
     'Add anything else a doctor should know about %{name}, such as asthma or an allergy.',
   emptyAction: 'Add a diagnosis',
-  diagnosedOn: 'Diagnosed %{date}',
   emergencyCardHint: 'Shows diagnoses and active medications',
   newTitle: 'New diagnosis',
   editTitle: 'Edit diagnosis',
@@ -11,8 +10,9 @@ export const diagnoses = {
   nameRequired: 'Enter the name of the diagnosis',
   date: 'Date diagnosed (optional)',
   note: 'Note (optional)',
-  saved: 'Diagnosis saved',
-  delete: 'Delete diagnosis',
-  deleteTitle: 'Delete this diagnosis?',
-  deleted: 'Diagnosis deleted',
+  deletion: {
+    label: 'Delete diagnosis',
+    title: 'Delete this diagnosis?',
+    done: 'Diagnosis deleted',
+  },
 };

@@ -20,9 +20,6 @@ export const mood = {
   tooManySymptoms: 'Choose up to %{count} symptoms in one entry',
   characterCount: '%{length} / %{maxLength}',
   contentRequired: 'Choose a mood or a symptom, or write a note',
-  delete: 'Delete entry',
-  deleteTitle: 'Delete this entry?',
-  deleted: 'Entry deleted',
   emergencyOffer: {
     title: 'Open the emergency card?',
     message:
@@ -30,4 +27,5 @@ export const mood = {
     confirm: 'Open emergency card',
     cancel: 'Not now',
   },
+  deletion: { label: 'Delete entry', title: 'Delete this entry?', done: 'Entry deleted' },
 };

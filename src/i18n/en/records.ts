@@ -3,7 +3,7 @@ export const records = {
   paneLabel: 'Kind of record',
   panes: { medications: 'Medications', labs: 'Labs', diagnoses: 'Diagnoses' },
   add: { medications: 'Add medication', labs: 'Add lab result', diagnoses: 'Add diagnosis' },
-  byAuthor: 'by %{name}',
+  addedBy: 'added by %{name}',
   deleteMessage: 'It will be removed for everyone who shares this profile.',
   emergencyCard: 'Emergency card',
   useTypedText: 'Use “%{text}”',

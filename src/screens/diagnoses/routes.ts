@@ -1,7 +1,10 @@
 import type { ScreenComponents } from '../../navigation/routeTypes';
+import { DiagnosisEditorScreen } from './DiagnosisEditorScreen';
 
 export type DiagnosesParams = {
   DiagnosisEditor: { diagnosisId?: string } | undefined;
 };
 
-export const diagnosesScreens: Partial<ScreenComponents<DiagnosesParams>> = {};
+export const diagnosesScreens: ScreenComponents<DiagnosesParams> = {
+  DiagnosisEditor: DiagnosisEditorScreen,
+};

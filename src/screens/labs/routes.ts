@@ -1,8 +1,13 @@
 import type { ScreenComponents } from '../../navigation/routeTypes';
+import { LabEditorScreen } from './editor/LabEditorScreen';
+import { LabResultScreen } from './result/LabResultScreen';
 
 export type LabsParams = {
   LabEditor: { labResultId?: string } | undefined;
   LabResult: { labResultId: string };
 };
 
-export const labsScreens: Partial<ScreenComponents<LabsParams>> = {};
+export const labsScreens: ScreenComponents<LabsParams> = {
+  LabEditor: LabEditorScreen,
+  LabResult: LabResultScreen,
+};

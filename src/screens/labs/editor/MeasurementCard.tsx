@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { isBodyMeasurement } from '../../../../domain/labs/analytes.ts';
+import type { LabResult } from '../../../../domain/labs/labResult.ts';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { FormNumberField } from '../../../components/forms/FormNumberField';
+import { Row } from '../../../components/layout/Row';
+import { formatAnalyte } from '../../../i18n/formatLab';
+import { translate } from '../../../i18n/translate';
+import { UnitCheckBanner } from '../UnitCheckBanner';
+import { AnalyteField } from './AnalyteField';
+import { ComparatorChips } from './ComparatorChips';
+import type { LabFormValues, MeasurementValues } from './labForm';
+import { changeUnit, createMeasurementValues, type LabHistory } from './measurementValues';
+import { UnitField } from './UnitField';
+import { useUnitCheck } from './useUnitCheck';
+
+type MeasurementCardProps = {
+  form: UseFormReturn<LabFormValues, unknown, LabResult[]>;
+  index: number;
+  history: LabHistory;
+  onRemove?: () => void;
+};
+
+function describeRange({ originalRange, rangeLow, rangeHigh, unit }: MeasurementValues): string {
+  if (!originalRange) return translate('labs.editor.rangeHint');
+  const isCleared = rangeLow === '' && rangeHigh === '';
+  return translate(isCleared ? 'labs.editor.rangeCleared' : 'labs.editor.rangeConverted', { unit });
+}
+
+export function MeasurementCard({
+  form,
+  index,
+  history,
+  onRemove,
+}: MeasurementCardProps): ReactElement {
+  const { control } = form;
+  const name = `measurements.${index}` as const;
+  const [measurement, specimen] = useWatch({ control, name: [name, 'specimen'] });
+  const { errors, isSubmitted } = useFormState({ control });
+  const fieldErrors = errors.measurements?.[index];
+  const isUnitInDoubt = useUnitCheck(measurement);
+  const { analyte, unit, value } = measurement;
+
+  function setMeasurement(values: MeasurementValues): void {
+    form.setValue(name, values, { shouldDirty: true, shouldValidate: isSubmitted });
+  }
+
+  function changeAnalyte(nextAnalyte: string): void {
+    if (nextAnalyte === analyte) return;
+    setMeasurement({ ...createMeasurementValues(nextAnalyte, specimen, history), value });
+  }
+
+  return (
+    <Card role="group" aria-label={formatAnalyte(analyte)}>
+      <AnalyteField
+        value={analyte}
+        error={fieldErrors?.analyte?.message}
+        history={history}
+        onChange={changeAnalyte}
+      />
+      <Row align="flex-start" wrap>
+        <FormNumberField
+          control={control}
+          name={`${name}.value`}
+          label={translate('labs.editor.value')}
+          selectTextOnFocus={false}
+          style={styles.half}
+        />
+        <UnitField
+          analyte={analyte}
+          isUrine={specimen === 'urine'}
+          value={unit}
+          error={fieldErrors?.unit?.message}
+          history={history}
+          onChange={(nextUnit) => setMeasurement(changeUnit(measurement, nextUnit, specimen))}
+          style={styles.half}
+        />
+      </Row>
+      {isUnitInDoubt && <UnitCheckBanner unit={unit} />}
+      {!isBodyMeasurement(analyte) && (
+        <ComparatorChips
+          valueText={value}
+          onChange={(text) => setMeasurement({ ...measurement, value: text })}
+        />
+      )}
+      <Row align="flex-start" wrap>
+        {(['rangeLow', 'rangeHigh'] as const).map((bound) => (
+          <FormNumberField
+            key={bound}
+            control={control}
+            name={`${name}.${bound}`}
+            label={translate(`labs.editor.${bound}`)}
+            style={styles.half}
+          />
+        ))}
+      </Row>
+      <AppText variant="caption" aria-live="polite">
+        {describeRange(measurement)}
+      </AppText>
+      {onRemove && (
+        <Button
+          variant="dangerLink"
+          label={translate('labs.editor.removeAnalyte')}
+          onPress={onRemove}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, flexBasis: 120 },
+});

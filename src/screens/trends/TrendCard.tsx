@@ -1,0 +1,50 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ActionSheet, type SheetAction } from '../../components/overlays/ActionSheet';
+import { SectionLabel } from '../../components/SectionLabel';
+import { Touchable } from '../../components/Touchable';
+import { SIZE, SPACING } from '../../design/tokens';
+import { translate } from '../../i18n/translate';
+
+type TrendCardProps = {
+  title: string;
+  /** With two or more actions, the title opens a sheet that changes what the card shows. */
+  menu?: { title: string; actions: SheetAction[] };
+  children: ReactNode;
+};
+
+export function TrendCard({ title, menu, children }: TrendCardProps): ReactElement {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <Card role="group" aria-label={title}>
+      {menu && menu.actions.length > 1 ? (
+        <Touchable
+          aria-label={translate('trends.changeChoice', { label: title })}
+          onPress={() => setIsMenuOpen(true)}
+          style={styles.menuButton}
+        >
+          <AppText variant="cardLabel">{title}</AppText>
+          <Icon name="chevron-down" size={16} color="accent" />
+        </Touchable>
+      ) : (
+        <SectionLabel label={title} />
+      )}
+      {children}
+      {menu && isMenuOpen && <ActionSheet {...menu} onClose={() => setIsMenuOpen(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  menuButton: {
+    minHeight: SIZE.touchTarget,
+    marginVertical: -SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xxs,
+  },
+});

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import type { ActivityMetric } from '../../../../domain/activity/dailyActivity.ts';
+import type { DateRange } from '../../../../domain/dates/dateTypes.ts';
+import { isDateInRange } from '../../../../domain/dates/localDate.ts';
+import type { LabSeries } from '../../../../domain/labs/labSeries.ts';
+import { pairByDate } from '../../../../domain/trends/correlation.ts';
+import { getDailyLabValues } from '../../../../domain/trends/dailyValues.ts';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { translate } from '../../../i18n/translate';
+import { listSeriesActions } from '../listSeriesActions';
+import { TrendCard } from '../TrendCard';
+import type { MetricValues } from '../useMetricValues';
+import { CorrelationResult } from './CorrelationResult';
+import { formatOutcomeName } from './describeCorrelation';
+
+type CorrelationCardProps = {
+  range: DateRange;
+  labSeriesList: readonly LabSeries[];
+  /** All history. */
+  metricValues: MetricValues;
+};
+
+const FACTORS = ['sleepMinutes', 'steps', 'restingHr'] as const;
+
+export function CorrelationCard({
+  range,
+  labSeriesList,
+  metricValues,
+}: CorrelationCardProps): ReactElement {
+  const [labSeriesKey, setLabSeriesKey] = useState<string | null>(null);
+  const [factor, setFactor] = useState<ActivityMetric>('sleepMinutes');
+  const [isAllHistory, setIsAllHistory] = useState(false);
+  const labSeries = labSeriesList.find(({ key }) => key === labSeriesKey);
+  const outcomeValues = labSeries ? getDailyLabValues(labSeries) : metricValues.mood;
+  const pairs = pairByDate(metricValues[factor], outcomeValues).filter(
+    ({ date }) => isAllHistory || isDateInRange(date, range),
+  );
+  const actions = [
+    {
+      label: translate('trends.metrics.mood'),
+      isSelected: !labSeries,
+      onPress: () => setLabSeriesKey(null),
+    },
+    ...listSeriesActions(labSeriesList, labSeries, setLabSeriesKey),
+  ];
+
+  return (
+    <TrendCard
+      title={translate('trends.correlation.outcomeAndFactor', {
+        outcome: formatOutcomeName(labSeries),
+        factor: translate(`trends.metrics.${factor}`).toLowerCase(),
+      })}
+      menu={{ title: translate('trends.correlation.chooseOutcome'), actions }}
+    >
+      <SegmentedControl
+        label={translate('trends.correlation.factorLabel')}
+        options={FACTORS.map((value) => ({
+          value,
+          label: translate(`trends.correlation.factors.${value}`),
+        }))}
+        value={factor}
+        onChange={setFactor}
+      />
+      <CorrelationResult comparison={{ labSeries, factor }} pairs={pairs} />
+      <SwitchRow
+        title={translate('trends.correlation.allHistory')}
+        subtitle={translate('trends.correlation.allHistoryHint')}
+        isOn={isAllHistory}
+        onChange={setIsAllHistory}
+      />
+    </TrendCard>
+  );
+}
