@@ -1,4 +1,4 @@
-import { matchDayDoses } from './dayDoses.ts';
+import { createDoseEntry, listDueDoses, matchDayDoses } from './dayDoses.ts';
 import { buildDoseEntry, buildMedication, buildRevision } from './testing/medicationFactories.ts';
 
 const DATE = '2026-01-10';
@@ -68,5 +68,24 @@ describe('matchDayDoses', () => {
     const revisions = [buildRevision({ effectiveFrom: '2026-01-11' })];
 
     expect(listStatuses([buildMedication({ revisions })], [])).toEqual([]);
+  });
+});
+
+describe('createDoseEntry', () => {
+  const [dueDose] = listDueDoses(buildMedication(), DATE);
+
+  it("records today's dose at the current time", () => {
+    const now = new Date('2026-01-10T11:19');
+
+    expect(createDoseEntry(dueDose, 'given', now)).toMatchObject({
+      scheduledTime: '08:30',
+      at: now.toISOString(),
+    });
+  });
+
+  it("records an earlier day's dose at its scheduled time", () => {
+    expect(createDoseEntry(dueDose, 'given', new Date('2026-01-12T11:19')).at).toBe(
+      new Date('2026-01-10T08:30').toISOString(),
+    );
   });
 });

@@ -1,4 +1,5 @@
 import type { LocalDate, LocalTime } from '../dates/dateTypes.ts';
+import { toInstant, toLocalDate } from '../dates/localDate.ts';
 import type { DoseEntry, DoseStatus } from './doseEntry.ts';
 import { listTimesOnDate } from './doseTiming.ts';
 import type { IdentifiedMedication } from './medication.ts';
@@ -36,6 +37,13 @@ export function listDueDoses(medication: IdentifiedMedication, date: LocalDate):
     localDate: date,
     scheduledTime,
   }));
+}
+
+/** A dose of an earlier day is recorded at its scheduled time, which the user can correct. */
+export function createDoseEntry(dueDose: DueDose, status: DoseStatus, now: Date): DoseEntry {
+  const { medicationId, medicationName, dose, localDate, scheduledTime } = dueDose;
+  const at = localDate < toLocalDate(now) ? toInstant(localDate, scheduledTime) : now.toISOString();
+  return { medicationId, medicationName, dose, localDate, scheduledTime, status, at, note: '' };
 }
 
 /** Identifies a scheduled dose. The time at which it was given has no part in the match. */
@@ -88,4 +96,11 @@ export function matchDayDoses<Entry extends DoseEntry>(
     scheduled: scheduled.sort(compareDoses),
     unscheduled: dayEntries.filter((entry) => entry.scheduledTime === null),
   };
+}
+
+/** Returns the earliest entry that has the dose's status: who gave it first, if anyone did. */
+export function findFirstEntry<Entry extends DoseEntry>(
+  dose: ScheduledDose<Entry>,
+): Entry | undefined {
+  return dose.entries.find((entry) => entry.status === dose.status);
 }

@@ -1,7 +1,11 @@
 import { listDueDoses } from './dayDoses.ts';
-import { applyMedicationDraft, setMedicationActive } from './medicationEdits.ts';
+import {
+  applyMedicationDraft,
+  setMedicationActive,
+  wouldRepeatGivenDose,
+} from './medicationEdits.ts';
 import { listMedicationChanges } from './medicationHistory.ts';
-import { buildMedication, buildRevision } from './testing/medicationFactories.ts';
+import { buildDoseEntry, buildMedication, buildRevision } from './testing/medicationFactories.ts';
 
 function buildContext(today, overrides = {}) {
   return { today, now: `${today}T10:00:00.000Z`, userId: 'caregiver', ...overrides };
@@ -114,5 +118,18 @@ describe('listMedicationChanges', () => {
       { kind: 'changed', previousDose: '100 mg', hasNewTiming: false },
       { kind: 'added' },
     ]);
+  });
+});
+
+describe('wouldRepeatGivenDose', () => {
+  it.each([
+    ['moves the given dose', ['09:00', '12:30'], {}, true],
+    ['moves only a later dose', ['08:30', '13:00'], {}, false],
+    ['moves a skipped dose', ['09:00'], { status: 'skipped' }, false],
+    ['follows an unscheduled dose', ['09:00'], { scheduledTime: null }, true],
+  ])('checks a timing that %s', (_, times, entryFields, expected) => {
+    const entries = [buildDoseEntry(entryFields)];
+
+    expect(wouldRepeatGivenDose('sapropterin', { kind: 'daily', times }, entries)).toBe(expected);
   });
 });

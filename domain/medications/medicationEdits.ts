@@ -1,6 +1,7 @@
 import type { Instant, LocalDate } from '../dates/dateTypes.ts';
 import { addDays } from '../dates/localDate.ts';
-import { areTimingsEqual } from './doseTiming.ts';
+import type { DoseEntry } from './doseEntry.ts';
+import { areTimingsEqual, listTimesOnDate } from './doseTiming.ts';
 import type { DoseTiming, Medication, MedicationRevision } from './medication.ts';
 import { findRevisionOnDate, getMedicationStatus } from './medicationStatus.ts';
 
@@ -41,11 +42,14 @@ function listPauseRevisions(
   return [{ ...(revision ?? restart), effectiveFrom, active: false, changedByUserId: null }];
 }
 
-function isSameRegimen(first: MedicationRevision, second: MedicationRevision): boolean {
+type Regimen = Pick<MedicationRevision, 'dose' | 'timing' | 'active'>;
+
+export function hasRegimenChanged({ revisions }: Medication, regimen: Regimen): boolean {
+  const latest = revisions.at(-1);
   return (
-    first.active === second.active &&
-    first.dose === second.dose &&
-    areTimingsEqual(first.timing, second.timing)
+    latest?.active !== regimen.active ||
+    latest.dose !== regimen.dose ||
+    !areTimingsEqual(latest.timing, regimen.timing)
   );
 }
 
@@ -57,8 +61,7 @@ function listNewRevisions(
   if (revision.active && getMedicationStatus(medication, today) === 'stopped') {
     return [...listPauseRevisions(medication, revision), revision];
   }
-  const latestRevision = medication.revisions.at(-1);
-  return latestRevision && isSameRegimen(latestRevision, revision) ? [] : [revision];
+  return hasRegimenChanged(medication, revision) ? [revision] : [];
 }
 
 /**
@@ -78,6 +81,23 @@ export function applyMedicationDraft(
 
   const { timing, ...fields } = draft;
   return { ...fields, revisions };
+}
+
+/**
+ * True when a change that starts today would list a dose that was already given as due again, at
+ * its new time. `todayEntries` may include other medications.
+ */
+export function wouldRepeatGivenDose(
+  medicationId: string,
+  timing: DoseTiming,
+  todayEntries: readonly DoseEntry[],
+): boolean {
+  return todayEntries
+    .filter((entry) => entry.medicationId === medicationId && entry.status === 'given')
+    .some(({ localDate, scheduledTime }) => {
+      const times = listTimesOnDate(timing, localDate);
+      return times.length > 0 && !times.some((time) => time === scheduledTime);
+    });
 }
 
 /** A medication without revisions has no structured timing, and is treated as taken as needed. */

@@ -1,4 +1,4 @@
-import { suggestMedicationNames } from './medicationSuggestions.ts';
+import { findListedMedicationName, suggestMedicationNames } from './medicationSuggestions.ts';
 
 describe('suggestMedicationNames', () => {
   it("offers the condition's names for empty text", () => {
@@ -11,5 +11,14 @@ describe('suggestMedicationNames', () => {
 
   it('omits a name that is fully typed', () => {
     expect(suggestMedicationNames('PKU', 'sapropterin')).toEqual([]);
+  });
+});
+
+describe('findListedMedicationName', () => {
+  it.each([
+    ['vitamin b-12', 'Vitamin B12'],
+    ["Maya's vitamins", null],
+  ])('resolves %s to %s', (text, expected) => {
+    expect(findListedMedicationName(text)).toBe(expected);
   });
 });

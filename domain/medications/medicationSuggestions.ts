@@ -1,4 +1,5 @@
 import type { Condition } from '../profiles/conditions.ts';
+import { toComparisonKey } from '../text/toComparisonKey.ts';
 
 const MEDICATION_NAMES: Record<Condition, readonly string[]> = {
   PKU: ['Sapropterin', 'Pegvaliase', 'Sepiapterin', 'Tyrosine'],
@@ -20,5 +21,15 @@ export function suggestMedicationNames(condition: Condition, typedText: string):
   const query = typedText.trim().toLowerCase();
   return MEDICATION_NAMES[condition].filter(
     (name) => name.toLowerCase().includes(query) && name.toLowerCase() !== query,
+  );
+}
+
+/** Returns the listed name that `text` spells, or null for any other text. */
+export function findListedMedicationName(text: string): string | null {
+  const key = toComparisonKey(text);
+  return (
+    Object.values(MEDICATION_NAMES)
+      .flat()
+      .find((name) => toComparisonKey(name) === key) ?? null
   );
 }

@@ -1,4 +1,4 @@
-import { planReminders } from './reminderPlan.ts';
+import { getNextSampleDate, planReminders } from './reminderPlan.ts';
 import { buildDoseEntry, buildMedication } from './testing/medicationFactories.ts';
 
 const MORNING = new Date('2026-01-10T07:00:00');
@@ -87,5 +87,15 @@ describe('planReminders', () => {
     const source = buildSource({ doseEntries: [buildDoseEntry({ localDate: '2026-01-09' })] });
 
     expect(listTimes(planReminders([source], MORNING).overdue)).toEqual(['2026-01-09 12:30']);
+  });
+});
+
+describe('getNextSampleDate', () => {
+  it.each([
+    ['2025-11-01T12:00', '2026-01-05'],
+    ['2026-02-02T07:29', '2026-02-02'],
+    ['2026-02-02T07:30', '2026-03-02'],
+  ])('at %s returns %s', (now, expected) => {
+    expect(getNextSampleDate(SAMPLE_SCHEDULE, new Date(now))).toBe(expected);
   });
 });

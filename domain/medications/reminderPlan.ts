@@ -1,5 +1,12 @@
 import type { Instant, LocalDate, LocalTime } from '../dates/dateTypes.ts';
-import { addDays, listDates, toInstant, toLocalDate } from '../dates/localDate.ts';
+import {
+  addDays,
+  countDaysBetween,
+  listDates,
+  toInstant,
+  toLocalDate,
+  toLocalTime,
+} from '../dates/localDate.ts';
 import { getDoseKey, listDueDoses } from './dayDoses.ts';
 import type { DoseEntry } from './doseEntry.ts';
 import { listTimesOnDate } from './doseTiming.ts';
@@ -118,4 +125,14 @@ export function planReminders(sources: readonly ProfileReminderSource[], now: Da
     upcoming: upcoming.sort(compareByFireTime),
     overdue: series.flat().filter((reminder) => !isUpcoming(reminder)),
   };
+}
+
+/** Returns the date of the first blood-sample reminder after `now`. */
+export function getNextSampleDate(
+  { firstDate, intervalDays, time }: SampleSchedule,
+  now: Date,
+): LocalDate {
+  const earliestDate = addDays(toLocalDate(now), time > toLocalTime(now) ? 0 : 1);
+  const elapsedDayCount = Math.max(0, countDaysBetween(firstDate, earliestDate));
+  return addDays(firstDate, Math.ceil(elapsedDayCount / intervalDays) * intervalDays);
 }

@@ -11,9 +11,11 @@ import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useSyncStatus } from '../../services/sync/useSyncStatus';
 import { DiagnosesPane } from '../diagnoses/DiagnosesPane';
 import { LabsPane } from '../labs/LabsPane';
+import { MedicationsPane } from '../medications/MedicationsPane';
 import { SyncBanner } from '../shared/SyncBanner';
 
 const PANES = {
+  medications: { Pane: MedicationsPane, editorRoute: 'MedicationEditor' },
   labs: { Pane: LabsPane, editorRoute: 'LabEditor' },
   diagnoses: { Pane: DiagnosesPane, editorRoute: 'DiagnosisEditor' },
 } as const;
@@ -26,7 +28,7 @@ export function RecordsScreen(): ReactElement {
   const navigation = useNavigation();
   const profile = useCurrentProfile();
   const { syncNow } = useSyncStatus();
-  const [paneName, setPaneName] = useState<PaneName>('labs');
+  const [paneName, setPaneName] = useState<PaneName>('medications');
   const { Pane, editorRoute } = PANES[paneName];
 
   return (

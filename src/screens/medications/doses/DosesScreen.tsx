@@ -1,0 +1,55 @@
+import { useEffect, type ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { ScreenLayout } from '../../../components/layout/ScreenLayout';
+import { StackHeader } from '../../../components/layout/StackHeader';
+import { translate } from '../../../i18n/translate';
+import type { StackScreenProps } from '../../../navigation/routeTypes';
+import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
+import { useToday } from '../../../services/diary/useToday';
+import { useDayDoses } from '../../../services/medications/useDayDoses';
+import { useSyncStatus } from '../../../services/sync/useSyncStatus';
+import { QueryView } from '../../shared/QueryView';
+import { MedicationChangeNotices } from '../MedicationChangeNotices';
+import { DayDoseList } from './DayDoseList';
+import { DayStepper } from './DayStepper';
+import { DoseFreshness } from './DoseFreshness';
+
+export function DosesScreen({ navigation, route }: StackScreenProps<'Doses'>): ReactElement {
+  const profile = useCurrentProfile();
+  const today = useToday();
+  const { syncNow } = useSyncStatus();
+  const date = route.params?.date ?? today;
+  const query = useDayDoses(date);
+  const hasMedications = Boolean(query.data?.medications.length);
+
+  // Another member may have given a dose since the last periodic pull.
+  useEffect(() => void syncNow(), [syncNow]);
+
+  return (
+    <ScreenLayout
+      header={<StackHeader title={translate('medications.doses.title')} subtitle={profile.name} />}
+      onRefresh={syncNow}
+      footer={
+        hasMedications && (
+          <Button
+            variant="secondary"
+            icon="add"
+            label={translate('medications.doses.add')}
+            onPress={() => navigation.navigate('DoseEditor', { date })}
+          />
+        )
+      }
+    >
+      <DayStepper
+        date={date}
+        today={today}
+        onChange={(nextDate) => navigation.setParams({ date: nextDate, time: undefined })}
+      />
+      <DoseFreshness />
+      <MedicationChangeNotices />
+      <QueryView query={query}>
+        {(day) => <DayDoseList day={day} reminderTime={route.params?.time} />}
+      </QueryView>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { applyMedicationDraft } from '../../../../domain/medications/medicationEdits.ts';
+import { Card } from '../../../components/Card';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { useUnsavedChangesGuard } from '../../../components/forms/useUnsavedChangesGuard';
+import { playSaveHaptic } from '../../../components/playSaveHaptic';
+import { translate } from '../../../i18n/translate';
+import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
+import { useToday } from '../../../services/diary/useToday';
+import type { StoredMedication } from '../../../services/medications/useDayDoses';
+import { useSaveMedication } from '../../../services/medications/useSaveMedication';
+import { useReminderSettings } from '../../../services/reminders/useReminderSettings';
+import { ReminderSwitch } from '../reminders/ReminderSwitch';
+import { ChangeStartCard } from './ChangeStartCard';
+import {
+  getMedicationFormValues,
+  medicationFormSchema,
+  toMedicationDraft,
+  type MedicationFormOutput,
+} from './medicationFormSchema';
+import { NameField } from './NameField';
+import { PeriodCard } from './PeriodCard';
+import { ScheduleCard } from './ScheduleCard';
+import { useChangeStart } from './useChangeStart';
+
+/** `medication` is undefined for a new one. */
+export function MedicationForm({ medication }: { medication?: StoredMedication }): ReactElement {
+  const profile = useCurrentProfile();
+  const today = useToday();
+  const saveMedication = useSaveMedication();
+  const { medicationIds, setMedicationReminder } = useReminderSettings();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(medicationFormSchema),
+    defaultValues: getMedicationFormValues(medication, {
+      today,
+      hasReminder: !medication || medicationIds.includes(medication.id),
+    }),
+  });
+  const { field: reminderField } = useController({ control, name: 'hasReminder' });
+  const timingKind = useWatch({ control, name: 'timing.kind' });
+  const changeStart = useChangeStart(control, medication, today);
+  const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);
+  const hasTimes = timingKind !== null && timingKind !== 'asNeeded';
+  // Keeps a retry from adding the medication again when only its reminder failed to save.
+  const [savedId, setSavedId] = useState(medication?.id);
+
+  async function saveForm(output: MedicationFormOutput): Promise<void> {
+    const draft = toMedicationDraft(output);
+    const startsTomorrow = changeStart?.value === 'tomorrow';
+    const medicationId = await saveMedication(
+      (context) => applyMedicationDraft(medication, draft, { ...context, startsTomorrow }),
+      savedId,
+    );
+    setSavedId(medicationId);
+    await setMedicationReminder(medicationId, hasTimes && output.hasReminder);
+    playSaveHaptic();
+    leaveScreen();
+  }
+
+  return (
+    <FormScreen
+      title={translate(medication ? 'medications.editor.editTitle' : 'medications.editor.addTitle')}
+      subtitle={profile.name}
+      onSubmit={handleSubmit(saveForm)}
+      hasFieldErrors={Object.keys(formState.errors).length > 0}
+    >
+      <Card>
+        <NameField control={control} condition={profile.condition} />
+        <FormTextField
+          control={control}
+          name="dose"
+          label={translate('medications.editor.dose')}
+          hint={translate('medications.editor.doseHint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </Card>
+      <ScheduleCard
+        control={control}
+        writtenSchedule={medication?.revisions.length === 0 ? medication.schedule : undefined}
+      />
+      {changeStart && <ChangeStartCard control={control} changeStart={changeStart} />}
+      {hasTimes && <ReminderSwitch isOn={reminderField.value} onChange={reminderField.onChange} />}
+      <PeriodCard control={control} today={today} />
+      <Card>
+        <FormTextField control={control} name="note" label={translate('common.note')} multiline />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import type {
+  PlannedReminder,
+  ReminderPlan,
+  ReminderTarget,
+} from '../../../domain/medications/reminderPlan.ts';
+import { formatLocalTime } from '../../i18n/formatDate';
+import { translate } from '../../i18n/translate';
+import type { ReminderNotification, ReminderSchedule } from '../../platform/reminders/Reminders';
+
+/** The id holds the whole target, so that a press needs no other state, even after a restart. */
+function toNotificationId({ kind, profileId, date, time }: ReminderTarget): string {
+  return [kind, profileId, date, time].join('/');
+}
+
+export function parseNotificationId(notificationId: string): ReminderTarget | null {
+  const [kind, profileId, date, time] = notificationId.split('/');
+  const isKnownKind = kind === 'dose' || kind === 'bloodSample';
+  return isKnownKind && profileId && date && time ? { kind, profileId, date, time } : null;
+}
+
+/** The text shows on the lock screen, so it names no medication. */
+function buildNotification(reminder: PlannedReminder, profileName: string): ReminderNotification {
+  const { kind, time, fireAt, isLast } = reminder;
+  const body = translate(`reminders.notification.${kind}.body`, {
+    name: profileName,
+    time: formatLocalTime(time),
+  });
+  return {
+    id: toNotificationId(reminder),
+    title: translate(`reminders.notification.${kind}.title`),
+    body: isLast ? `${body} ${translate('reminders.notification.last')}` : body,
+    fireAt,
+  };
+}
+
+export function buildReminderSchedule(
+  plan: ReminderPlan,
+  profiles: readonly { id: string; name: string }[],
+): ReminderSchedule {
+  return {
+    notifications: plan.upcoming.flatMap((reminder) => {
+      const profile = profiles.find(({ id }) => id === reminder.profileId);
+      return profile ? buildNotification(reminder, profile.name) : [];
+    }),
+    retainedIds: plan.overdue.map(toNotificationId),
+    channelName: translate('reminders.channelName'),
+  };
+}
