@@ -6,6 +6,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { OverlayHost } from './components/overlays/OverlayHost';
 import { FONT_ASSETS } from './design/fonts';
 import { PlatformServicesContext, type PlatformServices } from './platform/PlatformServices';
+import { useReminderService } from './services/reminders/useReminderService';
 import { DataProvider } from './services/session/DataProvider';
 import type { DataClient } from './services/session/sessionTypes';
 import { SessionSwitch } from './shell/SessionSwitch';
@@ -18,6 +19,8 @@ export function App({ services, client }: AppProps): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const themePreference = useThemePreferenceStore((state) => state.preference);
   const isReady = (areFontsLoaded || fontError !== null) && themePreference !== null;
+
+  useReminderService(client, services.reminders);
 
   useEffect(() => {
     void loadThemePreference(services.secureStore);

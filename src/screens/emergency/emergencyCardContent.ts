@@ -11,6 +11,7 @@ import { formatDate } from '../../i18n/formatDate';
 import { formatAge, formatConditionName } from '../../i18n/formatProfile';
 import { joinDetails } from '../../i18n/joinDetails';
 import { translate } from '../../i18n/translate';
+import { formatSchedule } from '../../services/medications/formatSchedule';
 
 type EmergencyRecords = { card?: EmergencyCard; medications: Medication[]; diagnoses: Diagnosis[] };
 
@@ -28,7 +29,7 @@ export type EmergencyCardContent = {
 
 function describeMedication(medication: Medication, today: LocalDate): string {
   const { dose } = findRevisionOnDate(medication, today) ?? medication;
-  return joinDetails(medication.name, dose, medication.schedule);
+  return joinDetails(medication.name, dose, formatSchedule(medication));
 }
 
 export function buildEmergencyCardContent(
