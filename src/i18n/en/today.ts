@@ -3,7 +3,6 @@ export const today = {
     switchProfile: '%{name}, switch profile',
     timeline: 'Timeline',
     chooseDay: 'Choose a day',
-    conditions: { PKU: 'PKU', MSUD: 'MSUD', HCU: 'HCU', TYR: 'Tyrosinemia', OA: 'OA', UCD: 'UCD' },
   },
   week: {
     label: 'Days',
@@ -80,14 +79,7 @@ export const today = {
     ordinaryDescription: 'Totals are compared with the usual limits.',
     removeMark: 'Remove this mark',
   },
-  emergency: {
-    title: 'Emergency card',
-    description: 'Sick-day plan and who to call',
-    empty:
-      'Add your clinic’s sick-day plan and phone numbers, so they are here when you need them.',
-    open: 'Open the card',
-    create: 'Fill in the card',
-  },
+  emergency: { description: 'Sick-day plan and who to call', open: 'Open the full card' },
   unknownMember: 'Someone on the care team',
   limitChange: {
     title: '%{name} changed the daily limits.',

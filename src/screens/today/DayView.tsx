@@ -5,7 +5,7 @@ import type { DiaryDay } from '../../services/diary/useDaySummaries';
 import { useSyncStatus } from '../../services/sync/useSyncStatus';
 import { DayOptionsCard } from './day/DayOptionsCard';
 import { DayStatusBanner } from './day/DayStatusBanner';
-import { EmergencyPreviewCard } from './day/EmergencyPreviewCard';
+import { EmergencySection } from './day/EmergencySection';
 import { EmptyDay } from './day/EmptyDay';
 import { FirstSyncCard } from './FirstSyncCard';
 import { MealCard } from './meals/MealCard';
@@ -24,8 +24,8 @@ export function DayView({ day, onSelectDate }: DayViewProps): ReactElement {
     <>
       {day.dayStatus && <DayStatusBanner date={day.date} dayStatus={day.dayStatus} />}
       {hasCompletedFirstPull ? hasTotals && <SummaryCard day={day} /> : <FirstSyncCard />}
-      {day.dayStatus && <EmergencyPreviewCard />}
       <QuickActions date={day.date} />
+      {day.dayStatus && <EmergencySection />}
       {hasCompletedFirstPull && !hasEntries && <EmptyDay day={day} />}
       {groupEntriesByMeal(day.entries).map((group) => (
         <MealCard key={group.meal} date={day.date} group={group} onCopied={onSelectDate} />

@@ -1,12 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
+import { countDoses } from '../../../domain/medications/doseCounts.ts';
 import { Row } from '../../components/layout/Row';
 import { translate } from '../../i18n/translate';
+import { useDayDoses } from '../../services/medications/useDayDoses';
+import { useSyncStatus } from '../../services/sync/useSyncStatus';
 import { QuickActionButton } from './QuickActionButton';
 
 export function QuickActions({ date }: { date: LocalDate }): ReactElement {
   const navigation = useNavigation();
+  const { hasCompletedFirstPull } = useSyncStatus();
+  const dayDoses = useDayDoses(date).data;
+  const { givenCount, dueCount } = countDoses(dayDoses && hasCompletedFirstPull ? [dayDoses] : []);
+
   return (
     <Row align="stretch" wrap>
       <QuickActionButton
@@ -23,6 +30,9 @@ export function QuickActions({ date }: { date: LocalDate }): ReactElement {
       />
       <QuickActionButton
         label={translate('today.quickActions.medication')}
+        detail={
+          dueCount > 0 ? translate('medications.doses.progress', { givenCount, dueCount }) : null
+        }
         icon="medical-outline"
         tone="blue"
         onPress={() => navigation.navigate('Doses', { date })}

@@ -11,6 +11,7 @@ import { Row } from '../../components/layout/Row';
 import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../design/tokens';
 import { formatDate } from '../../i18n/formatDate';
+import { formatConditionShortName } from '../../i18n/formatProfile';
 import { joinDetails } from '../../i18n/joinDetails';
 import { translate } from '../../i18n/translate';
 import { usePlatformServices } from '../../platform/PlatformServices';
@@ -44,7 +45,7 @@ export function TodayHeader({ date, onSelectDate }: TodayHeaderProps): ReactElem
             <Icon name="chevron-down" size={16} color="secondaryText" />
           </Row>
           <AppText variant="secondary" maxFontSizeMultiplier={1.4}>
-            {joinDetails(translate(`today.header.conditions.${condition}`), dateText)}
+            {joinDetails(formatConditionShortName(condition), dateText)}
           </AppText>
         </Column>
       </Touchable>

@@ -4,6 +4,7 @@ import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { useDiaryRecords } from '../../services/diary/useDiaryRecords';
 import { useToday } from '../../services/diary/useToday';
 import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { MedicationChangeNotices } from '../medications/MedicationChangeNotices';
 import { QueryView } from '../shared/QueryView';
 import { SyncBanner } from '../shared/SyncBanner';
 import { DayView } from './DayView';
@@ -27,6 +28,7 @@ export function TodayScreen(): ReactElement {
     >
       <SyncBanner />
       <LimitChangeNotices />
+      <MedicationChangeNotices />
       <QueryView query={weekRecords}>
         {(records) => (
           <>

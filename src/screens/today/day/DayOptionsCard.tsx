@@ -47,7 +47,7 @@ export function DayOptionsCard({ day, onCopied }: DayOptionsCardProps): ReactEle
           <ListRow
             icon="medkit-outline"
             tone="error"
-            title={translate('today.emergency.title')}
+            title={translate('emergency.title')}
             subtitle={translate('today.emergency.description')}
             onPress={() => navigation.navigate('EmergencyCard')}
           />
