@@ -42,6 +42,8 @@ export async function launchPhone(context: BrowserContext, appUrl: URL): Promise
       await context.route(appFilePattern, async (route) =>
         route.fulfill({ response: await route.fetch() }),
       );
+      // Chromium treats a page served by a route as public, and would block its loopback requests.
+      await context.grantPermissions(['local-network-access']);
       await context.setOffline(true);
     },
     async goOnline() {
