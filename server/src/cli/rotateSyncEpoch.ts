@@ -4,6 +4,6 @@ import { runCommand, withDependencies } from './runCommand.ts';
 await runCommand((config) =>
   withDependencies(config, async ({ pool }) => {
     await rotateSyncEpoch(pool);
-    console.log('Rotated the sync epoch. Each phone re-sends the records that the backup lacks.');
+    console.log('Rotated the sync epoch and withdrew every research consent.');
   }),
 );

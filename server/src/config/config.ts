@@ -10,49 +10,48 @@ const DEVELOPMENT_DEFAULTS = {
 };
 
 const positiveInteger = z.coerce.number().int().positive();
+const smtpUrlSchema = z.url({ protocol: /^smtps?$/ });
 
-const configSchema = z
-  .object({
-    NODE_ENV: z.enum(['development', 'test', 'production']).default('development'),
-    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
-    DATABASE_POOL_SIZE: positiveInteger.default(10),
-    HOST: z.string().default('0.0.0.0'),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
-    ACCESS_TOKEN_TTL_SECONDS: positiveInteger.default(900),
-    API_RATE_LIMIT_PER_MINUTE: positiveInteger.default(3000),
-    AUTH_RATE_LIMIT_PER_MINUTE: positiveInteger.default(20),
-    INVITE_ATTEMPT_LIMIT_PER_HOUR: positiveInteger.default(10),
-    EXPORT_LIMIT_PER_HOUR: positiveInteger.default(20),
-    SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
-    MAIL_FROM: z.string(),
-    OPERATOR_NAME: z.string(),
-    CONTACT_EMAIL: z.email(),
-    RESEARCH_EXPORT_DIRECTORY: z.string().optional(),
-    FOOD_DATA_DIRECTORY: z.string().optional(),
-    FOOD_DOWNLOAD_TIMEOUT_MS: positiveInteger.default(4000),
-    SR_LEGACY_ARCHIVE_URL: z
-      .url({ protocol: /^https?$/ })
-      .default(
-        'https://fdc.nal.usda.gov/fdc-datasets/FoodData_Central_sr_legacy_food_csv_2018-04.zip',
-      ),
-    BLS_ARCHIVE_URL: z
-      .url({ protocol: /^https?$/ })
-      .default('https://blsdb.de/assets/uploads/BLS_4_0_2025_DE.zip'),
-  })
-  .refine((config) => config.NODE_ENV !== 'production' || config.SMTP_URL !== undefined, {
-    path: ['SMTP_URL'],
-    error: 'is required in production',
-  });
+const configSchema = z.object({
+  NODE_ENV: z.enum(['development', 'test', 'production']).default('development'),
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  DATABASE_POOL_SIZE: positiveInteger.default(10),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  ACCESS_TOKEN_TTL_SECONDS: positiveInteger.default(900),
+  API_RATE_LIMIT_PER_MINUTE: positiveInteger.default(3000),
+  AUTH_RATE_LIMIT_PER_MINUTE: positiveInteger.default(20),
+  INVITE_ATTEMPT_LIMIT_PER_HOUR: positiveInteger.default(10),
+  EXPORT_LIMIT_PER_HOUR: positiveInteger.default(20),
+  SMTP_URL: smtpUrlSchema.optional(),
+  MAIL_FROM: z.string(),
+  OPERATOR_NAME: z.string(),
+  CONTACT_EMAIL: z.email(),
+  RESEARCH_EXPORT_DIRECTORY: z.string().optional(),
+  FOOD_DATA_DIRECTORY: z.string().optional(),
+  FOOD_DOWNLOAD_TIMEOUT_MS: positiveInteger.default(4000),
+  SR_LEGACY_ARCHIVE_URL: z
+    .url({ protocol: /^https?$/ })
+    .default(
+      'https://fdc.nal.usda.gov/fdc-datasets/FoodData_Central_sr_legacy_food_csv_2018-04.zip',
+    ),
+  BLS_ARCHIVE_URL: z
+    .url({ protocol: /^https?$/ })
+    .default('https://blsdb.de/assets/uploads/BLS_4_0_2025_DE.zip'),
+});
+
+const productionConfigSchema = configSchema.extend({ SMTP_URL: smtpUrlSchema });
 
 export type Config = z.output<typeof configSchema>;
 
 /** Treats an empty variable as unset. Throws an `OperatorError` that names each invalid one. */
 export function loadConfig(environment: Record<string, string | undefined>): Config {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const defaults = variables.NODE_ENV === 'production' ? {} : DEVELOPMENT_DEFAULTS;
-  const result = configSchema.safeParse(
+  const isProduction = variables.NODE_ENV === 'production';
+  const defaults = isProduction ? {} : DEVELOPMENT_DEFAULTS;
+  const result = (isProduction ? productionConfigSchema : configSchema).safeParse(
     { ...defaults, ...variables },
     { error: (issue) => (issue.input === undefined ? 'is required in production' : undefined) },
   );

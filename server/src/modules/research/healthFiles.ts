@@ -4,6 +4,7 @@ import {
 } from '../../../../domain/activity/deviceLink.ts';
 import { findAnalyteCode } from '../../../../domain/labs/analytes.ts';
 import { findLabUnit } from '../../../../domain/labs/labUnits.ts';
+import { findListedMedicationName } from '../../../../domain/medications/medicationSuggestions.ts';
 import { findSymptomCode } from '../../../../domain/wellbeing/symptoms.ts';
 import { defineRecordFile, type ResearchFile } from './researchFile.ts';
 
@@ -36,6 +37,10 @@ export const HEALTH_FILES: ResearchFile[] = [
     getDate: (dose) => dose.localDate,
     listItems: (dose) => [dose],
     columns: {
+      medication: [
+        'A listed medication, or other',
+        (dose) => findListedMedicationName(dose.medicationName) ?? OTHER,
+      ],
       status: ['given or skipped', (dose) => dose.status],
     },
   }),
