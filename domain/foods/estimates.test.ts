@@ -31,6 +31,12 @@ describe('applyEstimates', () => {
     expect(food.per100g).toMatchObject({ phe_mg: null, leu_mg: 92 });
   });
 
+  it('estimates no phenylalanine for a food whose sweetener is not named', () => {
+    const food = buildSnapshot({ protein_g: 0 }, { name: 'Cola, with artificial sweeteners' });
+
+    expect(applyEstimates(food).per100g.phe_mg).toBeNull();
+  });
+
   it.each([
     ['medical formula', buildSnapshot({ protein_g: 0, protein_equivalent_g: 20 })],
     ['a food with unknown protein', buildSnapshot({ kcal: 40 })],

@@ -7,6 +7,7 @@ import {
 import { ESTIMATE_FACTORS } from './estimateFactors.ts';
 import type { FoodGroup, FoodSnapshot, NutrientEstimates } from './food.ts';
 import { containsMedicalFormula, createNutrientAmounts } from './nutrientAmounts.ts';
+import { mentionsArtificialSweetener } from './sweeteners.ts';
 
 /** A label prints less protein than this as 0 g. */
 export const LABEL_PROTEIN_ROUNDING_G = 0.5;
@@ -40,6 +41,12 @@ export function estimateAminoAcids({
   return { amounts: estimatedAmounts, estimates };
 }
 
+/** Only a branded food has an ingredient list that can rule aspartame out. */
+export function mayContainAspartame({ foodName, foodDetails }: FoodSnapshot): boolean {
+  if (foodDetails.hasAspartame) return true;
+  return foodDetails.origin !== 'usdaBranded' && mentionsArtificialSweetener(foodName);
+}
+
 // An own recipe is estimated ingredient by ingredient, each with the factor of its own group.
 function isEstimatedAsOneFood({ per100g, foodDetails }: FoodSnapshot): boolean {
   return foodDetails.origin !== 'customRecipe' && !containsMedicalFormula(per100g);
@@ -51,7 +58,7 @@ function listEstimableAminoAcids(food: FoodSnapshot): AminoAcidKey[] {
     (aminoAcid) =>
       food.per100g[aminoAcid] === null &&
       // Aspartame is 56% phenylalanine and is not counted as protein.
-      !(aminoAcid === 'phe_mg' && food.foodDetails.hasAspartame),
+      !(aminoAcid === 'phe_mg' && mayContainAspartame(food)),
   );
 }
 

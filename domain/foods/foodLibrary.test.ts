@@ -33,6 +33,17 @@ describe('listLibraryFoods', () => {
     expect(listLibraryFoods(library)[0].food.per100g.phe_mg).toBe(30);
   });
 
+  it('gives a recipe the new values of a corrected ingredient', () => {
+    const oldBread = createCustomFoodSnapshot(bread.id, buildCustomFood({ phe_mg: 1 }));
+    const recipe = { id: 'toast', name: 'Toast', servingCount: 1, finalAmount: null };
+    const library = buildLibrary({
+      customFoods: [bread],
+      customRecipes: [{ ...recipe, ingredients: [{ ...oldBread, grams: 50 }] }],
+    });
+
+    expect(listLibraryFoods(library)[1].food.per100g.phe_mg).toBe(15);
+  });
+
   it('leaves out a deleted custom food', () => {
     expect(listLibraryFoods(buildLibrary({ recentEntries: [breadEntry] }))).toEqual([]);
   });

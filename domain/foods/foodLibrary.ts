@@ -64,10 +64,27 @@ export function createProfileFood(food: FoodSnapshot, library: FoodLibrary): Pro
   };
 }
 
+/** Gives each ingredient that is a custom food its current values, so that a correction applies. */
+export function refreshIngredients(
+  recipe: CustomRecipe,
+  customFoods: FoodLibrary['customFoods'],
+): CustomRecipe {
+  const ingredients = recipe.ingredients.map((ingredient) => {
+    const customFood = customFoods.find(({ id }) => id === ingredient.foodId);
+    if (!customFood) return ingredient;
+    const food = createCustomFoodSnapshot(customFood.id, customFood);
+    const refreshedFood = hasAppliedEstimates(ingredient) ? applyEstimates(food) : food;
+    return { ...refreshedFood, grams: ingredient.grams };
+  });
+  return { ...recipe, ingredients };
+}
+
 export function listOwnFoods(library: FoodLibrary): FoodSnapshot[] {
   return [
     ...library.customFoods.map((food) => createCustomFoodSnapshot(food.id, food)),
-    ...library.customRecipes.map((recipe) => createRecipeSnapshot(recipe.id, recipe)),
+    ...library.customRecipes.map((recipe) =>
+      createRecipeSnapshot(recipe.id, refreshIngredients(recipe, library.customFoods)),
+    ),
   ].sort((first, second) => first.foodName.localeCompare(second.foodName));
 }
 

@@ -8,11 +8,21 @@ import {
   type StoredNutrientKey,
 } from './nutrientAmounts.ts';
 
+const MIN_YIELD_FRACTION = 0.05;
+
 /** Returns the cooked weight or final volume, or else the sum of the ingredients. */
 export function getRecipeTotalGrams(
   recipe: Pick<CustomRecipe, 'finalAmount' | 'ingredients'>,
 ): number {
   return recipe.finalAmount ?? recipe.ingredients.reduce((sum, { grams }) => sum + grams, 0);
+}
+
+/** A yield below `MIN_YIELD_FRACTION` is more than drying can explain, as when kg is typed. */
+export function isFinalAmountPossible(
+  recipe: Pick<CustomRecipe, 'finalAmount' | 'ingredients'>,
+): boolean {
+  const ingredientGrams = getRecipeTotalGrams({ ...recipe, finalAmount: null });
+  return getRecipeTotalGrams(recipe) >= ingredientGrams * MIN_YIELD_FRACTION;
 }
 
 function sumNutrient(ingredients: RecipeIngredient[], nutrient: StoredNutrientKey): number | null {

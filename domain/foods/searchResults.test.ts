@@ -1,11 +1,6 @@
 import { listLibraryFoods } from './foodLibrary.ts';
 import { listSearchResults } from './searchResults.ts';
-import {
-  buildCatalogFood,
-  buildLibrary,
-  buildPortionEntry,
-  buildSnapshot,
-} from './testing/foodFactories.ts';
+import { buildLibrary, buildPortionEntry, buildSnapshot } from './testing/foodFactories.ts';
 
 const library = buildLibrary({
   recentEntries: ['Potatoes, boiled', 'Pear'].map((name) =>
@@ -13,8 +8,8 @@ const library = buildLibrary({
   ),
 });
 const catalogFoods = [
-  buildCatalogFood('Potatoes, raw', { phe_mg: 81 }),
-  buildCatalogFood('Potatoes, boiled', { phe_mg: 76 }),
+  buildSnapshot({ phe_mg: 81 }, { name: 'Potatoes, raw' }),
+  buildSnapshot({ phe_mg: 76 }, { name: 'Potatoes, boiled' }),
 ];
 
 function searchFoods(input) {

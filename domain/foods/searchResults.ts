@@ -1,7 +1,7 @@
-import type { CatalogFood } from './food.ts';
+import type { FoodSnapshot } from './food.ts';
 import { createProfileFood, type FoodLibrary, type ProfileFood } from './foodLibrary.ts';
 import { matchesSearchQuery } from './searchText.ts';
-import { createCatalogSnapshot, isOwnFood } from './snapshots.ts';
+import { isOwnFood } from './snapshots.ts';
 
 export const FOOD_FILTERS = ['all', 'recent', 'favorites', 'own'] as const;
 export type FoodFilter = (typeof FOOD_FILTERS)[number];
@@ -19,7 +19,7 @@ type SearchInput = {
   library: FoodLibrary;
   /** The result of `listLibraryFoods(library)`. */
   libraryFoods: readonly ProfileFood[];
-  catalogFoods: readonly CatalogFood[];
+  catalogFoods: readonly FoodSnapshot[];
 };
 
 /**
@@ -29,7 +29,7 @@ type SearchInput = {
 export function listSearchResults(input: SearchInput): ProfileFood[] {
   const { query, filter, library, libraryFoods, catalogFoods } = input;
   const catalogResults = new Map(
-    catalogFoods.map((food) => [food.id, createProfileFood(createCatalogSnapshot(food), library)]),
+    catalogFoods.map((food) => [food.foodId, createProfileFood(food, library)]),
   );
   const libraryResults = libraryFoods.flatMap((profileFood) => {
     const { foodId, foodName, foodDetails } = profileFood.food;

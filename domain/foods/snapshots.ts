@@ -8,7 +8,7 @@ import {
   type FoodSnapshot,
 } from './food.ts';
 
-export function createCatalogSnapshot(food: CatalogFood): FoodSnapshot {
+export function createCatalogSnapshot(food: Omit<CatalogFood, 'ownerProfileId'>): FoodSnapshot {
   const { brand, baseUnit, servings, foodGroup, hasAspartame, servingG } = food;
   const hasServingLabel = food.dataset === 'usdaBranded' && servingG !== null;
   return {

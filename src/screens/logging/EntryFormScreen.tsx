@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { FoodEntry } from '../../../domain/diary/foodEntry.ts';
+import type { EntryContent } from '../../../domain/foods/createEntry.ts';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/forms/FieldError';
+import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
+import { Row } from '../../components/layout/Row';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { playSaveHaptic } from '../../components/playSaveHaptic';
+import { SPACING } from '../../design/tokens';
+import { translate } from '../../i18n/translate';
+import type { StackParams } from '../../navigation/routeTypes';
+import { useCurrentProfile } from '../../services/data/useCurrentProfile';
+import { useRecordWriter } from '../../services/data/useRecordWriter';
+import type { DiaryEntry } from '../../services/diary/useDiaryRecords';
+import { useDeleteEntries } from '../today/useDeleteEntries';
+import type { LogTarget } from './routes';
+import { useEntryLogger } from './useEntryLogger';
+import type { EntryTimingInput } from './useEntryTiming';
+
+/** The entry that a form edits, or the target of the one that it creates. */
+export type EntrySource = DiaryEntry | LogTarget;
+
+export function getEditedEntry(source: EntrySource): DiaryEntry | null {
+  return 'id' in source ? source : null;
+}
+
+type EntryFormScreenProps = {
+  /** The title for a new entry. */
+  title: string;
+  headerAction?: ReactNode;
+  source: EntrySource;
+  timing: EntryTimingInput;
+  isDirty: boolean;
+  /** Resolves to null, after showing the field's error, when the input is invalid. */
+  submitContent: () => Promise<EntryContent | null>;
+  children: ReactNode;
+};
+
+/** The page of every entry form: it saves, deletes, and decides where to go afterwards. */
+export function EntryFormScreen(props: EntryFormScreenProps): ReactElement {
+  const { source, timing } = props;
+  const navigation = useNavigation<NativeStackNavigationProp<StackParams>>();
+  const profile = useCurrentProfile();
+  const { saveRecord } = useRecordWriter();
+  const { logEntry, logEntryWithUndo } = useEntryLogger();
+  const deleteEntries = useDeleteEntries();
+  const { leaveScreen } = useUnsavedChangesGuard(props.isDirty || timing.isDirty);
+  const [hasFieldErrors, setHasFieldErrors] = useState(false);
+  const editedEntry = getEditedEntry(source);
+
+  async function submitEntry(saveEntry: (entry: FoodEntry) => Promise<void>): Promise<void> {
+    // The screen stays mounted during its exit transition, where a second tap could still land.
+    if (!navigation.isFocused()) return;
+    const entryTiming = timing.resolveTiming();
+    const content = entryTiming && (await props.submitContent());
+    setHasFieldErrors(content === null);
+    if (entryTiming && content) await saveEntry({ ...content, ...entryTiming });
+  }
+
+  async function saveAndLeave(entry: FoodEntry): Promise<void> {
+    if (editedEntry) {
+      await saveRecord('food-entries', entry, editedEntry.id);
+      playSaveHaptic();
+      leaveScreen();
+    } else {
+      await logEntryWithUndo(entry);
+      leaveScreen(() => navigation.popTo('Tabs', { screen: 'Today' }));
+    }
+  }
+
+  async function saveAndSearch(entry: FoodEntry): Promise<void> {
+    const lastEntryId = await logEntry(entry);
+    const meal = entry.meal === 'formula' ? source.meal : entry.meal;
+    leaveScreen(() => navigation.popTo('FoodSearch', { date: entry.localDate, meal, lastEntryId }));
+  }
+
+  const footer = (
+    <>
+      {hasFieldErrors && <FieldError message={translate('common.validation.checkFields')} />}
+      <Row wrap>
+        {!editedEntry && (
+          <Button
+            variant="secondary"
+            label={translate('logging.addAndNext')}
+            onPress={() => submitEntry(saveAndSearch)}
+            style={styles.secondaryButton}
+          />
+        )}
+        <Button
+          label={translate(editedEntry ? 'common.save' : `logging.addTo.${timing.value.meal}`)}
+          onPress={() => submitEntry(saveAndLeave)}
+          style={styles.primaryButton}
+        />
+      </Row>
+    </>
+  );
+  const title = editedEntry ? translate('logging.portion.editTitle') : props.title;
+
+  return (
+    <ScreenLayout
+      header={<StackHeader title={title} subtitle={profile.name} action={props.headerAction} />}
+      footer={footer}
+    >
+      {props.children}
+      {editedEntry && (
+        <Button
+          variant="dangerLink"
+          icon="trash-outline"
+          label={translate('logging.portion.deleteEntry')}
+          onPress={() => deleteEntries([editedEntry]).then(() => leaveScreen())}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  secondaryButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  primaryButton: { flexGrow: 3, paddingHorizontal: SPACING.sm },
+});

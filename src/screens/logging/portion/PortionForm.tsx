@@ -1,0 +1,89 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { createPortionContent, type EntryContent } from '../../../../domain/foods/createEntry.ts';
+import type { ProfileFood } from '../../../../domain/foods/foodLibrary.ts';
+import { getDefaultPortion } from '../../../../domain/foods/measures.ts';
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { translate } from '../../../i18n/translate';
+import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
+import { usePreferenceUpdate } from '../../../services/foods/usePreferenceUpdate';
+import { EntryFormScreen, getEditedEntry, type EntrySource } from '../EntryFormScreen';
+import { EntryTimingFields } from '../EntryTimingFields';
+import { useComparableDay } from '../useComparableDay';
+import { useEntryTiming } from '../useEntryTiming';
+import { AmountCard } from './AmountCard';
+import { AspartameWarning } from './AspartameWarning';
+import { EstimateOffer } from './EstimateOffer';
+import { FittingAmount } from './FittingAmount';
+import { FoodHeading } from './FoodHeading';
+import { NutrientCard } from './NutrientCard';
+import { useEstimateChoice } from './useEstimateChoice';
+import { usePortionInput } from './usePortionInput';
+
+type PortionFormProps = {
+  source: EntrySource;
+  /** Proposes the initial values of the form. */
+  profileFood: ProfileFood;
+  /** Rows after the form's own. */
+  children?: ReactNode;
+};
+
+export function PortionForm({ source, profileFood, children }: PortionFormProps): ReactElement {
+  const profile = useCurrentProfile();
+  const updatePreference = usePreferenceUpdate(profileFood.food);
+  const { isFavorite } = profileFood;
+  const editedEntry = getEditedEntry(source);
+  const estimateChoice = useEstimateChoice(profileFood.food);
+  const { food } = estimateChoice;
+  const input = usePortionInput(
+    profileFood.lastPortion ?? getDefaultPortion(food.foodDetails, profile.units.weight),
+    food.foodDetails,
+  );
+  const timing = useEntryTiming(source);
+  const [isCounted, setIsCounted] = useState(profileFood.isCounted);
+  const day = useComparableDay(timing.dateTime.date, editedEntry?.id);
+  const isCountingChanged = isCounted !== profileFood.isCounted;
+  const content = input.portion && createPortionContent(food, input.portion, isCounted);
+
+  async function submitContent(): Promise<EntryContent | null> {
+    if (input.submitPortion() && isCountingChanged) await updatePreference({ isCounted });
+    return content;
+  }
+
+  return (
+    <EntryFormScreen
+      title={translate('logging.portion.title')}
+      headerAction={
+        <IconButton
+          icon={isFavorite ? 'star' : 'star-outline'}
+          color={isFavorite ? 'accent' : 'text'}
+          label={translate(`logging.portion.${isFavorite ? 'removeFavorite' : 'addFavorite'}`)}
+          onPress={() => updatePreference({ isFavorite: !isFavorite })}
+        />
+      }
+      source={source}
+      timing={timing}
+      isDirty={input.isDirty || estimateChoice.isDirty || isCountingChanged}
+      submitContent={submitContent}
+    >
+      <FoodHeading food={food} />
+      <AspartameWarning food={food} />
+      <AmountCard food={food} input={input} autoFocus={!editedEntry} />
+      <NutrientCard food={food} draftEntry={content && { ...content, ...timing.value }} day={day}>
+        {day && isCounted && <FittingAmount food={food} day={day} input={input} />}
+        <EstimateOffer food={food} onChange={estimateChoice.setIsEstimated} />
+      </NutrientCard>
+      <EntryTimingFields timing={timing}>
+        <SwitchRow
+          title={translate('logging.portion.notCounted')}
+          subtitle={translate('logging.portion.notCountedHint', { name: profile.name })}
+          isOn={!isCounted}
+          onChange={(isOn) => setIsCounted(!isOn)}
+        />
+        {children}
+      </EntryTimingFields>
+      <AppText variant="caption">{translate(`logging.sources.${food.foodDetails.origin}`)}</AppText>
+    </EntryFormScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { FoodSnapshot } from '../../../../domain/foods/food.ts';
+import { containsMedicalFormula } from '../../../../domain/foods/nutrientAmounts.ts';
+import type { TrackedNutrientKey } from '../../../../domain/nutrition/nutrients.ts';
+import { sumNutrient } from '../../../../domain/nutrition/nutrientTotal.ts';
+import { getPrimaryNutrient } from '../../../../domain/profiles/profile.ts';
+import { AppText } from '../../../components/AppText';
+import { Column } from '../../../components/layout/Column';
+import { formatNutrientTotal } from '../../../i18n/formatNutrient';
+import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
+
+/** Returns protein, or energy where protein is the primary nutrient. */
+export function getSecondaryNutrient(primaryNutrient: TrackedNutrientKey): TrackedNutrientKey {
+  return primaryNutrient === 'protein_g' ? 'kcal' : 'protein_g';
+}
+
+/** The profile's primary nutrient and the food's protein, per 100 g. */
+export function FoodAmounts({ food }: { food: FoodSnapshot }): ReactElement {
+  const profile = useCurrentProfile();
+  const sources = [{ nutrients: food.per100g, estimates: food.estimates }];
+  const primaryNutrient = getPrimaryNutrient(profile);
+  const primaryTotal = sumNutrient(sources, primaryNutrient);
+  const secondaryNutrient = containsMedicalFormula(food.per100g)
+    ? 'protein_equivalent_g'
+    : getSecondaryNutrient(primaryNutrient);
+  const secondaryTotal = sumNutrient(sources, secondaryNutrient);
+
+  return (
+    <Column align="flex-end" style={styles.column}>
+      <AppText
+        variant="secondaryStrong"
+        align="right"
+        color={primaryTotal.isIncomplete ? 'secondaryText' : 'accent'}
+      >
+        {formatNutrientTotal(primaryTotal, primaryNutrient, profile.units)}
+      </AppText>
+      <AppText variant="secondary" align="right">
+        {formatNutrientTotal(secondaryTotal, secondaryNutrient, profile.units)}
+      </AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ column: { maxWidth: '100%' } });

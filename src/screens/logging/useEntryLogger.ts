@@ -1,0 +1,46 @@
+import { toLocalDate } from '../../../domain/dates/localDate.ts';
+import type { FoodEntry } from '../../../domain/diary/foodEntry.ts';
+import { splitFoodName } from '../../../domain/foods/foodName.ts';
+import { showToast } from '../../components/overlays/toastStore';
+import { playSaveHaptic } from '../../components/playSaveHaptic';
+import { formatDate } from '../../i18n/formatDate';
+import { translate } from '../../i18n/translate';
+import { useRecordWriter } from '../../services/data/useRecordWriter';
+
+type EntryLogger = {
+  /** Returns the id of the new entry. */
+  logEntry: (entry: FoodEntry) => Promise<string>;
+  /** Also names the entry in a toast that offers Undo. */
+  logEntryWithUndo: (entry: FoodEntry) => Promise<string>;
+};
+
+function formatAddedMessage({ foodName, localDate }: FoodEntry): string {
+  const name = splitFoodName(foodName).title;
+  return localDate === toLocalDate(new Date())
+    ? translate('logging.added', { name })
+    : translate('logging.addedOnDate', { name, date: formatDate(localDate) });
+}
+
+export function useEntryLogger(): EntryLogger {
+  const { saveRecord, deleteRecord } = useRecordWriter();
+
+  async function logEntry(entry: FoodEntry): Promise<string> {
+    const entryId = await saveRecord('food-entries', entry);
+    playSaveHaptic();
+    return entryId;
+  }
+
+  async function logEntryWithUndo(entry: FoodEntry): Promise<string> {
+    const entryId = await logEntry(entry);
+    showToast({
+      message: formatAddedMessage(entry),
+      action: {
+        label: translate('common.undo'),
+        onPress: () => deleteRecord('food-entries', entryId),
+      },
+    });
+    return entryId;
+  }
+
+  return { logEntry, logEntryWithUndo };
+}
