@@ -23,6 +23,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  // Two segments are equally wide. More share the width by the length of their labels.
+  const pairStyle = options.length === 2 && styles.half;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -33,7 +35,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, pairStyle]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -68,6 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: SIZE.touchTarget,
     paddingVertical: SPACING.xxs,
   },
+  half: { minWidth: '49%' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -38,7 +38,7 @@ export const profiles = {
     },
   },
   roles: { owner: 'Owner', caregiver: 'Caregiver', self: 'Self' },
-  age: { one: '1 year', other: '%{count} years' },
+  age: { one: '1\u00a0year', other: '%{count}\u00a0years' },
   ageUnderOne: 'under 1 year',
   signedInAs: 'Signed in as %{email}',
   settings: 'Settings',

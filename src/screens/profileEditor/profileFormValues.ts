@@ -44,11 +44,13 @@ export function createProfileFormValues(
     nutrient,
     createLimitInput(limitSet?.limits[nutrient], getExchangeSizeMg(nutrient, units)),
   ]);
+  const limitedNutrients = TRACKED_NUTRIENT_KEYS.filter((nutrient) => limitSet?.limits[nutrient]);
   return {
     name: profile?.name ?? '',
     birthDate: profile?.birthDate ?? null,
     condition: profile?.condition ?? null,
-    trackedNutrients: profile?.trackedNutrients ?? [],
+    // A nutrient with a limit is listed even if untracked, so that saving cannot drop it unseen.
+    trackedNutrients: [...new Set([...(profile?.trackedNutrients ?? []), ...limitedNutrients])],
     limits: Object.fromEntries(limitEntries),
     proteinBasis: limitSet?.proteinBasis ?? null,
     effectiveFrom: today,
