@@ -1,1 +1,20 @@
-export const timeline = {};
+export const timeline = {
+  title: 'Timeline',
+  all: 'All',
+  filters: {
+    'food-entries': 'Food',
+    'mood-symptom-entries': 'Mood & symptoms',
+    'dose-entries': 'Doses',
+    'lab-results': 'Labs',
+    'limit-sets': 'Limits',
+  },
+  mood: 'Mood: %{mood}',
+  labResult: 'Result',
+  limitsChanged: 'Limits changed',
+  limitsSet: 'Limits set',
+  emptyTitle: 'Nothing logged yet',
+  emptyMessage: 'Food, symptoms, doses, labs and limit changes appear here, day by day.',
+  emptyAction: 'Add a food',
+  filteredEmptyTitle: 'Nothing of this kind yet',
+  filteredEmptyAction: 'Show everything',
+};

@@ -1,0 +1,63 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListCardItem } from '../../components/ListCardItem';
+import { SectionLabel } from '../../components/SectionLabel';
+import { usePressHandler } from '../../components/usePressHandler';
+import { SPACING } from '../../design/tokens';
+import { formatDate, formatRelativeDate } from '../../i18n/formatDate';
+import { useToday } from '../../services/diary/useToday';
+import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { TimelineRow } from './rows/TimelineRow';
+import { buildTimelineItems, type TimelineItem, type TimelineRecord } from './timelineItems';
+
+type TimelineListProps = { entries: TimelineRecord[]; onEndReached: () => void };
+
+function renderItem({ item, index }: { item: TimelineItem; index: number }): ReactElement {
+  if (item.type === 'day') {
+    return (
+      <View style={[styles.day, index > 0 && styles.laterDay]}>
+        <SectionLabel
+          label={formatRelativeDate(item.date, 'weekday')}
+          detail={formatDate(item.date)}
+        />
+      </View>
+    );
+  }
+  return (
+    <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
+      <TimelineRow entry={item.entry} />
+    </ListCardItem>
+  );
+}
+
+export function TimelineList({ entries, onEndReached }: TimelineListProps): ReactElement {
+  const { syncNow } = useSyncStatus();
+  const refresh = usePressHandler(syncNow);
+  const today = useToday();
+  const items = useMemo(() => buildTimelineItems(entries), [entries]);
+
+  return (
+    <FlashList
+      data={items}
+      extraData={today}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => (item.type === 'day' ? item.type : item.entry.collection)}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      refreshing={refresh.isRunning}
+      onRefresh={refresh.handlePress}
+      // By default a new first row is inserted above the viewport, where it is not seen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.xl },
+  day: { paddingBottom: SPACING.xs },
+  laterDay: { paddingTop: SPACING.lg },
+});

@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { translate } from '../../i18n/translate';
+import { useCurrentProfile } from '../../services/data/useCurrentProfile';
+import { useRecordPages } from '../../services/data/useRecordPages';
+import { QueryView } from '../shared/QueryView';
+import { SyncBanner } from '../shared/SyncBanner';
+import { EmptyTimeline } from './EmptyTimeline';
+import { TimelineFilters } from './TimelineFilters';
+import { TIMELINE_COLLECTIONS, type TimelineCollection } from './timelineItems';
+import { TimelineList } from './TimelineList';
+
+export function TimelineScreen(): ReactElement {
+  const profile = useCurrentProfile();
+  const [filters, setFilters] = useState<TimelineCollection[]>([]);
+  const { loadMore, ...pages } = useRecordPages(
+    filters.length > 0 ? filters : TIMELINE_COLLECTIONS,
+  );
+
+  return (
+    <ScreenLayout
+      header={<StackHeader title={translate('timeline.title')} subtitle={profile.name} />}
+      isScrollable={false}
+    >
+      <TimelineFilters filters={filters} onChange={setFilters} />
+      <SyncBanner />
+      <QueryView query={pages}>
+        {({ items }) =>
+          items.length > 0 ? (
+            <TimelineList key={filters.join()} entries={items} onEndReached={loadMore} />
+          ) : (
+            <EmptyTimeline isFiltered={filters.length > 0} onClearFilters={() => setFilters([])} />
+          )
+        }
+      </QueryView>
+    </ScreenLayout>
+  );
+}

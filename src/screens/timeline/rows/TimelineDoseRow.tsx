@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Badge } from '../../../components/Badge';
+import { formatTime } from '../../../i18n/formatDate';
+import { translate } from '../../../i18n/translate';
+import type { StoredDoseEntry } from '../../../services/medications/useDayDoses';
+import { AuthoredRow } from './AuthoredRow';
+
+export function TimelineDoseRow({ entry }: { entry: StoredDoseEntry }): ReactElement {
+  const navigation = useNavigation();
+  const isGiven = entry.status === 'given';
+
+  return (
+    <AuthoredRow
+      record={entry}
+      icon="medical-outline"
+      tone={isGiven ? 'blue' : 'neutral'}
+      title={entry.medicationName}
+      details={[formatTime(entry.at), entry.dose, entry.note]}
+      trailing={
+        <Badge
+          label={translate(`medications.doseEditor.${entry.status}`)}
+          tone={isGiven ? 'accent' : 'neutral'}
+          icon={isGiven ? 'checkmark' : 'remove'}
+        />
+      }
+      onPress={() => navigation.navigate('DoseEditor', { doseEntryId: entry.id })}
+    />
+  );
+}
