@@ -34,7 +34,7 @@ export async function markProfileCreatedLocally(
   profileId: string,
 ): Promise<void> {
   await transaction.query(
-    'INSERT INTO profile_states (profile_id, is_created_locally) VALUES (?, 1)',
+    'INSERT OR IGNORE INTO profile_states (profile_id, is_created_locally) VALUES (?, 1)',
     [profileId],
   );
 }

@@ -2,6 +2,7 @@ import { renderHook } from '@testing-library/react-native';
 
 import type { SimulatedPhone } from '../../dev/node/simulatedPhone/simulatedPhone';
 import { DataClientContext } from '../services/session/dataClientContext';
+import './configureTestingLibrary';
 
 /** Renders a hook on the phone's data. Nothing syncs until the test calls `syncNow`. */
 export function renderDataHook<Result, Props>(

@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 import type { NetworkServices } from '../../../src/api/apiClient';
 import type { Account } from '../../../src/services/session/account';
 import { createDataClient } from '../../../src/services/session/dataClient';
-import type { DataClient } from '../../../src/services/session/sessionTypes';
+import type { DataClient, DataServices } from '../../../src/services/session/sessionTypes';
 import { createSqlJsDriver, type SqlJsDriver } from './sqlJsDriver';
 
 /** The app's real data layer in Node, on in-memory storage. It syncs only when told to. */
 export type SimulatedPhone = {
+  services: DataServices;
   client: DataClient;
   /** The signed-in account. Throws when there is none. */
   readonly account: Account;
@@ -24,12 +25,12 @@ export function createSimulatedPhone({ apiUrl, fetch }: NetworkServices): Simula
   const connectivityListeners = new Set<(isOnline: boolean) => void>();
   let isOnline = true;
 
-  function launchClient(): DataClient {
+  function launchProcess(): Pick<SimulatedPhone, 'services' | 'client'> {
     function checkProcess(): void {
-      if (phone.client !== client) throw new Error('the simulated process has ended');
+      if (phone.services !== services) throw new Error('the simulated process has ended');
     }
 
-    const client: DataClient = createDataClient({
+    const services: DataServices = {
       apiUrl,
       databaseDriver,
       createUuid: randomUUID,
@@ -56,12 +57,14 @@ export function createSimulatedPhone({ apiUrl, fetch }: NetworkServices): Simula
           return () => connectivityListeners.delete(listener);
         },
       },
-    });
-    return client;
+    };
+    return { services, client: createDataClient(services) };
   }
 
+  const { services, client } = launchProcess();
   const phone: SimulatedPhone = {
-    client: launchClient(),
+    services,
+    client,
     databaseDriver,
     secureItems,
 
@@ -78,7 +81,7 @@ export function createSimulatedPhone({ apiUrl, fetch }: NetworkServices): Simula
 
     async restart() {
       databaseDriver.dropConnections();
-      phone.client = launchClient();
+      Object.assign(phone, launchProcess());
       await phone.client.restoreSession();
     },
   };

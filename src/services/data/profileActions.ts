@@ -47,9 +47,9 @@ export function createProfileActions(dependencies: ProfileActionDependencies): P
       else await secureStore.setItem(ACTIVE_PROFILE_KEY, profileId);
     },
 
-    async saveProfile(fields, profileId) {
-      const id = profileId ?? createUuid();
-      await saveChange({ collection: 'profiles', id, fields }, { isNewProfile: !profileId });
+    async saveProfile(fields, id = createUuid()) {
+      const isNewProfile = !state.getState().profiles.some((profile) => profile.id === id);
+      await saveChange({ collection: 'profiles', id, fields }, { isNewProfile });
       return id;
     },
 

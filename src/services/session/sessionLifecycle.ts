@@ -46,14 +46,15 @@ export async function openSession(
     credentials = null;
 
     sessionStore.setState({ status: 'signedOut', reason }, true);
+    if (reason === null) {
+      // A failure is harmless: no copy of the tokens remains, and the server's session expires.
+      publicApi.POST('/auth/logout', { body: { refreshToken } }).catch(() => undefined);
+    }
     await enqueueTransition(async () => {
-      await account.database.close();
       await deleteStoredSession(services.secureStore);
+      await account.database.close();
       if (reason === null) await eraseAccountDatabase(services, account.userId);
     });
-    // Offline, the server's session expires by itself; its tokens are no longer stored anywhere.
-    if (reason === null)
-      publicApi.POST('/auth/logout', { body: { refreshToken } }).catch(() => null);
   }
 
   const tokenSource = createTokenSource({

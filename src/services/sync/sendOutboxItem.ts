@@ -25,13 +25,10 @@ export async function sendOutboxItem(api: ApiClient, item: OutboxItem): Promise<
   if (collection === 'profiles') return toProfileCopy(await putProfile(api, id, fields, headers));
 
   if (collection === 'research-consent') {
-    const request = api.DELETE(
-      '/profiles/{profileId}/research-consent' as '/profiles/{profileId}',
-      {
-        params: { path: { profileId } },
-        headers,
-      },
-    );
+    const request = api.DELETE('/profiles/{profileId}/research-consent', {
+      params: { path: { profileId } },
+      headers,
+    });
     return toProfileCopy(await unwrapResponse(request));
   }
 

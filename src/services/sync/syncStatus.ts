@@ -5,7 +5,7 @@ import type { LostProfile } from '../../storage/accountSnapshot';
 export type SyncStatus = {
   isOnline: boolean;
   isSyncing: boolean;
-  /** The unsent items of all profiles that will be retried. */
+  /** The unsent items of all profiles that the server has not refused. */
   pendingCount: number;
   /** The unsent items of all profiles that the server refused. */
   failedCount: number;

@@ -1,0 +1,35 @@
+import type { PlatformServices } from '../platform/PlatformServices';
+import type { DataServices } from '../services/session/sessionTypes';
+
+const createAsyncMock = () => jest.fn(async () => undefined);
+
+/** Returns the native capabilities that a simulated phone lacks, as Jest mocks. */
+export function createPlatformFakes(): Omit<PlatformServices, keyof DataServices> {
+  return {
+    barcodeScanner: {
+      hasPermission: jest.fn(async () => true),
+      requestPermission: jest.fn(async () => true),
+      ScannerView: jest.fn(() => null),
+    },
+    links: {
+      openUrl: createAsyncMock(),
+      openWebPage: createAsyncMock(),
+      openAppSettings: createAsyncMock(),
+    },
+    pickers: { DatePicker: jest.fn(() => null), TimePicker: jest.fn(() => null) },
+    reminders: {
+      getPermission: jest.fn(async () => ({ canNotify: true, canUseExactAlarms: true })),
+      requestPermission: createAsyncMock(),
+      openNotificationSettings: createAsyncMock(),
+      openExactAlarmSettings: createAsyncMock(),
+      replaceSchedule: createAsyncMock(),
+      cancelAll: createAsyncMock(),
+      subscribeToPresses: jest.fn(() => () => undefined),
+    },
+    sharing: {
+      shareText: createAsyncMock(),
+      shareFile: createAsyncMock(),
+      deleteSharedFiles: jest.fn(),
+    },
+  };
+}
