@@ -1,7 +1,8 @@
 import type { QueryResultRow } from 'pg';
 import type { Queryable } from '../../db/pool.ts';
 
-const FETCH_ROW_COUNT = 2000;
+/** Small enough that processing one batch does not delay other requests. */
+const FETCH_ROW_COUNT = 500;
 
 /** Streams the rows of `query` in batches. `transaction` can run other statements between them. */
 export async function* readCursor<Row extends QueryResultRow>(

@@ -34,6 +34,9 @@ export async function* readCsvRows<Column extends string>(
 ): AsyncGenerator<Record<Column, string>> {
   let columnIndexes: [Column, number][] | undefined;
   for await (const record of readDelimitedRecords(filePath)) {
+    if (record.some((cell) => cell.includes('\0'))) {
+      throw new OperatorError(`${path.basename(filePath)}: a cell contains a NUL character`);
+    }
     if (!columnIndexes) {
       columnIndexes = columns.map((column) => [
         column,
