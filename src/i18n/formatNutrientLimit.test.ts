@@ -38,6 +38,10 @@ describe('formatProgress', () => {
       expectedText,
     );
   });
+
+  it('names the exchange size', () => {
+    expect(formatProgress(buildProgress([125]), EXCHANGE_UNITS)).toBe('2.5 / 4–6 exch. of 50 mg');
+  });
 });
 
 describe('listBalances', () => {

@@ -1,6 +1,6 @@
 import type { NutrientProgress } from '../../domain/diary/nutrientProgress.ts';
 import { roundDown } from '../../domain/numbers/rounding.ts';
-import { toDisplayAmount } from '../../domain/nutrition/exchanges.ts';
+import { getExchangeSizeMg, toDisplayAmount } from '../../domain/nutrition/exchanges.ts';
 import type { TrackedNutrientKey } from '../../domain/nutrition/nutrients.ts';
 import type { Limit, LimitSet } from '../../domain/profiles/limitSet.ts';
 import type { ProfileUnits } from '../../domain/profiles/profile.ts';
@@ -26,10 +26,10 @@ function formatBounds(
   nutrient: TrackedNutrientKey,
   units: ProfileUnits,
 ): string {
-  const bounds = [...new Set([min, max])]
+  return [...new Set([min, max])]
     .flatMap((bound) => bound ?? [])
-    .map((bound) => formatNumber(toDisplayAmount(bound, nutrient, units), 2));
-  return `${bounds.join('–')} ${formatNutrientUnit(nutrient, units)}`;
+    .map((bound) => formatNumber(toDisplayAmount(bound, nutrient, units), 2))
+    .join('–');
 }
 
 /** Returns "max 300 mg", "min 40 g PE", "350–500 mg", or "no limit" when `limit` is absent. */
@@ -39,7 +39,7 @@ export function formatLimit(
   units: ProfileUnits,
 ): string {
   if (!limit) return translate('nutrition.noLimit');
-  const amount = formatBounds(limit, nutrient, units);
+  const amount = `${formatBounds(limit, nutrient, units)} ${formatNutrientUnit(nutrient, units)}`;
   if (limit.min === null) return translate('nutrition.maximum', { amount });
   return limit.max === null ? translate('nutrition.minimum', { amount }) : amount;
 }
@@ -51,7 +51,12 @@ export function formatProgress(
 ): string {
   const parts = formatTotalParts(total, nutrient, units);
   if (!limit || !status) return joinAmountParts(parts);
-  return `${joinAmountParts({ ...parts, unit: null })} / ${formatBounds(limit, nutrient, units)}`;
+
+  const amounts = `${joinAmountParts({ ...parts, unit: null })} / ${formatBounds(limit, nutrient, units)}`;
+  const sizeMg = getExchangeSizeMg(nutrient, units);
+  if (sizeMg === null) return `${amounts} ${formatNutrientUnit(nutrient, units)}`;
+  // The usual exchange unit would make "1 / 7 × 50 mg", which reads as a fraction of 50 mg.
+  return translate('nutrition.exchangeProgress', { amounts, sizeMg: formatNumber(sizeMg, 2) });
 }
 
 /**

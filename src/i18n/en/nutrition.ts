@@ -39,7 +39,7 @@ export const nutrition = {
     proteinEquivalent: 'g PE',
     exchanges: '× %{sizeMg} mg',
   },
-  exchangeSize: '1 exchange of %{name} is %{sizeMg} mg.',
+  exchangeProgress: '%{amounts} exch. of %{sizeMg} mg',
   proteinBases: { foodOnly: 'food only', foodPlusFormula: 'food plus formula' },
   assessments: {
     over: 'over limit',

@@ -3,6 +3,7 @@ import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { groupEntriesByMeal } from '../../../domain/diary/meals.ts';
 import type { DiaryDay } from '../../services/diary/useDaySummaries';
 import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { UsualFoodChips } from '../logging/UsualFoodChips';
 import { DayOptionsCard } from './day/DayOptionsCard';
 import { DayStatusBanner } from './day/DayStatusBanner';
 import { EmergencySection } from './day/EmergencySection';
@@ -25,6 +26,7 @@ export function DayView({ day, onSelectDate }: DayViewProps): ReactElement {
       {day.dayStatus && <DayStatusBanner date={day.date} dayStatus={day.dayStatus} />}
       {hasCompletedFirstPull ? hasTotals && <SummaryCard day={day} /> : <FirstSyncCard />}
       <QuickActions date={day.date} />
+      <UsualFoodChips date={day.date} />
       {day.dayStatus && <EmergencySection />}
       {hasCompletedFirstPull && !hasEntries && <EmptyDay day={day} />}
       {groupEntriesByMeal(day.entries).map((group) => (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { IconName } from '../../components/Icon';
 import { IconBox } from '../../components/IconBox';
@@ -16,6 +17,9 @@ type QuickActionButtonProps = {
   onPress: () => void;
 };
 
+/** Below this window width, at the default font size, the longest label needs more than a third. */
+const MIN_EQUAL_COLUMNS_WIDTH = 375;
+
 export function QuickActionButton({
   label,
   detail,
@@ -24,8 +28,11 @@ export function QuickActionButton({
   onPress,
 }: QuickActionButtonProps): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasEqualColumns = width / fontScale >= MIN_EQUAL_COLUMNS_WIDTH;
+
   return (
-    <Touchable onPress={onPress} style={styles.button}>
+    <Touchable onPress={onPress} style={[styles.button, hasEqualColumns && styles.equalColumn]}>
       <IconBox icon={icon} tone={tone} />
       <Column>
         <AppText variant="secondaryStrong" align="center">
@@ -54,4 +61,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  equalColumn: { flexBasis: 0 },
 }));

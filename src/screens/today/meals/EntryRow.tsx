@@ -9,6 +9,7 @@ import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
 import { useAuthorName } from '../../../services/data/useAuthorName';
 import type { DiaryEntry } from '../../../services/diary/useDiaryRecords';
+import { formatEntryAmount } from '../../logging/formatPortion';
 import { EntryAmounts } from './EntryAmounts';
 
 export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
@@ -19,6 +20,7 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
     <ListRow
       title={splitFoodName(entry.foodName).title}
       subtitle={joinDetails(
+        formatEntryAmount(entry),
         formatTime(entry.loggedAt),
         authorName && translate('today.entry.author', { name: authorName }),
       )}

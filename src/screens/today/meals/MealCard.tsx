@@ -29,16 +29,16 @@ export function MealCard({ date, group, onCopied }: MealCardProps): ReactElement
   const mealName = formatMealName(group.meal);
   const nutrient = getPrimaryNutrient(profile);
   const total = calculateCountedTotal(group.entries, nutrient);
+  const totalText = group.entries.some((entry) => entry.isCounted)
+    ? formatNutrientTotal(total, nutrient, profile.units)
+    : translate('nutrition.notCounted');
 
   return (
     <Column role="group" aria-label={mealName}>
       <ListCard>
         <Row gap="xxs" style={styles.header}>
           <Column fill>
-            <SectionLabel
-              label={mealName}
-              detail={formatNutrientTotal(total, nutrient, profile.units)}
-            />
+            <SectionLabel label={mealName} detail={totalText} />
           </Column>
           <IconButton
             icon="ellipsis-horizontal"

@@ -27,7 +27,7 @@ export function SummaryCard({ day }: { day: DiaryDay }): ReactElement {
   const nutrients = listDisplayedNutrients(day, profile.trackedNutrients);
   const progresses = nutrients.map((nutrient) => calculateNutrientProgress(day, nutrient));
   const footnotes = listFootnotes(day, profile);
-  const { ringSize, besideRingCount } = useSummaryLayout(progresses.length);
+  const { ringSize, besideRingCount } = useSummaryLayout(progresses);
 
   const bars = progresses.map((progress, index) => (
     <NutrientBar

@@ -3,11 +3,9 @@ import {
   calculateUncountedTotal,
 } from '../../../../domain/diary/dailyTotals.ts';
 import type { DaySummary } from '../../../../domain/diary/daySummary.ts';
-import { getExchangeSizeMg } from '../../../../domain/nutrition/exchanges.ts';
 import { isAminoAcid, type TrackedNutrientKey } from '../../../../domain/nutrition/nutrients.ts';
 import type { NutrientTotal } from '../../../../domain/nutrition/nutrientTotal.ts';
 import type { ProfileFields, ProfileUnits } from '../../../../domain/profiles/profile.ts';
-import { formatNumber } from '../../../i18n/formatNumber';
 import { formatNutrientShortName, formatNutrientTotal } from '../../../i18n/formatNutrient';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
@@ -47,22 +45,12 @@ function describeUncountedTotals(
     : '';
 }
 
-function describeExchangeSizes({ trackedNutrients, units }: ProfileFields): string[] {
-  return trackedNutrients.flatMap((nutrient) => {
-    const sizeMg = getExchangeSizeMg(nutrient, units);
-    if (sizeMg === null) return [];
-    const name = formatNutrientShortName(nutrient);
-    return translate('nutrition.exchangeSize', { name, sizeMg: formatNumber(sizeMg, 2) });
-  });
-}
-
 /** Returns the lines of small print under the bars. */
 export function listFootnotes(day: DaySummary, profile: ProfileFields): string[] {
   const hasAminoAcid = profile.trackedNutrients.some(isAminoAcid);
   return [
     describeGeneralTotals(day, profile),
     describeUncountedTotals(day, profile),
-    ...describeExchangeSizes(profile),
     hasAminoAcid ? translate('nutrition.medicationsNotIncluded') : '',
   ].filter(Boolean);
 }

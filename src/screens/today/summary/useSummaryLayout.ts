@@ -1,9 +1,10 @@
 import { useWindowDimensions } from 'react-native';
+import type { NutrientProgress } from '../../../../domain/diary/nutrientProgress.ts';
 
 const RING_SIZE = { regular: 132, compact: 116 };
 /** Window widths at the default font size. */
-const MIN_WIDTH = { sideBySide: 300, regularRing: 360 };
-const MAX_BAR_COUNT = { besideRing: 4, besideRegularRing: 2 };
+const MIN_WIDTH = { sideBySide: 300, regular: 360 };
+const MAX_BAR_COUNT = { besideRegularRing: 2, besideCompactRing: 4 };
 
 type SummaryLayout = {
   ringSize: number;
@@ -11,16 +12,21 @@ type SummaryLayout = {
   besideRingCount: number;
 };
 
-export function useSummaryLayout(barCount: number): SummaryLayout {
+export function useSummaryLayout(progresses: readonly NutrientProgress[]): SummaryLayout {
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = width / fontScale;
   if (scaledWidth < MIN_WIDTH.sideBySide)
     return { ringSize: RING_SIZE.regular, besideRingCount: 0 };
 
-  const isCompact =
-    scaledWidth < MIN_WIDTH.regularRing || barCount > MAX_BAR_COUNT.besideRegularRing;
-  return {
-    ringSize: isCompact ? RING_SIZE.compact : RING_SIZE.regular,
-    besideRingCount: MAX_BAR_COUNT.besideRing,
-  };
+  const isNarrow = scaledWidth < MIN_WIDTH.regular;
+  if (progresses.length <= MAX_BAR_COUNT.besideRegularRing) {
+    const ringSize = isNarrow ? RING_SIZE.compact : RING_SIZE.regular;
+    return { ringSize, besideRingCount: progresses.length };
+  }
+
+  // An incomplete bar adds "at least" and "at most", which do not fit beside the ring.
+  const hasLongLabels = progresses.some(({ total }) => total.isIncomplete);
+  const fitsBesideRing =
+    !isNarrow && !hasLongLabels && progresses.length <= MAX_BAR_COUNT.besideCompactRing;
+  return { ringSize: RING_SIZE.compact, besideRingCount: fitsBesideRing ? progresses.length : 1 };
 }
