@@ -61,12 +61,14 @@ export async function findFoodsBy(
   column: 'id' | 'barcode' | 'search_key',
   values: readonly (string | number)[],
 ): Promise<CatalogFood[]> {
-  // One JSON value parses in half the time of the same rows as separate fields.
+  const arrayType = column === 'search_key' ? 'bigint[]' : 'text[]';
+  // One JSON value parses faster than the same rows as separate fields.
   const { rows } = await database.query<{ foods: FoodRow[] | null }>({
     name: `findFoodsBy:${column}`,
     text: `SELECT json_agg(food) AS foods FROM (
              SELECT ${FOOD_COLUMNS.join(', ')} FROM foods
-             WHERE ${column} = ANY($1) ORDER BY array_position($1, ${column})
+             JOIN unnest($1::${arrayType}) WITH ORDINALITY AS keys (key, position) ON key = ${column}
+             ORDER BY position
            ) AS food`,
     values: [values],
   });

@@ -1,5 +1,5 @@
 import type { FoodGroup } from '../../../../../domain/foods/food.ts';
-import { weighSegmentWords, WORD_COSTS } from './segmentWords.ts';
+import { weighSegmentWords } from './segmentWords.ts';
 import { createWords, type WeightedWord } from './weightedWord.ts';
 import {
   DEFINING_CATEGORY_PATTERN,
@@ -7,6 +7,7 @@ import {
   NOTE_PATTERN,
   UNCOMMON_WORDS,
 } from './wordClasses.ts';
+import { WORD_COSTS } from './wordCosts.ts';
 
 const IMPLIED_CATEGORY_COST = 3;
 const DEFINING_CATEGORY_COST = 16;

@@ -26,7 +26,8 @@ function findMatches(
   const includesBranded = words.join('').length >= MIN_QUERY_LENGTH_FOR_BRANDED;
   matchCounts.fill(0);
 
-  words.forEach((word, wordIndex) => {
+  for (const [wordIndex, word] of words.entries()) {
+    let hasMatch = false;
     const isLastWord = wordIndex === words.length - 1;
     const previousPenalties = wordIndex === 0 ? basePenalties : penalties;
     for (const { term, penalty: matchPenalty } of resolveWord(vocabulary, word)) {
@@ -38,12 +39,14 @@ function findMatches(
           if (matchCounts[foodIndex] !== wordIndex) continue;
           const penalty = (previousPenalties[foodIndex] ?? 0) + change;
           matchCounts[foodIndex] = wordIndex + 1;
+          hasMatch = true;
           if (isLastWord) visitMatch(foodIndex, penalty);
           else penalties[foodIndex] = penalty;
         }
       }
     }
-  });
+    if (!hasMatch) return;
+  }
 }
 
 /** Keeps `ranking` sorted, free of duplicates, and at most `limit` long. */

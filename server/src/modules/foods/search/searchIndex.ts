@@ -9,7 +9,7 @@ const DATASET_PENALTIES: Record<CatalogDataset, number> = {
   usdaSrLegacy: 0,
   usdaSr28: 4,
   bls: 10,
-  usdaBranded: 55,
+  usdaBranded: 66,
 };
 const UNCOMMON_FOOD_PENALTY = 6;
 const ALTERNATIVE_NAME_CREDIT = 10;

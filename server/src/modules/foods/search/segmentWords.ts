@@ -1,92 +1,49 @@
-import type { FoodGroup } from '../../../../../domain/foods/food.ts';
 import { createWords, type WeightedWord } from './weightedWord.ts';
 import {
-  COOKING_WORDS,
   EVERYDAY_WORDS,
   NEGATIONS,
-  NEUTRAL_WORDS,
   PART_WORDS,
   PREPOSITIONS,
-  PRESERVATION_WORDS,
-  STANDARD_WORDS,
   TRIMMING_PATTERN,
   UNCOMMON_WORDS,
   UNPREPARED_FORM_WORDS,
-  VARIANT_WORDS,
 } from './wordClasses.ts';
+import { getDescriptorCost, WORD_COSTS, type NameContext } from './wordCosts.ts';
 
-export const WORD_COSTS = {
-  standard: -2,
-  neutral: 1,
-  variant: 3,
-  cooking: 4,
-  accompaniment: 7,
-  uncooked: 9,
-  qualifier: 13,
-  preservation: 12,
-  headModifier: 18,
-  brand: 20,
-  uncommon: 30,
-  headNoun: 50,
-};
 const EVERYDAY_DISCOUNT = 5;
 /** The penalty for matching "salt" in "without salt", refunded if the negation matches too. */
 const NEGATION_PENALTY = 30;
 
 const BRAND_WORD_PATTERN = /\S*[A-Z]{3}\S*/g;
-const GROUPS_EATEN_COOKED: readonly FoodGroup[] = ['meat', 'grains', 'legumes'];
-const GROUPS_SOLD_PRESERVED: readonly FoodGroup[] = ['nuts', 'legumes', 'other'];
 
-type SegmentContext = {
-  isHead: boolean;
-  foodGroup: FoodGroup;
-  categoryStem: string | undefined;
-  isPrepared: boolean;
-};
+/** The head segment is the one that names the food. */
+type SegmentContext = NameContext & { isHead: boolean };
 
-/** Returns undefined for a word that names a food or an unusual property of it. */
-function getDescriptorCost(
-  stem: string,
-  { foodGroup, categoryStem }: SegmentContext,
-): number | undefined {
-  const isEatenCooked = GROUPS_EATEN_COOKED.includes(foodGroup);
-  if (stem === 'raw') return isEatenCooked ? WORD_COSTS.uncooked : 0;
-  if (COOKING_WORDS.has(stem)) return isEatenCooked ? WORD_COSTS.neutral : WORD_COSTS.cooking;
-  if (STANDARD_WORDS.has(stem)) return WORD_COSTS.standard;
-  if (stem === categoryStem || NEUTRAL_WORDS.has(stem) || /^\d/.test(stem)) return 0;
-  if (PREPOSITIONS.has(stem)) return WORD_COSTS.neutral;
-  if (VARIANT_WORDS.has(stem)) return WORD_COSTS.variant;
-  if (!PRESERVATION_WORDS.has(stem)) return undefined;
-  const isUsualForm = GROUPS_SOLD_PRESERVED.includes(foodGroup) && /^(canned|dried)$/.test(stem);
-  return isUsualForm ? WORD_COSTS.variant : WORD_COSTS.preservation;
+/** "Free" and "without" negate; the words that they refer to are negated. */
+function getPolarity(words: WeightedWord[], index: number): 'negating' | 'negated' | 'positive' {
+  const text = words[index]?.text ?? '';
+  if (NEGATIONS.has(text) || text === 'free') return 'negating';
+  const followsNegation = words.some((word, other) => other < index && NEGATIONS.has(word.text));
+  return followsNegation || words[index + 1]?.text === 'free' ? 'negated' : 'positive';
 }
 
-function findHeadNounIndex(mainWords: WeightedWord[], context: SegmentContext): number {
-  const nounIndex = mainWords.findLastIndex(
-    ({ text, stem }, index) =>
-      (getDescriptorCost(stem, context) === undefined &&
-        text !== 'free' &&
-        mainWords[index + 1]?.text !== 'free') ||
-      (PART_WORDS.has(stem) &&
-        text !== 'green' &&
-        stem !== context.categoryStem &&
-        !/^\d/.test(mainWords[index - 1]?.text ?? '')),
-  );
+function findHeadNounIndex(words: WeightedWord[], context: NameContext): number {
+  const nounIndex = words.findLastIndex(({ text, stem }, index) => {
+    if (getPolarity(words, index) !== 'positive' || stem === context.categoryStem) return false;
+    // "Fat" in "Milk 3.5 % fat" is a measure, not a part.
+    const followsNumber = /^\d/.test(words[index - 1]?.text ?? '');
+    return (
+      getDescriptorCost(stem, context) === undefined || (PART_WORDS.has(text) && !followsNumber)
+    );
+  });
   return Math.max(nounIndex, 0);
 }
 
-/** Returns the change to the credit of a word that is, or is under, a negation. Otherwise 0. */
-function getNegationAdjustment(words: WeightedWord[], index: number): number {
-  const text = words[index]?.text ?? '';
-  if (NEGATIONS.has(text) || text === 'free') return NEGATION_PENALTY;
-  const followsNegation = words.some((word, other) => other < index && NEGATIONS.has(word.text));
-  return followsNegation || words[index + 1]?.text === 'free' ? -NEGATION_PENALTY : 0;
-}
-
-/** Weighs the words between two commas of a name. The head segment is the one that names the food. */
+/** Weighs the words between two commas of a name. */
 export function weighSegmentWords(segment: string, context: SegmentContext): WeightedWord[] {
-  if (!context.isHead && TRIMMING_PATTERN.test(segment))
+  if (!context.isHead && TRIMMING_PATTERN.test(segment)) {
     return createWords(segment, WORD_COSTS.uncommon);
+  }
 
   const words = createWords(segment, 0);
   const brandWords = createWords(segment.match(BRAND_WORD_PATTERN)?.join(' ') ?? null, 0);
@@ -97,8 +54,9 @@ export function weighSegmentWords(segment: string, context: SegmentContext): Wei
   function getCost(stem: string, index: number): number {
     const isBrand = brandWords.some((word) => word.stem === stem);
     const discount = EVERYDAY_WORDS.has(stem) ? EVERYDAY_DISCOUNT : 0;
-    if (index === headNounIndex)
+    if (index === headNounIndex) {
       return WORD_COSTS.headNoun + (isBrand ? WORD_COSTS.brand : -discount);
+    }
     if (context.isPrepared && UNPREPARED_FORM_WORDS.has(stem)) return WORD_COSTS.variant;
     if (UNCOMMON_WORDS.has(stem)) return WORD_COSTS.uncommon;
     if (isBrand) return WORD_COSTS.brand;
@@ -111,18 +69,20 @@ export function weighSegmentWords(segment: string, context: SegmentContext): Wei
     return index < mainWords.length ? WORD_COSTS.qualifier - discount : WORD_COSTS.accompaniment;
   }
 
-  return words.map(({ text, stem }, index) => {
-    const adjustment = getNegationAdjustment(words, index);
-    // "Fat free" is a special product, whereas "without salt" is the plain food.
-    const negatedCost =
-      text === 'free' ? WORD_COSTS.qualifier : adjustment > 0 ? WORD_COSTS.neutral : 0;
-    const cost = adjustment === 0 ? getCost(stem, index) : negatedCost;
-    return {
-      text,
-      stem,
-      cost,
-      credit: Math.max(cost, 0) + adjustment,
-      isHeadNoun: index === headNounIndex,
-    };
+  function getWeights({ text, stem }: WeightedWord, index: number): [cost: number, credit: number] {
+    const polarity = getPolarity(words, index);
+    if (polarity === 'negated') return [0, -NEGATION_PENALTY];
+    if (polarity === 'negating') {
+      // "Fat free" is a special product, whereas "without salt" is the plain food.
+      const cost = text === 'free' ? WORD_COSTS.qualifier : WORD_COSTS.neutral;
+      return [cost, cost + NEGATION_PENALTY];
+    }
+    const cost = getCost(stem, index);
+    return [cost, Math.max(cost, 0)];
+  }
+
+  return words.map((word, index) => {
+    const [cost, credit] = getWeights(word, index);
+    return { text: word.text, stem: word.stem, cost, credit, isHeadNoun: index === headNounIndex };
   });
 }

@@ -10,12 +10,12 @@ export const STOP_WORDS = createStemSet('a an and or of the to for by as n');
 export const PREPOSITIONS = createStemSet('with without in from on made');
 
 /** The words after one of these name what the food lacks. */
-export const NEGATIONS = createStemSet('without no not');
+export const NEGATIONS = createStemSet('without no not non');
 
 /** People add these to a query without meaning a different food. */
 export const OPTIONAL_QUERY_WORDS = createStemSet(`
   fresh plain organic natural regular homemade ripe raw cooked boiled steamed sliced chopped diced
-  grated slice piece fillet small medium large cup glass bowl with in on`);
+  grated slice piece fillet small medium large red yellow cup glass bowl with in on`);
 
 /** Single out the standard product among its variants. */
 export const STANDARD_WORDS = createStemSet(
@@ -38,7 +38,9 @@ export const VARIANT_WORDS = createStemSet(`
   recipe mixed firm bleached light water strained junior toddler air`);
 
 /** After a food's name, one of these makes it another food: "Lemon peel", "Beet greens". */
-export const PART_WORDS = createStemSet('peel skin seed leaves greens fat salt water wheat');
+export const PART_WORDS = new Set(
+  splitSearchWords('peel skin skins seed seeds leaves greens fat salt water wheat'),
+);
 
 /** The kinds that most households buy. They decide the order for a wide query such as "cheese". */
 export const EVERYDAY_WORDS = createStemSet(`
