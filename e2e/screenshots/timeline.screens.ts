@@ -1,0 +1,24 @@
+import { addCaregiver } from '../../dev/node/api/profiles.ts';
+import { getButton } from '../medications/medicationsPage.ts';
+import { expect, test } from '../support/test.ts';
+import { openTimeline, putTimelineRecords } from '../timeline/timelinePage.ts';
+import { captureScreen } from './support/captureScreen.ts';
+
+test('a shared Timeline', async ({ user, profile, createUser, openPhone }) => {
+  const caregiver = await createUser({ name: 'Sam' });
+  await addCaregiver(user, profile.id, caregiver);
+  await putTimelineRecords(user, caregiver, profile.id);
+  const { page } = await openPhone({ user, profile });
+  await openTimeline(page);
+
+  await expect(getButton(page, /Headache/)).toBeVisible();
+  await captureScreen(page, 'timeline');
+});
+
+test('an empty Timeline', async ({ user, profile, openPhone }) => {
+  const { page } = await openPhone({ user, profile });
+  await openTimeline(page);
+
+  await expect(page.getByText('Nothing logged yet')).toBeVisible();
+  await captureScreen(page, 'timeline-empty');
+});

@@ -1,0 +1,137 @@
+import { waitFor } from '@testing-library/react-native';
+import { addDays, toLocalDate } from '../../../domain/dates/localDate.ts';
+import {
+  buildDoseEntry,
+  buildMedication,
+  buildRevision,
+} from '../../../domain/medications/testing/medicationFactories.ts';
+import { addMemberPhone, createTestPhone } from '../../testing/testPhone';
+import { createRescheduleTask, startReminderScheduler } from './reminderScheduler';
+import { getReminderSettingsKey } from './reminderSettings';
+import { useReminderStatusStore } from './reminderStatusStore';
+
+const FIRST_DATE = addDays(toLocalDate(new Date()), 2);
+const MEDICATION = buildMedication({ startDate: FIRST_DATE });
+const WAIT_OPTIONS = { timeout: 30_000 };
+
+function createFakeReminders() {
+  const reminders = {
+    pending: [],
+    getPermission: async () => ({ canNotify: true, canUseExactAlarms: true }),
+    replaceSchedule: jest.fn(async ({ notifications }) => {
+      reminders.pending = notifications;
+    }),
+    cancelAll: async () => {
+      reminders.pending = [];
+    },
+  };
+  return reminders;
+}
+
+async function createPhoneWithReminder() {
+  const testPhone = await createTestPhone({
+    records: [{ collection: 'medications', fields: MEDICATION }],
+  });
+  const { account, profileId, recordIds: medicationIds } = testPhone;
+  await account.saveSetting(getReminderSettingsKey(profileId), {
+    medicationIds,
+    sampleSchedule: null,
+  });
+  return { ...testPhone, medicationId: medicationIds[0], reminders: createFakeReminders() };
+}
+
+function waitForFirstReminder(reminders, time) {
+  return waitFor(
+    () => expect(reminders.pending[0]?.id).toContain(`${FIRST_DATE}/${time}`),
+    WAIT_OPTIONS,
+  );
+}
+
+describe('startReminderScheduler', () => {
+  let stopScheduler;
+
+  async function startScheduledPhone() {
+    const testPhone = await createPhoneWithReminder();
+    stopScheduler = startReminderScheduler(testPhone.phone.client, testPhone.reminders);
+    await waitForFirstReminder(testPhone.reminders, '08:30');
+    return testPhone;
+  }
+
+  afterEach(() => stopScheduler());
+
+  it('names the profile and no medication', async () => {
+    const { reminders } = await startScheduledPhone();
+
+    expect(reminders.pending[0].body).toContain('Maya');
+    expect(JSON.stringify(reminders.pending)).not.toMatch(/sapropterin|100 mg/i);
+  });
+
+  it('reschedules after an edit', async () => {
+    const { account, profileId, medicationId, reminders } = await startScheduledPhone();
+    const revisions = [buildRevision({ timing: { kind: 'daily', times: ['09:15'] } })];
+
+    await account.records.saveRecord(
+      profileId,
+      'medications',
+      { ...MEDICATION, revisions },
+      medicationId,
+    );
+
+    await waitForFirstReminder(reminders, '09:15');
+  });
+
+  it("cancels a reminder when a pull brings another member's dose", async () => {
+    const testPhone = await startScheduledPhone();
+    const { account, profileId, medicationId, reminders } = testPhone;
+    const member = (await addMemberPhone(testPhone)).account;
+    const entry = buildDoseEntry({ medicationId, localDate: FIRST_DATE });
+    await member.records.saveRecord(profileId, 'dose-entries', entry);
+    await member.sync.syncNow();
+
+    await account.sync.syncNow();
+
+    await waitForFirstReminder(reminders, '12:30');
+  });
+
+  it('cancels every reminder on sign-out', async () => {
+    const { phone, reminders } = await startScheduledPhone();
+
+    await phone.client.signOut();
+
+    await waitFor(() => expect(reminders.pending).toEqual([]), WAIT_OPTIONS);
+  });
+});
+
+describe('createRescheduleTask', () => {
+  it("schedules nothing on another member's phone", async () => {
+    const testPhone = await createPhoneWithReminder();
+    const memberPhone = await addMemberPhone(testPhone);
+
+    await createRescheduleTask(memberPhone.client, testPhone.reminders)();
+
+    expect(testPhone.reminders.replaceSchedule.mock.lastCall[0].notifications).toEqual([]);
+  });
+
+  it('does not apply an unchanged schedule again', async () => {
+    const { phone, reminders } = await createPhoneWithReminder();
+    const reschedule = createRescheduleTask(phone.client, reminders);
+
+    await reschedule();
+    await reschedule();
+
+    expect(reminders.replaceSchedule).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a failure and schedules on the next run', async () => {
+    const { phone, reminders } = await createPhoneWithReminder();
+    const reschedule = createRescheduleTask(phone.client, reminders);
+    reminders.replaceSchedule.mockRejectedValueOnce(new Error('native module failure'));
+
+    await reschedule();
+    expect(useReminderStatusStore.getState().hasFailed).toBe(true);
+    await reschedule();
+
+    expect(useReminderStatusStore.getState().hasFailed).toBe(false);
+    expect(reminders.pending).toHaveLength(64);
+  });
+});
