@@ -21,9 +21,9 @@ export async function exportProfileData(
     caller,
   );
   const findName = (id: string | null) => authors.find(({ userId }) => userId === id)?.name;
-  const files: Record<string, string> = {
-    'profile.csv': formatTable(Object.keys(profile), [profile]),
-    'members.csv': formatTable(['name', 'role', 'addedAt', 'userId'], members),
+  const files: Record<string, Buffer> = {
+    'profile.csv': await formatTable(Object.keys(profile), [profile]),
+    'members.csv': await formatTable(['name', 'role', 'addedAt', 'userId'], members),
   };
 
   for (const collection of COLLECTION_NAMES) {
@@ -33,9 +33,8 @@ export async function exportProfileData(
       author: findName(record.authorUserId),
       updatedBy: findName(record.updatedByUserId),
     }));
-    Object.assign(files, tabulateRecords(collection, fields, records));
+    Object.assign(files, await tabulateRecords(collection, fields, records));
   }
 
-  const entries = Object.entries(files).map(([name, text]) => [name, Buffer.from(text)]);
-  return Buffer.from(await createZipArchive(Object.fromEntries(entries)));
+  return Buffer.from(await createZipArchive(files));
 }

@@ -1,4 +1,7 @@
-import { formatCsvFile, type CsvValue } from '../../csv/formatCsv.ts';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { formatCsvFile, formatCsvRows, type CsvValue } from '../../csv/formatCsv.ts';
+
+const BATCH_SIZE = 250;
 
 type Row = Record<string, CsvValue>;
 
@@ -21,42 +24,56 @@ function flattenObject(source: object, prefix = '', row: Row = {}): Row {
   return row;
 }
 
-/** Orders the columns as `fields` lists them. */
-export function formatTable(fields: string[], items: object[]): string {
-  const rows = items.map((item) => flattenObject(item));
-  const keys = new Set<string>();
-  for (const row of rows) for (const key of Object.keys(row)) keys.add(key);
+/** Lets other requests run between batches, since ten years of entries take seconds. */
+async function* flattenInBatches(items: object[]): AsyncGenerator<Row[]> {
+  for (let index = 0; index < items.length; index += BATCH_SIZE) {
+    await yieldToEventLoop();
+    yield items.slice(index, index + BATCH_SIZE).map((item) => flattenObject(item));
+  }
+}
 
-  const columns = fields.flatMap((field) => {
+async function listColumns(fields: string[], items: object[]): Promise<string[]> {
+  const keys = new Set<string>();
+  for await (const rows of flattenInBatches(items)) {
+    for (const row of rows) for (const key of Object.keys(row)) keys.add(key);
+  }
+  return fields.flatMap((field) => {
     const nestedColumns = [...keys].filter((key) => key.startsWith(`${field}.`));
     return nestedColumns.length > 0 ? nestedColumns : [field];
   });
-  return formatCsvFile(
-    columns,
-    rows.map((row) => columns.map((column) => row[column])),
-  );
+}
+
+/** Orders the columns as `fields` lists them. */
+export async function formatTable(fields: string[], items: object[]): Promise<Buffer> {
+  const columns = await listColumns(fields, items);
+  const chunks = [Buffer.from(formatCsvFile(columns, []))];
+  for await (const rows of flattenInBatches(items)) {
+    const cells = rows.map((row) => columns.map((column) => row[column]));
+    chunks.push(Buffer.from(formatCsvRows(cells)));
+  }
+  return Buffer.concat(chunks);
 }
 
 /**
- * Maps file names to CSV text. A field that holds a list of objects, such as a recipe's
+ * Maps file names to CSV content. A field that holds a list of objects, such as a recipe's
  * ingredients, gets its own file with one row per element.
  */
-export function tabulateRecords(
+export async function tabulateRecords(
   name: string,
   fields: string[],
   records: Record<string, unknown>[],
-): Record<string, string> {
+): Promise<Record<string, Buffer>> {
   const listFields = fields.filter((field) =>
     records.some((record) => isObjectList(record[field])),
   );
   const plainFields = fields.filter((field) => !listFields.includes(field));
-  const files = { [`${name}.csv`]: formatTable(plainFields, records) };
+  const files = { [`${name}.csv`]: await formatTable(plainFields, records) };
 
   for (const field of listFields) {
     const elements = records.flatMap(({ id, [field]: list }) =>
       isObjectList(list) ? list.map((element) => ({ recordId: id, ...element })) : [],
     );
-    files[`${name}-${field}.csv`] = formatTable(Object.keys(elements[0] ?? {}), elements);
+    files[`${name}-${field}.csv`] = await formatTable(Object.keys(elements[0] ?? {}), elements);
   }
   return files;
 }

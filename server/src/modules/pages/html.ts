@@ -1,7 +1,7 @@
 const STYLE_SHEET = `
-  :root { color-scheme: light dark; accent-color: light-dark(#6b2f7a, #d9b3e6); }
+  :root { color-scheme: light dark; accent-color: light-dark(#2e6b00, #67e638); }
   body { font: 1.0625rem/1.55 system-ui, sans-serif; max-width: 38rem; margin: 0 auto; padding: 1.5rem; }
-  header, a { color: light-dark(#6b2f7a, #d9b3e6); font-weight: 600; }
+  header, a { color: light-dark(#2e6b00, #67e638); font-weight: 600; }
   h1 { line-height: 1.2; }
   h2 { font-size: 1.15rem; margin: 2rem 0 0; }
   label { display: block; margin: 1rem 0; }
