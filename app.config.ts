@@ -104,6 +104,7 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-sqlite', { useSQLCipher: true }],
+    './src/platform/database/backupExclusion.config.js',
     'expo-background-task',
     'expo-font',
     'expo-localization',

@@ -85,7 +85,7 @@ test('switching to exchanges changes no stored limit', async ({ user, profile, o
   await page.getByRole('textbox', { name: 'One exchange is' }).fill('50');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 
-  await expect(page.getByText('0 / 6 × 50 mg')).toBeVisible();
+  await expect(page.getByText('0 / 6 exch. of 50 mg')).toBeVisible();
   await expect
     .poll(() => listProfiles(user))
     .toMatchObject([{ units: { exchangeSizesMg: { phe_mg: 50 } } }]);

@@ -13,7 +13,6 @@ import type { LoggingParams } from '../screens/logging/routes';
 import type { MedicationsParams } from '../screens/medications/routes';
 import type { MoodParams } from '../screens/mood/routes';
 import type { OwnFoodsParams } from '../screens/ownFoods/routes';
-import type { PasswordResetParams } from '../screens/passwordReset/routes';
 import type { ProfilesParams } from '../screens/profiles/routes';
 import type { ReportsParams } from '../screens/reports/routes';
 import type { ResearchParams } from '../screens/research/routes';
@@ -35,7 +34,6 @@ export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined }
   MedicationsParams &
   MoodParams &
   OwnFoodsParams &
-  PasswordResetParams &
   ProfilesParams &
   ReportsParams &
   ResearchParams &

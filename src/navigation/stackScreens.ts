@@ -10,7 +10,6 @@ import { loggingScreens } from '../screens/logging/routes';
 import { medicationsScreens } from '../screens/medications/routes';
 import { moodScreens } from '../screens/mood/routes';
 import { ownFoodsScreens } from '../screens/ownFoods/routes';
-import { passwordResetScreens } from '../screens/passwordReset/routes';
 import { profilesScreens } from '../screens/profiles/routes';
 import { reportsScreens } from '../screens/reports/routes';
 import { researchScreens } from '../screens/research/routes';
@@ -21,7 +20,7 @@ import { MainTabs } from './MainTabs';
 
 // The first screen of the first mounted group is the initial route.
 
-export const SIGNED_OUT_SCREENS = { ...authScreens, ...passwordResetScreens };
+export const SIGNED_OUT_SCREENS = { ...authScreens };
 
 /** Mounted only while a profile is active, so these screens can rely on one. */
 export const PROFILE_SCREENS = {

@@ -27,9 +27,9 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
   return (
     <Sheet {...sheetProps}>
       <ListCard>
-        {actions.map(({ label, description, icon, isDestructive, isSelected, onPress }) => (
+        {actions.map(({ label, description, icon, isDestructive, isSelected, onPress }, index) => (
           <ListRow
-            key={label}
+            key={index}
             title={label}
             titleColor={isDestructive ? 'error' : 'text'}
             subtitle={description}

@@ -7,6 +7,7 @@ export const auth = {
   password: 'Password',
   passwordMissing: 'Enter your password',
   passwordRule: 'Use at least %{minLength} characters',
+  wrongCodeLength: 'A code has 8 letters and numbers',
   signIn: 'Sign in',
   forgotPassword: 'Forgot password?',
   sessionExpired: 'Please sign in again. Everything you logged is still on this phone.',

@@ -16,6 +16,8 @@ export const common = {
   save: 'Save',
   share: 'Share',
   undo: 'Undo',
+  you: 'you',
+  formerMember: 'a former member',
   date: 'Date',
   time: 'Time',
   today: 'Today',

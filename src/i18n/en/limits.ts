@@ -52,8 +52,6 @@ export const limits = {
   history: {
     section: 'History',
     savedBy: 'Saved by %{name} · %{time}',
-    you: 'you',
-    formerMember: 'a former member',
     delete: 'Delete the limits from %{date}',
     deleteTitle: 'Delete this change?',
     deleteMessage: 'From %{date}, the limits that came before it will apply instead.',

@@ -57,7 +57,6 @@ export const profiles = {
     headline: 'Join a care team',
     explanation: 'Type the 8-character code from the profile’s owner. It works once, for 72 hours.',
     code: 'Invite code',
-    wrongLength: 'A code has 8 letters and numbers',
     submit: 'Join',
     joined: 'You joined %{name}’s care team',
   },

@@ -1,1 +1,91 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  account: 'Account',
+  name: { title: 'Your name', missing: 'Not set' },
+  password: {
+    title: 'Change password',
+    current: 'Current password',
+    new: 'New password',
+    note: 'Your other phones will be signed out.',
+    saved: 'Password changed',
+  },
+  appearance: 'Appearance',
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  profileSection: '%{name}’s profile',
+  units: 'Units',
+  export: {
+    title: 'Export my data',
+    detail: 'Every record, as spreadsheet files',
+    preparing: 'Preparing the files…',
+    unsentTitle: 'Some entries haven’t synced',
+    unsentMessage: 'They won’t be in the export.',
+    unsentConfirm: 'Export anyway',
+  },
+  about: 'About',
+  privacyNotice: 'Privacy notice',
+  version: 'Plumtally %{version}',
+  notMedicalAdvice: 'Plumtally is not medical advice. Follow your clinic’s limits and plan.',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your records are erased from this phone. They come back when you sign in.',
+    unsentTitle: { one: '1 item hasn’t synced', other: '%{count} items haven’t synced' },
+    unsentMessage:
+      'Signing out now loses them for good. To keep them, connect and let them sync first.',
+    unsentConfirm: 'Sign out and lose them',
+  },
+  deletion: {
+    confirmation: 'Type %{word} to confirm',
+    exportHint: 'To keep a copy, go back and choose “Export my data” first.',
+  },
+  deleteProfile: {
+    title: 'Delete profile',
+    headline: 'Delete %{name}’s profile?',
+    warning:
+      'Every entry, record and report is deleted for everyone on the care team. This can’t be undone.',
+    done: '%{name}’s profile was deleted',
+  },
+  deleteAccount: {
+    title: 'Delete account',
+    headline: 'Delete your account?',
+    warning:
+      'This can’t be undone. What you logged in other people’s profiles stays, without your name.',
+    soleProfiles: 'Deleted with your account',
+    soleProfileDetail: 'Every entry, record and report',
+    sharedProfiles: 'Decide first',
+    sharedProfileDetail: 'Shared with others. Hand it over or delete it.',
+    transferTo: 'Make %{name} the owner',
+    deleteForEveryone: 'Delete it for everyone',
+  },
+  passwordReset: {
+    title: 'Reset password',
+    headline: 'Forgot your password?',
+    explanation: 'Enter your email, and we’ll send a code to set a new one.',
+    sendCode: 'Send code',
+    codeHeadline: 'Check your email',
+    codeExplanation:
+      'If %{email} has an account, a code is on its way. It works once, for 30 minutes.',
+    code: 'Code from the email',
+    submit: 'Set new password',
+    resend: 'Send a new code',
+  },
+  credits: {
+    title: 'Data credits',
+    usda: {
+      title: 'Foods: USDA',
+      text: 'U.S. Department of Agriculture, Agricultural Research Service. FoodData Central, and the National Nutrient Database for Standard Reference, Release 28. Public domain.',
+    },
+    bls: {
+      title: 'Foods: BLS',
+      text: 'Max Rubner-Institut (2025): Bundeslebensmittelschlüssel (BLS), Version 4.0. DOI: 10.25826/Data20251217-134202-0. CC BY 4.0. Units were converted and implausible values removed.',
+    },
+    places: {
+      title: 'Places',
+      text: '© OpenStreetMap contributors, under the Open Database License. City names and locations from GeoNames, CC BY 4.0.',
+    },
+    estimates: {
+      title: 'Estimates',
+      text: 'Estimates from protein use typical ratios in USDA foods. No dietitian has reviewed them, so they are always labelled.',
+    },
+  },
+};

@@ -20,7 +20,7 @@ import { translate } from '../../i18n/translate';
 import { usePlatformServices } from '../../platform/PlatformServices';
 import { useToday } from '../../services/diary/useToday';
 import { useSessionActions } from '../../services/session/useSessionActions';
-import { describeError } from '../shared/describeError';
+import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 import { emailSchema, newPasswordSchema, PASSWORD_RULE } from './credentialSchemas';
 import { FormEmailField } from './FormEmailField';
 
@@ -38,10 +38,11 @@ export function RegisterScreen(): ReactElement {
   const today = useToday();
   const { apiUrl, links } = usePlatformServices();
   const { register } = useSessionActions();
-  const { control, formState, handleSubmit, setError } = useForm({
+  const form = useForm({
     resolver: zodResolver(registrationSchema),
     defaultValues: { name: '', email: '', password: '', birthDate: null },
   });
+  const { control, formState } = form;
   useUnsavedChangesGuard(formState.isDirty);
 
   return (
@@ -49,11 +50,7 @@ export function RegisterScreen(): ReactElement {
       title={translate('auth.register.title')}
       submitLabel={translate('auth.register.submit')}
       submitError={formState.errors.root?.message}
-      onSubmit={handleSubmit((registration) =>
-        register(registration).catch((error) =>
-          setError('root', { message: describeError(error) }),
-        ),
-      )}
+      onSubmit={createRequestSubmitter(form, register)}
     >
       <PageHeader
         title={translate('auth.register.headline')}

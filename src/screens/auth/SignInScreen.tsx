@@ -18,7 +18,7 @@ import { translate } from '../../i18n/translate';
 import type { StackScreenProps } from '../../navigation/routeTypes';
 import { useSession } from '../../services/session/useSession';
 import { useSessionActions } from '../../services/session/useSessionActions';
-import { describeError } from '../shared/describeError';
+import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 import { currentPasswordSchema, emailSchema } from './credentialSchemas';
 import { FormEmailField } from './FormEmailField';
 
@@ -27,18 +27,15 @@ const signInSchema = z.object({ email: emailSchema, password: currentPasswordSch
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {
   const session = useSession();
   const { signIn } = useSessionActions();
-  const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
+  const { control, formState, getValues, setFocus } = form;
   const submitError = formState.errors.root?.message;
 
   // The button and the keyboard's return key share one handler, so they cannot both submit.
-  const submission = usePressHandler(
-    handleSubmit((credentials) =>
-      signIn(credentials).catch((error) => setError('root', { message: describeError(error) })),
-    ),
-  );
+  const submission = usePressHandler(createRequestSubmitter(form, signIn));
 
   return (
     <ScreenLayout>

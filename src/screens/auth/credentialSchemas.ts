@@ -4,6 +4,7 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from '../../../domain/accounts/credentials.ts';
+import { CODE_LENGTH, normalizeCode } from '../../../domain/invites/oneTimeCode.ts';
 import { translate } from '../../i18n/translate';
 
 export const emailSchema = z.string().trim().refine(isValidEmail, translate('auth.emailInvalid'));
@@ -19,3 +20,8 @@ export const newPasswordSchema = z
     MAX_PASSWORD_LENGTH,
     translate('common.validation.tooLong', { maxLength: MAX_PASSWORD_LENGTH }),
   );
+
+export const oneTimeCodeSchema = z
+  .string()
+  .transform(normalizeCode)
+  .pipe(z.string().length(CODE_LENGTH, translate('auth.wrongCodeLength')));

@@ -1,10 +1,19 @@
 import type { ScreenComponents } from '../../navigation/routeTypes';
+import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 import { RegisterScreen } from './RegisterScreen';
+import { ResetPasswordScreen } from './ResetPasswordScreen';
 import { SignInScreen } from './SignInScreen';
 
-export type AuthParams = { SignIn: undefined; Register: undefined };
+export type AuthParams = {
+  SignIn: undefined;
+  Register: undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
+};
 
 export const authScreens: ScreenComponents<AuthParams> = {
   SignIn: SignInScreen,
   Register: RegisterScreen,
+  ForgotPassword: ForgotPasswordScreen,
+  ResetPassword: ResetPasswordScreen,
 };

@@ -1,7 +1,6 @@
 import type { ScreenComponents } from '../../navigation/routeTypes';
+import { CareTeamScreen } from './CareTeamScreen';
 
-export type CareTeamParams = {
-  CareTeam: undefined;
-};
+export type CareTeamParams = { CareTeam: undefined };
 
-export const careTeamScreens: Partial<ScreenComponents<CareTeamParams>> = {};
+export const careTeamScreens: ScreenComponents<CareTeamParams> = { CareTeam: CareTeamScreen };

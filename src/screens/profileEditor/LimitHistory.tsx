@@ -9,11 +9,10 @@ import { SyncBadge } from '../../components/SyncBadge';
 import { describeLimitChange } from '../../i18n/describeLimitChange';
 import { formatDate, formatTimestamp } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
-import { useAuthorName } from '../../services/data/useAuthorName';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useRecordWriter } from '../../services/data/useRecordWriter';
-import { useCurrentUser } from '../../services/session/useCurrentUser';
 import type { LocalRecord } from '../../storage/recordTypes';
+import { useMemberName } from '../shared/useMemberName';
 
 type LimitHistoryProps = {
   /** Oldest first. */
@@ -24,16 +23,12 @@ type LimitHistoryProps = {
 
 export function LimitHistory({ limitSets, onDeleted }: LimitHistoryProps): ReactElement | null {
   const profile = useCurrentProfile();
-  const user = useCurrentUser();
-  const getAuthorName = useAuthorName();
+  const getMemberName = useMemberName();
   const { deleteRecord } = useRecordWriter();
   if (limitSets.length === 0) return null;
 
   function describeEditor({ updatedByUserId, updatedAt }: LocalRecord<'limit-sets'>): string {
-    const name =
-      updatedByUserId === user.id
-        ? translate('limits.history.you')
-        : (getAuthorName(updatedByUserId) ?? translate('limits.history.formerMember'));
+    const name = getMemberName(updatedByUserId);
     return translate('limits.history.savedBy', { name, time: formatTimestamp(updatedAt) });
   }
 

@@ -1,7 +1,6 @@
 import type { ScreenComponents } from '../../navigation/routeTypes';
+import { ResearchScreen } from './ResearchScreen';
 
-export type ResearchParams = {
-  Research: undefined;
-};
+export type ResearchParams = { Research: undefined };
 
-export const researchScreens: Partial<ScreenComponents<ResearchParams>> = {};
+export const researchScreens: ScreenComponents<ResearchParams> = { Research: ResearchScreen };

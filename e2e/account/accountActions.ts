@@ -1,0 +1,26 @@
+import { expect } from '../support/test.ts';
+
+export async function openSettings(page) {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Settings' }).click();
+}
+
+export async function confirmDialog(page, buttonName) {
+  await page.getByRole('alertdialog').getByRole('button', { name: buttonName }).click();
+}
+
+export async function enterInviteCode(page, code) {
+  await page.getByRole('button', { name: 'Accept invite (code)' }).click();
+  await page.getByRole('textbox', { name: 'Invite code' }).fill(code);
+  await page.getByRole('button', { name: 'Join' }).click();
+}
+
+/** Leaves one unsent item on the phone, and the phone offline on Today. */
+export async function saveLimitOffline({ page, goOffline }) {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Limits and units' }).click();
+  await page.getByRole('textbox', { name: 'Phenylalanine maximum' }).fill('300');
+  await goOffline();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByText('Nothing logged today')).toBeVisible();
+}

@@ -1,0 +1,60 @@
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { logFood } from '../../dev/node/api/foodEntries.ts';
+import { listProfiles } from '../../dev/node/api/profiles.ts';
+import { runServerCommand } from '../../dev/node/support/apiServer.ts';
+import { openProfileRow } from '../profiles/profileActions.ts';
+import { expect, test } from '../support/test.ts';
+import { confirmDialog } from './accountActions.ts';
+
+// The export covers every profile of the database.
+test.use({ isolatedEnvironment: {} });
+
+async function optIn(page) {
+  await openProfileRow(page, 'Research');
+  await page.getByRole('switch', { checked: false }).click();
+  await confirmDialog(page, 'I agree');
+  await expect(page.getByText('Agreed by you on')).toBeVisible();
+}
+
+async function countExportedFoodEntries(backend, outputDirectory) {
+  await runServerCommand(['exportResearch', outputDirectory], backend.environment);
+  const [exportName] = await readdir(outputDirectory);
+  const csv = await readFile(path.join(outputDirectory, exportName, 'food_entries.csv'), 'utf8');
+  return csv.trim().split('\n').length - 1;
+}
+
+test('acceptance check 12: after withdrawal researchOptIn is false and nothing is exported', async ({
+  user,
+  profile,
+  backend,
+  openPhone,
+}, testInfo) => {
+  const { page } = await openPhone({ user, profile });
+  await optIn(page);
+  await logFood(user, profile.id, { query: 'banana', grams: 100 });
+  expect(await countExportedFoodEntries(backend, testInfo.outputPath('before'))).toBe(1);
+
+  await page.getByRole('switch', { checked: true }).click();
+  await expect.poll(() => listProfiles(user)).toMatchObject([{ researchOptIn: false }]);
+  await logFood(user, profile.id, { query: 'banana', grams: 50 });
+
+  expect(await countExportedFoodEntries(backend, testInfo.outputPath('after'))).toBe(0);
+});
+
+test('a withdrawal made offline is pending until the phone reconnects', async ({
+  user,
+  profile,
+  openPhone,
+}) => {
+  const { page, goOffline, goOnline } = await openPhone({ user, profile });
+  await optIn(page);
+  await goOffline();
+
+  await page.getByRole('switch', { checked: true }).click();
+  await expect(page.getByText('Your withdrawal is pending')).toBeVisible();
+  await goOnline();
+
+  await expect(page.getByText('Your withdrawal is pending')).toBeHidden();
+  expect(await listProfiles(user)).toMatchObject([{ researchOptIn: false }]);
+});

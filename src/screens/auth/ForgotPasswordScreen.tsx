@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { unwrapResponse } from '../../api/unwrapResponse';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { PageHeader } from '../../components/layout/PageHeader';
+import { translate } from '../../i18n/translate';
+import type { StackScreenProps } from '../../navigation/routeTypes';
+import { useApiClient } from '../../services/session/useApiClient';
+import { createRequestSubmitter } from '../shared/createRequestSubmitter';
+import { emailSchema } from './credentialSchemas';
+import { FormEmailField } from './FormEmailField';
+
+const codeRequestSchema = z.object({ email: emailSchema });
+
+export function ForgotPasswordScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ForgotPassword'>): ReactElement {
+  const api = useApiClient();
+  const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: route.params });
+
+  async function requestCode(body: { email: string }): Promise<void> {
+    await unwrapResponse(api.POST('/auth/password-reset', { body }));
+    navigation.navigate('ResetPassword', body);
+  }
+
+  return (
+    <FormScreen
+      title={translate('settings.passwordReset.title')}
+      submitLabel={translate('settings.passwordReset.sendCode')}
+      submitError={form.formState.errors.root?.message}
+      onSubmit={createRequestSubmitter(form, requestCode)}
+    >
+      <PageHeader
+        title={translate('settings.passwordReset.headline')}
+        subtitle={translate('settings.passwordReset.explanation')}
+      />
+      <FormEmailField control={form.control} name="email" autoFocus />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { FormTextField, type FormBinding } from '../../components/forms/FormTextField';
+import { TYPOGRAPHY } from '../../design/tokens';
+
+/** Takes an invite code or a password reset code. */
+export function FormCodeField<Values extends FieldValues, Output>(
+  fieldProps: FormBinding<Values, Output> & { label: string },
+): ReactElement {
+  return (
+    <FormTextField
+      autoFocus
+      autoCapitalize="characters"
+      autoComplete="one-time-code"
+      autoCorrect={false}
+      maxFontSizeMultiplier={1.3}
+      inputStyle={styles.code}
+      {...fieldProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { ...TYPOGRAPHY.largeNumber, letterSpacing: 4, textAlign: 'center' },
+});

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { unwrapResponse } from '../../api/unwrapResponse';
+import { Button } from '../../components/Button';
+import { FormPasswordField } from '../../components/forms/FormPasswordField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { PageHeader } from '../../components/layout/PageHeader';
+import { showToast } from '../../components/overlays/toastStore';
+import { translate } from '../../i18n/translate';
+import type { StackScreenProps } from '../../navigation/routeTypes';
+import { useApiClient } from '../../services/session/useApiClient';
+import { useSessionActions } from '../../services/session/useSessionActions';
+import { createRequestSubmitter } from '../shared/createRequestSubmitter';
+import { newPasswordSchema, oneTimeCodeSchema, PASSWORD_RULE } from './credentialSchemas';
+import { FormCodeField } from './FormCodeField';
+
+const resetSchema = z.object({ code: oneTimeCodeSchema, newPassword: newPasswordSchema });
+
+export function ResetPasswordScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ResetPassword'>): ReactElement {
+  const { email } = route.params;
+  const api = useApiClient();
+  const { signIn } = useSessionActions();
+  const form = useForm({
+    resolver: zodResolver(resetSchema),
+    defaultValues: { code: '', newPassword: '' },
+  });
+
+  async function resetPassword({ code, newPassword }: z.output<typeof resetSchema>): Promise<void> {
+    await unwrapResponse(
+      api.POST('/auth/password-reset/confirm', { body: { email, code, newPassword } }),
+    );
+    showToast({ message: translate('settings.password.saved') });
+    // The code is used up, so a failed sign-in continues on the sign-in screen.
+    await signIn({ email, password: newPassword }).catch(() => navigation.popToTop());
+  }
+
+  return (
+    <FormScreen
+      title={translate('settings.passwordReset.title')}
+      submitLabel={translate('settings.passwordReset.submit')}
+      submitError={form.formState.errors.root?.message}
+      onSubmit={createRequestSubmitter(form, resetPassword)}
+    >
+      <PageHeader
+        title={translate('settings.passwordReset.codeHeadline')}
+        subtitle={translate('settings.passwordReset.codeExplanation', { email })}
+      />
+      <FormCodeField
+        control={form.control}
+        name="code"
+        label={translate('settings.passwordReset.code')}
+      />
+      <FormPasswordField
+        control={form.control}
+        name="newPassword"
+        label={translate('settings.password.new')}
+        hint={PASSWORD_RULE}
+        autoComplete="new-password"
+      />
+      <Button
+        variant="link"
+        label={translate('settings.passwordReset.resend')}
+        onPress={() => navigation.goBack()}
+      />
+    </FormScreen>
+  );
+}

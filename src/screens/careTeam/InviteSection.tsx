@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { MAX_MEMBER_COUNT, type InviteRole } from '../../../domain/invites/invite.ts';
+import { canHoldAccount, isAdult } from '../../../domain/profiles/age.ts';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { SkeletonCard } from '../../components/SkeletonCard';
+import { translate } from '../../i18n/translate';
+import { useToday } from '../../services/diary/useToday';
+import { useCurrentUser } from '../../services/session/useCurrentUser';
+import type { LocalProfile, Member } from '../../storage/recordTypes';
+import { describeError, showErrorToast } from '../shared/describeError';
+import { InviteCard } from './InviteCard';
+import { useInvites } from './useInvites';
+
+type InviteSectionProps = { profile: LocalProfile; members: Member[] };
+
+export function InviteSection({ profile, members }: InviteSectionProps): ReactElement {
+  const today = useToday();
+  const user = useCurrentUser();
+  const { query, createInvite, revokeInvite } = useInvites(profile.id, members.length);
+  const { name } = profile;
+
+  if (query.isPending) return <SkeletonCard rowCount={2} />;
+  if (!query.data) {
+    return (
+      <ErrorState
+        title={translate('careTeam.invite.loadFailed')}
+        message={describeError(query.error)}
+        onRetry={() => query.refetch()}
+      />
+    );
+  }
+
+  const invites = query.data;
+  const isFull = members.length >= MAX_MEMBER_COUNT;
+  const isOwnProfile = user.birthDate === profile.birthDate;
+  const isPatientIncluded = [...members, ...invites].some(({ role }) => role === 'self');
+  const canInvitePatient =
+    canHoldAccount(profile.birthDate, today) && !isOwnProfile && !isPatientIncluded;
+
+  function inviteAs(role: InviteRole): Promise<void> {
+    return createInvite(role).catch(showErrorToast);
+  }
+
+  const inviteButtons = (
+    <>
+      <Button
+        variant={invites.length > 0 ? 'secondary' : 'primary'}
+        isCompact
+        icon="person-add-outline"
+        label={translate('careTeam.invite.caregiver')}
+        onPress={() => inviteAs('caregiver')}
+      />
+      {canInvitePatient && (
+        <Button
+          variant="link"
+          label={translate('careTeam.invite.patient', { name })}
+          onPress={() => inviteAs('self')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      {!isAdult(user.birthDate, today) && (
+        <Banner
+          message={translate('careTeam.guardian.message')}
+          action={{
+            label: translate('careTeam.guardian.action'),
+            onPress: () => inviteAs('caregiver'),
+          }}
+        />
+      )}
+      {invites.map((invite) => (
+        <InviteCard
+          key={invite.code}
+          invite={invite}
+          profileName={name}
+          onRevoke={() => revokeInvite(invite.code).catch(showErrorToast)}
+        />
+      ))}
+      {isFull && <Banner message={translate('careTeam.invite.full')} />}
+      {!isFull && invites.length > 0 && inviteButtons}
+      {!isFull && invites.length === 0 && (
+        <EmptyState
+          icon="people-outline"
+          tone="blue"
+          title={translate('careTeam.invite.headline')}
+          message={translate('careTeam.invite.explanation', { name })}
+        >
+          {inviteButtons}
+        </EmptyState>
+      )}
+    </>
+  );
+}

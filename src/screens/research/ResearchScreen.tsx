@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { PageHeader } from '../../components/layout/PageHeader';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { translate } from '../../i18n/translate';
+import { useCurrentProfile } from '../../services/data/useCurrentProfile';
+import { ConsentSwitch } from './ConsentSwitch';
+import { ConsentText } from './ConsentText';
+
+export function ResearchScreen(): ReactElement {
+  const profile = useCurrentProfile();
+  return (
+    <ScreenLayout
+      header={<StackHeader title={translate('research.title')} subtitle={profile.name} />}
+    >
+      <PageHeader
+        title={translate('research.headline')}
+        subtitle={translate('research.introduction')}
+      />
+      <ConsentSwitch profile={profile} />
+      <ConsentText />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { MAX_PERSON_NAME_LENGTH } from '../../../domain/profiles/profile.ts';
+import { unwrapResponse } from '../../api/unwrapResponse';
+import { createRequiredTextSchema } from '../../components/forms/fieldSchemas';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
+import { translate } from '../../i18n/translate';
+import { useApiClient } from '../../services/session/useApiClient';
+import { useCurrentUser } from '../../services/session/useCurrentUser';
+import { useSessionActions } from '../../services/session/useSessionActions';
+import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { createRequestSubmitter } from '../shared/createRequestSubmitter';
+
+const nameSchema = z.object({
+  name: createRequiredTextSchema(MAX_PERSON_NAME_LENGTH, translate('profiles.editor.nameMissing')),
+});
+
+export function ChangeNameScreen(): ReactElement {
+  const api = useApiClient();
+  const user = useCurrentUser();
+  const { updateSession } = useSessionActions();
+  const { syncNow } = useSyncStatus();
+  const form = useForm({
+    resolver: zodResolver(nameSchema),
+    defaultValues: { name: user.name ?? '' },
+  });
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
+
+  async function saveName(body: { name: string }): Promise<void> {
+    await updateSession({ user: await unwrapResponse(api.PUT('/account', { body })) });
+    void syncNow();
+    leaveScreen();
+  }
+
+  return (
+    <FormScreen
+      title={translate('settings.name.title')}
+      submitError={form.formState.errors.root?.message}
+      onSubmit={createRequestSubmitter(form, saveName)}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={translate('auth.register.name')}
+        hint={translate('auth.register.nameHint')}
+        autoCapitalize="words"
+        autoFocus
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { unwrapResponse } from '../../api/unwrapResponse';
+import { Banner } from '../../components/Banner';
+import { FormPasswordField } from '../../components/forms/FormPasswordField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
+import { showToast } from '../../components/overlays/toastStore';
+import { translate } from '../../i18n/translate';
+import { useApiClient } from '../../services/session/useApiClient';
+import { currentPasswordSchema, newPasswordSchema, PASSWORD_RULE } from '../auth/credentialSchemas';
+import { createRequestSubmitter } from '../shared/createRequestSubmitter';
+
+const passwordChangeSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export function ChangePasswordScreen(): ReactElement {
+  const api = useApiClient();
+  const form = useForm({
+    resolver: zodResolver(passwordChangeSchema),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
+
+  async function changePassword(body: z.output<typeof passwordChangeSchema>): Promise<void> {
+    await unwrapResponse(api.PUT('/account/password', { body }));
+    showToast({ message: translate('settings.password.saved') });
+    leaveScreen();
+  }
+
+  return (
+    <FormScreen
+      title={translate('settings.password.title')}
+      submitError={form.formState.errors.root?.message}
+      onSubmit={createRequestSubmitter(form, changePassword)}
+    >
+      <FormPasswordField
+        control={form.control}
+        name="currentPassword"
+        label={translate('settings.password.current')}
+      />
+      <FormPasswordField
+        control={form.control}
+        name="newPassword"
+        label={translate('settings.password.new')}
+        hint={PASSWORD_RULE}
+        autoComplete="new-password"
+      />
+      <Banner message={translate('settings.password.note')} />
+    </FormScreen>
+  );
+}

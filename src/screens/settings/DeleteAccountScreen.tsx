@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { DELETION_CONFIRMATION } from '../../../domain/accounts/deletionConfirmation.ts';
+import { unwrapResponse } from '../../api/unwrapResponse';
+import { Banner } from '../../components/Banner';
+import { FormPasswordField } from '../../components/forms/FormPasswordField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { PageHeader } from '../../components/layout/PageHeader';
+import { translate } from '../../i18n/translate';
+import { useApiClient } from '../../services/session/useApiClient';
+import { useSessionActions } from '../../services/session/useSessionActions';
+import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { currentPasswordSchema } from '../auth/credentialSchemas';
+import { createRequestSubmitter } from '../shared/createRequestSubmitter';
+import { deletionConfirmationSchema, FormDeletionField } from './FormDeletionField';
+import { OwnedProfiles } from './OwnedProfiles';
+
+const accountDeletionSchema = z.object({
+  password: currentPasswordSchema,
+  confirmation: deletionConfirmationSchema,
+});
+
+export function DeleteAccountScreen(): ReactElement {
+  const api = useApiClient();
+  const { signOut } = useSessionActions();
+  const { syncNow } = useSyncStatus();
+  const form = useForm({
+    resolver: zodResolver(accountDeletionSchema),
+    defaultValues: { password: '', confirmation: '' },
+  });
+
+  async function deleteAccount({ password }: { password: string }): Promise<void> {
+    // Pending entries in other people's profiles outlive the account, so they are sent first.
+    await syncNow();
+    await unwrapResponse(
+      api.DELETE('/account', { body: { password, confirmation: DELETION_CONFIRMATION } }),
+    );
+    await signOut();
+  }
+
+  return (
+    <FormScreen
+      title={translate('settings.deleteAccount.title')}
+      isDestructive
+      submitLabel={translate('settings.deleteAccount.title')}
+      submitError={form.formState.errors.root?.message}
+      onSubmit={createRequestSubmitter(form, deleteAccount)}
+    >
+      <PageHeader title={translate('settings.deleteAccount.headline')} />
+      <Banner
+        tone="error"
+        icon="warning-outline"
+        message={translate('settings.deleteAccount.warning')}
+      />
+      <OwnedProfiles />
+      <FormPasswordField
+        control={form.control}
+        name="password"
+        label={translate('auth.password')}
+      />
+      <FormDeletionField control={form.control} name="confirmation" />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { z } from 'zod';
+import {
+  DELETION_CONFIRMATION,
+  isDeletionConfirmed,
+} from '../../../domain/accounts/deletionConfirmation.ts';
+import { FormTextField, type FormBinding } from '../../components/forms/FormTextField';
+import { translate } from '../../i18n/translate';
+
+const INSTRUCTION = translate('settings.deletion.confirmation', { word: DELETION_CONFIRMATION });
+
+export const deletionConfirmationSchema = z.string().refine(isDeletionConfirmed, INSTRUCTION);
+
+/** Takes the typed confirmation of a deletion. */
+export function FormDeletionField<Values extends FieldValues, Output>(
+  binding: FormBinding<Values, Output>,
+): ReactElement {
+  return (
+    <FormTextField
+      label={INSTRUCTION}
+      hint={translate('settings.deletion.exportHint')}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      {...binding}
+    />
+  );
+}
