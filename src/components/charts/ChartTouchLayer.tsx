@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { createThemedStyles } from '../../design/theme';
 import { findNearestReadingIndex, type ChartReading, type Plot } from './chartLayout';
@@ -22,6 +22,7 @@ export function ChartTouchLayer({
 }: ChartTouchLayerProps): ReactElement {
   const styles = useStyles();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const touchedIndexRef = useRef<number | null>(null);
   const reading = selectedIndex === null ? undefined : readings[selectedIndex];
 
   function findTouchedIndex({ nativeEvent }: GestureResponderEvent): number {
@@ -36,7 +37,15 @@ export function ChartTouchLayer({
 
   function toggleSelection(event: GestureResponderEvent): void {
     const touchedIndex = findTouchedIndex(event);
+    touchedIndexRef.current = touchedIndex;
     setSelectedIndex(touchedIndex === selectedIndex ? null : touchedIndex);
+  }
+
+  function moveSelection(event: GestureResponderEvent): void {
+    const touchedIndex = findTouchedIndex(event);
+    // A tap also emits small moves, which must not undo a deselection.
+    if (touchedIndex !== touchedIndexRef.current) setSelectedIndex(touchedIndex);
+    touchedIndexRef.current = touchedIndex;
   }
 
   return (
@@ -57,7 +66,7 @@ export function ChartTouchLayer({
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
         onResponderGrant={toggleSelection}
-        onResponderMove={(event) => setSelectedIndex(findTouchedIndex(event))}
+        onResponderMove={moveSelection}
         onResponderTerminate={() => setSelectedIndex(null)}
       />
     </>

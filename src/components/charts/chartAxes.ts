@@ -26,15 +26,19 @@ export function createValueAxis(values: readonly number[]): Axis {
   };
 }
 
+function listTickIndexes(lastIndex: number): number[] {
+  if (lastIndex + 1 === WEEK_DAY_COUNT) return [0, 2, 4, 6];
+  // Three labels that include the year overlap on a narrow phone.
+  return lastIndex < YEAR_DAY_COUNT ? [0, Math.floor(lastIndex / 2), lastIndex] : [0, lastIndex];
+}
+
 /** The axis value of a date is its day index in `range`; each day is one unit wide. */
 export function createDateAxis(range: DateRange, paddingDays = 0.5): Axis {
   const lastIndex = countDaysBetween(range.from, range.to);
   const dateStyle = lastIndex < YEAR_DAY_COUNT ? 'dayMonth' : 'dayMonthYear';
-  const tickIndexes =
-    lastIndex + 1 === WEEK_DAY_COUNT ? [0, 2, 4, 6] : [0, Math.floor(lastIndex / 2), lastIndex];
   return {
     domain: [-paddingDays, lastIndex + paddingDays],
-    ticks: [...new Set(tickIndexes)].map((value) => ({
+    ticks: [...new Set(listTickIndexes(lastIndex))].map((value) => ({
       value,
       label: formatDate(addDays(range.from, value), dateStyle),
     })),

@@ -17,13 +17,14 @@ export type ChartReading = { x: number; y: number; title: string; detail: string
 export const CHART_HEIGHT = 176;
 export const AXIS_LABEL_GAP = 8;
 
-const LABEL_CHARACTER_WIDTH = 7;
+const LABEL_CHARACTER_WIDTH = 6.5;
+const LABEL_MARGIN = 5;
 const TOP_INSET = 18;
 const BOTTOM_INSET = 26;
 
-/** SVG text cannot be measured before it is drawn, so the width is an upper estimate. */
+/** SVG text cannot be measured before it is drawn, so the width is estimated. */
 export function estimateLabelWidth(label: string): number {
-  return label.length * LABEL_CHARACTER_WIDTH;
+  return label.length * LABEL_CHARACTER_WIDTH + LABEL_MARGIN;
 }
 
 export function createPlot(width: number, xAxis: Axis, yAxis: Axis): Plot {

@@ -25,6 +25,7 @@ export const labs = {
   periods: { latestYear: 'Latest year', all: 'All results' },
   enteredAs: 'entered as %{value}',
   sickDay: 'sick day',
+  addAnother: 'Add a result for this test',
   showEarlier: 'Show earlier results',
   separateSeries: 'Shown apart',
   separateUrineHint: 'Urine results are never converted, so they have a chart of their own.',

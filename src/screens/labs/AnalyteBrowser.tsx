@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { Fragment, useState, type ReactElement } from 'react';
 import { getAnalyteKey } from '../../../domain/labs/analytes.ts';
 import type { LabSeries } from '../../../domain/labs/labSeries.ts';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { Column } from '../../components/layout/Column';
@@ -17,6 +19,7 @@ type AnalyteBrowserProps = { seriesList: readonly LabSeries<LocalRecord<'lab-res
 
 /** One chip per analyte, above the selected analyte's page. */
 export function AnalyteBrowser({ seriesList }: AnalyteBrowserProps): ReactElement {
+  const navigation = useNavigation();
   const sickDates = useSickDates();
   const [chosenKey, setChosenKey] = useState('');
   const analytesByKey = new Map(seriesList.map(({ analyte }) => [getAnalyteKey(analyte), analyte]));
@@ -54,6 +57,15 @@ export function AnalyteBrowser({ seriesList }: AnalyteBrowserProps): ReactElemen
           <LabSeriesSection series={series} sickDates={sickDates} />
         </Fragment>
       ))}
+      <Button
+        variant="secondary"
+        isCompact
+        icon="add"
+        label={translate('labs.addAnother')}
+        onPress={() =>
+          navigation.navigate('LabEditor', { analyte: selectedSeriesList[0]?.analyte })
+        }
+      />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { LabEditorScreen } from './editor/LabEditorScreen';
 import { LabResultScreen } from './result/LabResultScreen';
 
 export type LabsParams = {
-  LabEditor: { labResultId?: string } | undefined;
+  LabEditor: { labResultId?: string; analyte?: string } | undefined;
   LabResult: { labResultId: string };
 };
 

@@ -47,7 +47,7 @@ export function MoodPicker({ value, onChange }: MoodPickerProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  group: { gap: 6 },
+  group: { columnGap: 6 },
   option: {
     flexGrow: 1,
     minWidth: 52,

@@ -46,7 +46,7 @@ export function LabTrendCard({ range, seriesList }: LabTrendCardProps): ReactEle
         <EmptyChart
           message={describeEmptyRange(series)}
           actionLabel={translate('trends.labs.emptyAction')}
-          onPress={() => navigation.navigate('LabEditor')}
+          onPress={() => navigation.navigate('LabEditor', { analyte: series?.analyte })}
         />
       )}
     </TrendCard>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { CONDITION_ANALYTES } from '../../../../domain/labs/analytes.ts';
 import { translate } from '../../../i18n/translate';
 import type { StackScreenProps } from '../../../navigation/routeTypes';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
@@ -8,15 +9,19 @@ import { RecordScreen } from '../../shared/RecordScreen';
 import { LabSampleForm } from './LabSampleForm';
 
 export function LabEditorScreen({ route }: StackScreenProps<'LabEditor'>): ReactElement {
-  const labResultId = route.params?.labResultId;
-  const displayUnit = useCurrentProfile().units.lab;
+  const { condition, units } = useCurrentProfile();
+  const { labResultId, analyte = CONDITION_ANALYTES[condition][0] } = route.params ?? {};
   const resultsQuery = useRecords('lab-results');
   const title = translate(labResultId ? 'labs.editor.editTitle' : 'labs.editor.newTitle');
 
   return (
     <QueryScreen title={title} query={resultsQuery}>
       {(results) => {
-        const formProps = { title, history: { results, displayUnit } };
+        const formProps = {
+          title,
+          initialAnalyte: analyte,
+          history: { results, displayUnit: units.lab },
+        };
         if (!labResultId) return <LabSampleForm {...formProps} />;
         return (
           <RecordScreen title={title} collection="lab-results" id={labResultId} isEditor>

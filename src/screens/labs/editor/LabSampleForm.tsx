@@ -24,17 +24,24 @@ import { useLabSampleForm } from './useLabSampleForm';
 type LabSampleFormProps = {
   title: string;
   history: LabHistory;
+  /** The first analyte of a new sample. */
+  initialAnalyte: string;
   /** Is the form's first measurement, which cannot be removed. */
   editedResult?: LocalRecord<'lab-results'>;
 };
 
-export function LabSampleForm({ title, history, editedResult }: LabSampleFormProps): ReactElement {
+export function LabSampleForm({
+  title,
+  history,
+  initialAnalyte,
+  editedResult,
+}: LabSampleFormProps): ReactElement {
   const navigation = useNavigation();
   const profile = useCurrentProfile();
   const today = useToday();
   const { saveRecords } = useRecordWriter();
   const { form, measurementKeys, ...actions } = useLabSampleForm(
-    profile.condition,
+    initialAnalyte,
     history,
     editedResult,
   );

@@ -1,12 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useFieldArray, useForm, type UseFormReturn } from 'react-hook-form';
-import {
-  CONDITION_ANALYTES,
-  getAnalyteKey,
-  listAnalyteCodes,
-} from '../../../../domain/labs/analytes.ts';
+import { getAnalyteKey, listAnalyteCodes } from '../../../../domain/labs/analytes.ts';
 import type { LabResult, Specimen } from '../../../../domain/labs/labResult.ts';
-import type { Condition } from '../../../../domain/profiles/conditions.ts';
+import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import { labFormSchema, type LabFormValues } from './labForm';
 import {
   createMeasurementValues,
@@ -23,8 +19,7 @@ type LabSampleFormState = {
   changeSpecimen: (specimen: Specimen | null) => void;
 };
 
-function createSampleValues(condition: Condition, history: LabHistory): LabFormValues {
-  const [analyte] = CONDITION_ANALYTES[condition];
+function createSampleValues(analyte: string, history: LabHistory): LabFormValues {
   const lastSpecimen = listAnalyteResults(analyte, history).at(-1)?.specimen ?? null;
   // Urine is the exception, and a blood result saved as urine would leave its chart.
   const specimen = lastSpecimen === 'urine' ? null : lastSpecimen;
@@ -38,15 +33,16 @@ function toSampleValues(result: LabResult): LabFormValues {
 }
 
 export function useLabSampleForm(
-  condition: Condition,
+  initialAnalyte: string,
   history: LabHistory,
   editedResult?: LabResult,
 ): LabSampleFormState {
+  const { condition } = useCurrentProfile();
   const form = useForm({
     resolver: zodResolver(labFormSchema),
     defaultValues: editedResult
       ? toSampleValues(editedResult)
-      : createSampleValues(condition, history),
+      : createSampleValues(initialAnalyte, history),
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'measurements' });
 

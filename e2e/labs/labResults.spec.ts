@@ -1,0 +1,175 @@
+import { logFood } from '../../dev/node/api/foodEntries.ts';
+import { listRecords } from '../../dev/node/api/records.ts';
+import { pickDate } from '../support/pickers.ts';
+import { expect, test } from '../support/test.ts';
+import { getDateDaysAgo } from '../today/todayPage.ts';
+import { chooseUnit, getMeasurementCard, openRecordsPane, putLabResult } from './labsPage.ts';
+
+test('saves several analytes from one sample, listed or not', async ({
+  user,
+  profile,
+  openPhone,
+}) => {
+  const { page } = await openPhone({ user, profile });
+  await openRecordsPane(page, 'Labs');
+  await page.getByRole('button', { name: 'Add lab result' }).click();
+
+  await pickDate(page, 'Sample taken', getDateDaysAgo(4));
+  await page.getByRole('checkbox', { name: 'Plasma' }).click();
+  await page.getByLabel('Value').fill('240,5');
+  await page.getByRole('button', { name: 'Add another test' }).click();
+  await page.getByRole('button', { name: 'Test: Tyrosine' }).click();
+  await page.getByRole('searchbox').fill('Ferritin');
+  await page.getByRole('button', { name: 'Use “Ferritin”' }).click();
+  const ferritinCard = getMeasurementCard(page, 'Ferritin');
+  await ferritinCard.getByLabel('Value').fill('5');
+  await ferritinCard.getByRole('checkbox', { name: 'Less than' }).click();
+  await ferritinCard.getByRole('button', { name: /^Unit:/ }).click();
+  await page.getByRole('searchbox').fill('ng/mL');
+  await page.getByRole('button', { name: 'Use “ng/mL”' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  const sample = { takenAt: getDateDaysAgo(4), specimen: 'plasma' };
+  await expect
+    .poll(() => listRecords(user, profile.id, 'lab-results'))
+    .toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({
+          ...sample,
+          analyte: 'phenylalanine',
+          value: 240.5,
+          unit: 'µmol/L',
+        }),
+        expect.objectContaining({
+          ...sample,
+          analyte: 'Ferritin',
+          value: 5,
+          comparator: '<',
+          unit: 'ng/mL',
+        }),
+      ]),
+    );
+});
+
+test('asks about the unit of an implausible value and still saves it', async ({
+  user,
+  profile,
+  openPhone,
+}) => {
+  await putLabResult(user, profile.id, 10);
+  const { page } = await openPhone({ user, profile });
+  await openRecordsPane(page, 'Labs');
+  await expect(page.getByText('1 of 1 in range')).toBeVisible();
+  await page.getByRole('button', { name: 'Add lab result' }).click();
+
+  await pickDate(page, 'Sample taken', getDateDaysAgo(1));
+  await page.getByLabel('Value').fill('4');
+  await expect(page.getByText('Is the unit right?')).toBeVisible();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: /Low 4 µmol\/L/ })).toBeVisible();
+});
+
+test('converts the remembered range with the unit, and charts both units on one axis', async ({
+  user,
+  profile,
+  openPhone,
+}) => {
+  await putLabResult(user, profile.id, 10);
+  const { page } = await openPhone({ user, profile });
+  await openRecordsPane(page, 'Labs');
+  await expect(page.getByText('1 of 1 in range')).toBeVisible();
+  await page.getByRole('button', { name: 'Add lab result' }).click();
+
+  await pickDate(page, 'Sample taken', getDateDaysAgo(1));
+  await page.getByLabel('Value').fill('4');
+  await chooseUnit(page, 'Phenylalanine', 'mg/dL');
+  await expect(page.getByLabel('Target up to')).toHaveValue('5.95');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(
+    page.getByRole('img', { name: /2 results. Latest: 242.1 µmol\/L · In range/ }),
+  ).toBeVisible();
+});
+
+test("shows the three days of intake before a result's sample", async ({
+  user,
+  profile,
+  openPhone,
+}) => {
+  await putLabResult(user, profile.id, 2);
+  for (const daysAgo of [2, 3, 5, 6]) {
+    await logFood(user, profile.id, {
+      query: 'rice crackers',
+      grams: daysAgo * 10,
+      localDate: getDateDaysAgo(daysAgo),
+    });
+  }
+  const { page } = await openPhone({ user, profile });
+  await openRecordsPane(page, 'Labs');
+
+  await page.getByRole('button', { name: /240 µmol\/L/ }).click();
+
+  await expect(page.getByText(/^(\d+ mg|Nothing logged)$/).filter({ visible: true })).toHaveText([
+    '100 mg',
+    'Nothing logged',
+    '60 mg',
+  ]);
+});
+
+test('edits a result', async ({ user, profile, openPhone }) => {
+  const result = await putLabResult(user, profile.id, 2);
+  const { page } = await openPhone({ user, profile });
+  await openRecordsPane(page, 'Labs');
+  await page.getByRole('button', { name: /240 µmol\/L/ }).click();
+
+  await page.getByRole('button', { name: 'Edit result' }).click();
+  await page.getByLabel('Value').fill('420');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect
+    .poll(() => listRecords(user, profile.id, 'lab-results'))
+    .toMatchObject([{ id: result.id, value: 420, rangeHigh: 360 }]);
+});
+
+test('deletes a result after confirmation and returns to the list', async ({
+  user,
+  profile,
+  openPhone,
+}) => {
+  await putLabResult(user, profile.id, 2);
+  const { page } = await openPhone({ user, profile });
+  await openRecordsPane(page, 'Labs');
+  await page.getByRole('button', { name: /240 µmol\/L/ }).click();
+
+  await page.getByRole('button', { name: 'Edit result' }).click();
+  await page.getByRole('button', { name: 'Delete result' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(page.getByText('No lab results yet')).toBeVisible();
+  await expect.poll(() => listRecords(user, profile.id, 'lab-results')).toEqual([]);
+});
+
+test('removing an analyte from the form keeps the values of the others', async ({
+  user,
+  profile,
+  openPhone,
+}) => {
+  const { page } = await openPhone({ user, profile });
+  await openRecordsPane(page, 'Labs');
+  await page.getByRole('button', { name: 'Add lab result' }).click();
+  await pickDate(page, 'Sample taken', getDateDaysAgo(1));
+  await page.getByLabel('Value').fill('240');
+  await page.getByRole('button', { name: 'Add another test' }).click();
+  await getMeasurementCard(page, 'Tyrosine').getByLabel('Value').fill('60');
+  await page.getByRole('button', { name: 'Add another test' }).click();
+
+  for (const analyte of ['Weight', 'Phenylalanine']) {
+    await getMeasurementCard(page, analyte).getByRole('button', { name: 'Remove' }).click();
+  }
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect
+    .poll(() => listRecords(user, profile.id, 'lab-results'))
+    .toMatchObject([{ analyte: 'tyrosine', value: 60 }]);
+});

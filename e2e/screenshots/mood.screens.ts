@@ -1,0 +1,21 @@
+import { expect, test } from '../support/test.ts';
+import { captureScreen } from './support/captureScreen.ts';
+
+test('mood and symptoms', async ({ user, profile, openPhone }) => {
+  const { page } = await openPhone({ user, profile });
+  await page.getByRole('button', { name: 'Mood/Symptom' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Choose a mood or a symptom')).toBeVisible();
+  await captureScreen(page, 'mood-empty-error');
+
+  await page.getByRole('radio', { name: 'Low' }).click();
+  await page.getByRole('checkbox', { name: 'Headache' }).click();
+  await page.getByRole('radio', { name: 'Severe' }).click();
+  await page.getByRole('checkbox', { name: 'Tiredness' }).click();
+  await page.getByLabel('Note').fill('After swimming');
+  await captureScreen(page, 'mood-editor', { isFullHeight: true });
+
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'mood-emergency-offer');
+});
