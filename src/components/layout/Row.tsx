@@ -20,7 +20,8 @@ export function Row({
   const rowStyle: ViewStyle = {
     flexDirection: 'row',
     flexWrap: wrap ? 'wrap' : 'nowrap',
-    gap: SPACING[gap],
+    rowGap: SPACING[gap],
+    columnGap: SPACING[gap],
     alignItems: align,
     justifyContent: justify,
   };
