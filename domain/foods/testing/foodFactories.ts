@@ -1,7 +1,7 @@
 import type { NutrientAmounts } from '../../nutrition/nutrients.ts';
 import { createPortionContent } from '../createEntry.ts';
 import type { CustomFood } from '../customFood.ts';
-import type { CatalogFood, FoodDetails, FoodSnapshot } from '../food.ts';
+import type { FoodDetails, FoodSnapshot } from '../food.ts';
 import type { FoodLibrary } from '../foodLibrary.ts';
 import { UNKNOWN_NUTRIENTS } from '../nutrientAmounts.ts';
 
@@ -51,28 +51,6 @@ export function buildCustomFood(
 
 export function buildGramPortion(amount: number) {
   return { amount, unit: 'g', servingLabel: null } as const;
-}
-
-export function buildCatalogFood(
-  name: string,
-  per100g: Partial<NutrientAmounts> = {},
-): CatalogFood {
-  return {
-    id: name,
-    name,
-    brand: null,
-    barcode: null,
-    per100g: buildNutrients(per100g),
-    servingG: null,
-    source: 'core',
-    ownerProfileId: null,
-    baseUnit: 'g',
-    servings: [],
-    dataset: 'usdaSrLegacy',
-    datasetId: '1',
-    foodGroup: 'other',
-    hasAspartame: false,
-  };
 }
 
 export function buildPortionEntry(food: FoodSnapshot, grams = 100, meal = 'lunch') {

@@ -1,0 +1,132 @@
+import { logFood } from '../../dev/node/api/foodEntries.ts';
+import { createProfile } from '../../dev/node/api/profiles.ts';
+import {
+  getAddButton,
+  getButton,
+  getField,
+  getFoodRow,
+  getOption,
+  getSearchField,
+  openPortion,
+  searchFood,
+} from '../logging/loggingActions.ts';
+import { FIXTURE_FOODS } from '../support/fixtureFoods.ts';
+import { expect, test } from '../support/test.ts';
+import { getDateDaysAgo, putLimits, putPheMaximum } from '../today/todayPage.ts';
+import { captureScreen } from './support/captureScreen.ts';
+
+test('food search', async ({ user, profile, openPhone }) => {
+  await putPheMaximum(user, profile.id, 300);
+  for (const query of ['potatoes', 'banana', 'strawberries', 'casserole', 'papaya']) {
+    await logFood(user, profile.id, { query, grams: 120, localDate: getDateDaysAgo(1) });
+  }
+  const { page, goOffline } = await openPhone({ user, profile });
+
+  await getButton(page, 'Food').click();
+  await getButton(page, /^Add Bananas/).click();
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await captureScreen(page, 'logging-search-recent');
+
+  await getSearchField(page).fill('raw');
+  await expect(getFoodRow(page, 'Apples')).toBeAttached();
+  await captureScreen(page, 'logging-search-results');
+
+  await getSearchField(page).fill('xylophone');
+  await expect(page.getByText('No match for')).toBeVisible();
+  await captureScreen(page, 'logging-search-no-match');
+
+  await goOffline();
+  await getSearchField(page).fill('potato');
+  await expect(page.getByText('Showing your recent')).toBeVisible();
+  await captureScreen(page, 'logging-search-offline');
+});
+
+test('portion and entry editor', async ({ user, profile, openPhone }) => {
+  await putPheMaximum(user, profile.id, 300);
+  await logFood(user, profile.id, { query: 'strawberries', grams: 200 });
+  const { page } = await openPhone({ user, profile });
+
+  await getFoodRow(page, 'Strawberries').click();
+  await expect(getButton(page, 'Delete entry')).toBeAttached();
+  await captureScreen(page, 'logging-entry-editor', { isFullHeight: true });
+  await getButton(page, 'Back').click();
+
+  await openPortion(page, { query: 'potatoes', name: 'Potatoes' });
+  await getField(page, 'Amount').fill('120');
+  await captureScreen(page, 'logging-portion');
+
+  await getField(page, 'Amount').fill('2 1/2');
+  await getOption(page, 'medium').click();
+  await getButton(page, 'How much fits?').click();
+  await captureScreen(page, 'logging-portion-over-limit', { isFullHeight: true });
+
+  await getField(page, 'Amount').fill('1,200');
+  await getAddButton(page).click();
+  await captureScreen(page, 'logging-portion-invalid');
+});
+
+test('estimates and aspartame', async ({ user, profile, openPhone }) => {
+  await putPheMaximum(user, profile.id, 300);
+  const { page } = await openPhone({ user, profile });
+
+  await getButton(page, 'Food').click();
+  await expect(page.getByText('What’s on the plate?')).toBeVisible();
+  await captureScreen(page, 'logging-search-empty');
+
+  await getSearchField(page).fill(FIXTURE_FOODS.dietCola.query);
+  await getFoodRow(page, FIXTURE_FOODS.dietCola.name).click();
+  await expect(page.getByText('Contains aspartame.')).toBeVisible();
+  await captureScreen(page, 'logging-portion-aspartame');
+
+  await getButton(page, 'Back').click();
+  await getSearchField(page).fill(FIXTURE_FOODS.driedPapaya.query);
+  await getFoodRow(page, FIXTURE_FOODS.driedPapaya.name).click();
+  await expect(getButton(page, 'Always estimate')).toBeAttached();
+  await captureScreen(page, 'logging-portion-unknown');
+
+  await getButton(page, 'Always estimate').click();
+  await expect(page.getByRole('switch', { name: /^Estimate/ })).toBeChecked();
+  await captureScreen(page, 'logging-portion-estimate', { isFullHeight: true });
+});
+
+test('a long name with four limits', async ({ user, openPhone }) => {
+  const profile = await createProfile(user, { name: 'Leo', condition: 'OA' });
+  const limits = {
+    protein_g: { min: null, max: 14 },
+    ile_mg: { min: null, max: 620 },
+    val_mg: { min: 400, max: 750 },
+    met_mg: { min: null, max: 300 },
+  };
+  await putLimits(user, profile.id, limits, { proteinBasis: 'foodOnly' });
+  const { page } = await openPhone({ user, profile });
+
+  await searchFood(page, 'casserole');
+  await page.getByRole('button', { name: /^Choose an amount/ }).click();
+  await expect(getField(page, 'Amount')).toBeVisible();
+  await captureScreen(page, 'logging-portion-four-limits', { isFullHeight: true });
+});
+
+test('quick add and barcode', async ({ user, profile, openPhone }) => {
+  await putPheMaximum(user, profile.id, 300);
+  const { page, setDevSwitch } = await openPhone({ user, profile });
+
+  await getButton(page, 'Scan barcode').click();
+  await expect(page.getByText('Point the camera')).toBeVisible();
+  await captureScreen(page, 'logging-barcode');
+
+  await getButton(page, 'Back').click();
+  await setDevSwitch('Camera permission denied', true);
+  await getButton(page, 'Scan barcode').click();
+  await getField(page, 'Or type the barcode').fill('012345678900');
+  await getButton(page, 'Look up').click();
+  await captureScreen(page, 'logging-barcode-denied');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Quick add').click();
+  await getOption(page, 'Protein').click();
+  await getField(page, 'Protein').fill('1.5');
+  await captureScreen(page, 'logging-quick-add');
+
+  await getOption(page, 'Not measured').click();
+  await captureScreen(page, 'logging-unmeasured');
+});
