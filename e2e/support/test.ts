@@ -25,7 +25,7 @@ type PhoneFixtures = {
 
 export const test = backendTest.extend<PhoneFixtures, { previewUrl: string }>({
   previewUrl: [
-    // Playwright reads a fixture's dependencies from this pattern, so it must stay when empty.
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, use) => {
       const { previewUrl } = readRunSettings();
       await buildPreviewBundle(previewUrl);

@@ -41,18 +41,27 @@ async function checkBundle(
 
 /** Exports both phone bundles, prints their sizes, and returns one line per problem. */
 export async function checkBundles(): Promise<string[]> {
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'plumtally-export-'));
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'plumtally-export-'));
+  const outputDirectory = path.join(temporaryDirectory, 'output');
+  // Metro caches inlined variables under TMPDIR, where a real build must not find this URL.
+  const environment = {
+    TMPDIR: temporaryDirectory,
+    EXPO_PUBLIC_API_URL: 'https://api.example.com',
+  };
   try {
     const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
     // The Hermes compiler is not published for Linux on Arm.
-    await runExpoCommand([
-      'export',
-      ...platformArguments,
-      '--no-bytecode',
-      '--source-maps',
-      '--output-dir',
-      outputDirectory,
-    ]);
+    await runExpoCommand(
+      [
+        'export',
+        ...platformArguments,
+        '--no-bytecode',
+        '--source-maps',
+        '--output-dir',
+        outputDirectory,
+      ],
+      environment,
+    );
     const { fileMetadata } = await readJson<ExportMetadata>(
       path.join(outputDirectory, 'metadata.json'),
     );
@@ -62,6 +71,6 @@ export async function checkBundles(): Promise<string[]> {
     }
     return problems;
   } finally {
-    await rm(outputDirectory, { recursive: true, force: true });
+    await rm(temporaryDirectory, { recursive: true, force: true });
   }
 }
