@@ -6,6 +6,7 @@ import { RADIUS } from '../design/tokens';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
+import { usePressHandler } from './usePressHandler';
 
 type SwitchRowProps = {
   title: string;
@@ -25,12 +26,13 @@ export function SwitchRow({
   ...rowProps
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
+  const { handlePress, isRunning } = usePressHandler(() => onChange(!isOn));
   return (
     <Touchable
       role="switch"
       aria-checked={isOn}
-      disabled={isDisabled}
-      onPress={() => onChange(!isOn)}
+      disabled={isDisabled || isRunning}
+      onPress={handlePress}
     >
       <ListRow
         {...rowProps}
