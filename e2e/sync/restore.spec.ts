@@ -12,6 +12,7 @@ import {
 import { startRestorableServer } from './support/restorableServer.ts';
 
 const test = baseTest.extend<{ server: Awaited<ReturnType<typeof startRestorableServer>> }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   server: async ({}, use) => {
     const server = await startRestorableServer();
     await use(server);

@@ -41,7 +41,12 @@ async function countUnsentItems(database: LocalDatabase): Promise<Record<string,
   const rows = await database.query<UnsentCounts & { profileId: string }>(
     `SELECT profile_id AS profileId, count(*) - count(failure) AS pendingCount,
        count(failure) AS failedCount, sum(collection = 'research-consent') AS withdrawalCount
-     FROM unsent_changes GROUP BY profile_id`,
+     FROM (
+       -- With max(), SQLite takes the other columns from each record's latest row.
+       SELECT profile_id, collection, failure, max(sequence) FROM outbox
+       GROUP BY collection, profile_id, id
+     )
+     GROUP BY profile_id`,
   );
   return Object.fromEntries(rows.map(({ profileId, ...counts }) => [profileId, counts]));
 }

@@ -4,7 +4,7 @@ import type { AnyLocalRecord, LocalRecord, RecordQuery } from './recordTypes';
 import { toLocalRecord, type VisibleRow } from './visibleRecords';
 
 /** The sort key of the last record of a page: date, time and id. */
-export type PageCursor = [string, string, string];
+type PageCursor = [string, string, string];
 
 export type RecordPage<Name extends CollectionName> = {
   items: AnyLocalRecord<Name>[];

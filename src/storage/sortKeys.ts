@@ -16,7 +16,7 @@ const SORT_FIELDS: Partial<Record<StoredCollection, { date?: string; time?: stri
 } satisfies Partial<SortFields>;
 
 /** The values of the indexed columns. A missing date or time is the empty string. */
-export type SortKey = { date: string; time: string };
+type SortKey = { date: string; time: string };
 
 function readSortField(fields: object | null, fieldName: string | undefined): string {
   return (fields && fieldName && Reflect.get(fields, fieldName)) ?? '';

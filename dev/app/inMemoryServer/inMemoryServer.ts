@@ -29,7 +29,7 @@ type Switches = {
 };
 
 /** Implements the session and sync routes. It validates no body. */
-export type InMemoryServer = {
+type InMemoryServer = {
   apiUrl: string;
   fetch: Fetch;
   accounts: Accounts;

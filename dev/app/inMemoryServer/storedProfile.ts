@@ -10,7 +10,7 @@ import type { components } from '../../../src/api/schema';
 
 type Profile = components['schemas']['Profile'];
 
-export type StoredRecord = {
+type StoredRecord = {
   collection: string;
   id: string;
   version: number;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-export const PHONE_COUNT = 3;
+const PHONE_COUNT = 3;
 
 /** Few targets, so that phones often write the same record. */
 export const SHARED_TARGET_COUNT = 3;

@@ -12,7 +12,7 @@ export type LoadedPages<Name extends CollectionName> = {
   hasMore: boolean;
 };
 
-export type PagedQuery<Name extends CollectionName> = LiveQuery<LoadedPages<Name>> & {
+type PagedQuery<Name extends CollectionName> = LiveQuery<LoadedPages<Name>> & {
   loadMore(): void;
 };
 

@@ -6,7 +6,7 @@ import { useAccount } from '../session/useAccount';
 import { useProfileId } from './useProfileId';
 
 /** Each method resolves once the change is stored on the phone, and rejects if it is not. */
-export type RecordWriter = {
+type RecordWriter = {
   /** Creates a record, or with `id` replaces or restores one. Returns the id. */
   saveRecord<Name extends CollectionName>(
     collection: Name,

@@ -22,6 +22,7 @@ async function launchWithUnsentEntry(switches) {
   server.setSwitches(switches);
   await phone.restart();
   renderScreen(phone);
+  await screen.findByText('Bananas, raw');
   return server;
 }
 
@@ -42,7 +43,7 @@ afterEach(() => jest.useRealTimers());
 
 it('shows an entry as pending without waiting for a slow server, until it answers', async () => {
   const server = await launchWithUnsentEntry({ slow: true });
-  await screen.findByText(PENDING_BADGE);
+  expect(screen.getByText(PENDING_BADGE)).toBeOnTheScreen();
 
   server.setSwitches({ slow: false });
 
@@ -54,7 +55,7 @@ it('shows an inline error and keeps the entry pending when the server fails', as
   await launchWithUnsentEntry({ refuse: 500 });
 
   expect(await screen.findByText(translate('sync.banner.errors.server'))).toBeOnTheScreen();
-  expect(await screen.findByText(PENDING_BADGE)).toBeOnTheScreen();
+  expect(screen.getByText(PENDING_BADGE)).toBeOnTheScreen();
 });
 
 it("shows another member's entry on return to the foreground", async () => {

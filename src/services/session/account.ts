@@ -38,7 +38,10 @@ export async function openAccount(
   const { secureStore, createUuid } = services;
   const activeProfileId = await secureStore.getItem(ACTIVE_PROFILE_KEY);
   const database = await openAccountDatabase(services, userId);
-  const initialSnapshot = await readAccountSnapshot(database, userId);
+  const initialSnapshot = await readAccountSnapshot(database, userId).catch(async (error) => {
+    await database.close();
+    throw error;
+  });
   const state = createStore<AccountState>(() => ({
     ...initialSnapshot,
     ...INITIAL_SYNC_PROGRESS,

@@ -16,7 +16,7 @@ export type OpenSession = {
   end(reason: 'expired' | null): Promise<void>;
 };
 
-export type SessionDependencies = {
+type SessionDependencies = {
   services: DataServices;
   publicApi: ApiClient;
   sessionStore: StoreApi<Session>;

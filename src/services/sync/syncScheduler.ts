@@ -5,7 +5,7 @@ import type { SyncResult } from './runSync';
 const POLL_INTERVAL_MS = 60_000;
 const FIRST_RETRY_DELAY_MS = 2_000;
 
-export type SyncScheduler = {
+type SyncScheduler = {
   /** Polling and retries run only in the foreground. */
   setForeground(isForeground: boolean): void;
   stop(): void;
