@@ -1,11 +1,14 @@
 import { logFood } from '../../dev/node/api/foodEntries.ts';
+import { listRecords } from '../../dev/node/api/records.ts';
 import { toInstant } from '../../domain/dates/localDate.ts';
+import { logPortion } from '../logging/loggingActions.ts';
+import { FIXTURE_FOODS } from '../support/fixtureFoods.ts';
 import { expect, test } from '../support/test.ts';
 import {
   getDateDaysAgo,
   getSummaryCard,
   getWeekDay,
-  pickDate,
+  chooseDay,
   putPheMaximum,
 } from './todayPage.ts';
 
@@ -40,7 +43,7 @@ test('keeps last month’s day over limit after the limit is raised today', asyn
   const { page } = await openPhone({ user, profile });
   await expect(getSummaryCard(page)).toContainText('0 / 400 mg');
 
-  await pickDate(page, localDate);
+  await chooseDay(page, localDate);
 
   await expect(getSummaryCard(page)).toContainText('350 / 300 mg');
   await expect(getSummaryCard(page)).toContainText('over limit');
@@ -63,3 +66,24 @@ test('shows only the last date after rapid date changes', async ({ user, profile
   await expect(getSummaryCard(page)).toContainText('100 / 300 mg');
   await expect(page.getByRole('group', { name: 'Breakfast' })).not.toContainText('Bananas');
 });
+
+// In both cases the UTC date differs from the phone's date, 2025-01-15.
+for (const { timezoneId, instant } of [
+  { timezoneId: 'Europe/Berlin', instant: '2025-01-15T00:30:00+01:00' },
+  { timezoneId: 'America/New_York', instant: '2025-01-15T23:30:00-05:00' },
+]) {
+  test(`logs on the phone’s date at ${instant} in ${timezoneId}`, async ({
+    user,
+    profile,
+    openPhone,
+  }) => {
+    const { page } = await openPhone({ user, profile, timezoneId, now: new Date(instant) });
+
+    await logPortion(page, FIXTURE_FOODS.riceCrackers, '50');
+
+    await expect(getWeekDay(page, 0)).toHaveAccessibleName('Wednesday, January 15, 100 mg');
+    await expect
+      .poll(() => listRecords(user, profile.id, 'food-entries'))
+      .toMatchObject([{ localDate: '2025-01-15' }]);
+  });
+}

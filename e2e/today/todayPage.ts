@@ -47,7 +47,7 @@ export function getWeekDay(page: Page, daysBeforeLast: number): Locator {
     .nth(6 - daysBeforeLast);
 }
 
-export async function pickDate(page: Page, date: string): Promise<void> {
+export async function chooseDay(page: Page, date: string): Promise<void> {
   await page.getByRole('button', { name: 'Choose a day' }).click();
   await page.getByLabel('Date', { exact: true }).fill(date);
   await page.getByRole('button', { name: 'Done' }).click();

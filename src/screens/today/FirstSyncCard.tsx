@@ -10,9 +10,9 @@ import { useSyncStatus } from '../../services/sync/useSyncStatus';
 export function FirstSyncCard(): ReactElement {
   const colors = useColors();
   const { name } = useCurrentProfile();
-  const { isSyncing, syncNow } = useSyncStatus();
+  const { isOnline, error, syncNow } = useSyncStatus();
 
-  if (isSyncing) {
+  if (isOnline && !error) {
     return (
       <EmptyState
         icon="cloud-download-outline"

@@ -27,7 +27,7 @@ export function TodayHeader({ date, onSelectDate }: TodayHeaderProps): ReactElem
   const { DatePicker } = usePlatformServices().pickers;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  const dateText = formatDate(date, isCurrentYear ? 'weekdayDayMonth' : 'dayMonthYear');
+  const dateText = formatDate(date, isCurrentYear ? 'shortWeekdayDayMonth' : 'dayMonthYear');
 
   return (
     <Row>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   calculateProgressFraction,
   type NutrientProgress,
@@ -15,6 +16,8 @@ import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 
 type NutrientRingProps = { progress: NutrientProgress; isInProgress: boolean; size: number };
 
+/** The ring grows with the font size up to this factor, at which it fills the narrowest card. */
+const MAX_SCALE = 1.8;
 const MAX_LARGE_NUMBER_LENGTH = 5;
 
 function formatDayTotal(
@@ -30,14 +33,15 @@ function formatDayTotal(
 /** Shows the primary nutrient's first balance, or its total when it has none. */
 export function NutrientRing({ progress, isInProgress, size }: NutrientRingProps): ReactElement {
   const { units } = useCurrentProfile();
+  const { fontScale } = useWindowDimensions();
   const [parts = formatDayTotal(progress, isInProgress, units)] = listBalances(progress, units);
-  const textProps = { align: 'center', maxFontSizeMultiplier: 1.15 } as const;
+  const textProps = { align: 'center', maxFontSizeMultiplier: MAX_SCALE } as const;
 
   return (
     <ProgressRing
       fraction={calculateProgressFraction(progress)}
       tone={getProgressTone(progress, 0)}
-      size={size}
+      size={size * Math.min(Math.max(fontScale, 1), MAX_SCALE)}
     >
       <Column accessible role="img" aria-label={joinAmountParts(parts)}>
         {parts.qualifier && (

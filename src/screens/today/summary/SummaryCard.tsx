@@ -42,7 +42,7 @@ export function SummaryCard({ day }: { day: DiaryDay }): ReactElement {
   return (
     <Card testID="summary-card">
       <SummaryHeader progress={primaryProgress} />
-      <Column gap="xxs">
+      <Column gap="xs">
         <View style={styles.ringRow}>
           <NutrientRing
             progress={primaryProgress}

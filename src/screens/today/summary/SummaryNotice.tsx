@@ -18,11 +18,13 @@ export function SummaryNotice({ badge, message, action }: SummaryNoticeProps): R
   return (
     <>
       <Divider />
-      <Row wrap style={styles.row}>
-        {badge && <Badge {...badge} />}
-        <AppText variant="secondary" style={styles.message}>
-          {message}
-        </AppText>
+      <Row style={styles.row}>
+        <Row wrap style={styles.text}>
+          {badge && <Badge {...badge} />}
+          <AppText variant="secondary" style={styles.message}>
+            {message}
+          </AppText>
+        </Row>
         {action && <Button variant="link" {...action} />}
       </Row>
     </>
@@ -30,11 +32,7 @@ export function SummaryNotice({ badge, message, action }: SummaryNoticeProps): R
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZE.touchTarget,
-    marginVertical: -SPACING.xs,
-    rowGap: 0,
-    alignContent: 'center',
-  },
-  message: { flexGrow: 1, flexBasis: 90 },
+  row: { minHeight: SIZE.touchTarget, marginVertical: -SPACING.xs },
+  text: { flex: 1, rowGap: SPACING.xxs, paddingVertical: SPACING.xxs },
+  message: { flexGrow: 1, flexBasis: 140 },
 });
