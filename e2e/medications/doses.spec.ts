@@ -40,6 +40,7 @@ test('a dose marked offline after another member gave it is kept and pointed out
   const { page, goOffline, goOnline } = await openPhone({ user, profile });
   await openDoses(page);
   await expect(page.getByText(/Up to date as of/)).toBeVisible();
+  await expect(getButton(page, MARK_FIRST_DOSE)).toBeVisible();
 
   await goOffline();
   await expect(page.getByText(/someone else marked after .* won’t show yet/)).toBeVisible();

@@ -23,7 +23,7 @@ export function putMedication(
     dose: overrides.dose ?? '100 mg',
     timing: { kind: 'daily', times },
     changedAt: toInstant(startDate, '07:00'),
-    changedByUserId: member.id,
+    changedByUserId: member.user.id,
   });
   const { id, ...fields } = buildMedication({ startDate, revisions: [revision], ...overrides });
   return putRecord(member, profileId, 'medications', fields);

@@ -22,7 +22,7 @@ test('each kind of row names its author and opens its editor', async ({
     /Headache \(moderate\).*by you/,
     /Sapropterin.*by Sam.*Given/,
     /Phenylalanine.*by you.*410 µmol\/L.*High/,
-    /Limits changed.*max 300 mg \(was max 250 mg\).*by you/,
+    /max 300 mg \(was max 250 mg\).*Limits changed · by you/,
   ]) {
     await getButton(page, rowName).click();
     await expect(getButton(page, /^Save/)).toBeVisible();

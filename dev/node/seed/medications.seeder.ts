@@ -54,7 +54,7 @@ function buildMedication(
     return applyMedicationDraft(
       medication,
       { name, dose, timing, schedule, active, note: '', ...dates },
-      { today: date, now: toInstant(date, '07:00'), userId: owner.id },
+      { today: date, now: toInstant(date, '07:00'), userId: owner.user.id },
     );
   }, undefined);
 }

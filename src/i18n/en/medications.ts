@@ -51,7 +51,6 @@ export const medications = {
     noneDueTitle: 'No doses scheduled',
     noneDueMessage: 'If one was given on this day, you can still add it.',
     updated: 'Up to date as of %{time}',
-    staleTitle: 'This may be out of date.',
     staleMessage: 'A dose that someone else marked after %{time} won’t show yet.',
     neverSyncedMessage: 'Doses that someone else marked haven’t reached this phone yet.',
   },

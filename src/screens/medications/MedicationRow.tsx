@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { getMedicationStatus } from '../../../domain/medications/medicationStatus.ts';
+import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { SyncBadge } from '../../components/SyncBadge';
@@ -19,18 +20,20 @@ export function MedicationRow({
   hasReminder,
 }: MedicationRowProps): ReactElement {
   const navigation = useNavigation();
+  const period = formatPeriod(medication, today);
 
   return (
     <ListRow
       icon="medical-outline"
       tone={getMedicationStatus(medication, today) === 'stopped' ? 'neutral' : 'blue'}
       title={medication.name}
-      subtitle={joinDetails(
-        medication.dose,
-        formatSchedule(medication),
-        formatPeriod(medication, today),
-      )}
-      badges={<SyncBadge syncState={medication.syncState} />}
+      subtitle={joinDetails(medication.dose, formatSchedule(medication))}
+      badges={
+        <>
+          {period ? <AppText variant="secondary">{period}</AppText> : null}
+          <SyncBadge syncState={medication.syncState} />
+        </>
+      }
       trailing={
         hasReminder && (
           <View accessible role="img" aria-label={translate('medications.list.reminderOn')}>

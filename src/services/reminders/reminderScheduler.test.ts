@@ -6,6 +6,7 @@ import {
   buildRevision,
 } from '../../../domain/medications/testing/medicationFactories.ts';
 import { addMemberPhone, createTestPhone } from '../../testing/testPhone';
+import { refreshReminders } from './refreshReminders';
 import { createRescheduleTask, startReminderScheduler } from './reminderScheduler';
 import { getReminderSettingsKey } from './reminderSettings';
 import { useReminderStatusStore } from './reminderStatusStore';
@@ -133,5 +134,22 @@ describe('createRescheduleTask', () => {
 
     expect(useReminderStatusStore.getState().hasFailed).toBe(false);
     expect(reminders.pending).toHaveLength(64);
+  });
+});
+
+describe('refreshReminders', () => {
+  it('removes the reminders of a medication that another member deleted', async () => {
+    const testPhone = await createPhoneWithReminder();
+    const { phone, profileId, medicationId, reminders } = testPhone;
+    const member = (await addMemberPhone(testPhone)).account;
+    await member.records.deleteRecords(profileId, 'medications', [medicationId]);
+    await member.sync.syncNow();
+
+    await refreshReminders(phone.client, reminders);
+
+    const counts = reminders.replaceSchedule.mock.calls.map(
+      ([{ notifications }]) => notifications.length,
+    );
+    expect(counts).toEqual([64, 0]);
   });
 });

@@ -28,7 +28,8 @@ export function MedicationDetails({ medication }: { medication: StoredMedication
   const { medicationIds, setMedicationReminder } = useReminderSettings();
   const medicationId = medication.id;
   const isStopped = getMedicationStatus(medication, today) === 'stopped';
-  const canRemind = !isStopped && getMedicationTiming(medication).kind !== 'asNeeded';
+  const isAsNeeded = getMedicationTiming(medication).kind === 'asNeeded';
+  const canRemind = !isStopped && !isAsNeeded;
   const hasReminder = canRemind && medicationIds.includes(medicationId);
 
   return (
@@ -48,7 +49,7 @@ export function MedicationDetails({ medication }: { medication: StoredMedication
       }
     >
       <MedicationSummaryCard medication={medication} today={today} />
-      {isMedicationActiveOnDate(medication, today) && (
+      {isAsNeeded && isMedicationActiveOnDate(medication, today) && (
         <Button
           variant="secondary"
           icon="add"

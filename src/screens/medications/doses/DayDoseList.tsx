@@ -6,9 +6,11 @@ import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListCard } from '../../../components/ListCard';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { SkeletonCard } from '../../../components/SkeletonCard';
 import { formatLocalTime } from '../../../i18n/formatDate';
 import { translate } from '../../../i18n/translate';
 import type { MedicationDay } from '../../../services/medications/useDayDoses';
+import { useSyncStatus } from '../../../services/sync/useSyncStatus';
 import { NoMedicationsState } from '../NoMedicationsState';
 import { DoseEntryRow } from './DoseEntryRow';
 import { DoseProgress } from './DoseProgress';
@@ -22,11 +24,13 @@ type DayDoseListProps = {
 
 export function DayDoseList({ day, reminderTime }: DayDoseListProps): ReactElement {
   const { medications, scheduled, unscheduled } = day;
+  const { hasCompletedFirstPull } = useSyncStatus();
   const times = [...new Set(scheduled.map((dose) => dose.scheduledTime))].sort(
     (first, second) => Number(second === reminderTime) - Number(first === reminderTime),
   );
 
   if (scheduled.length + unscheduled.length === 0) {
+    if (!hasCompletedFirstPull) return <SkeletonCard />;
     if (medications.length === 0) return <NoMedicationsState />;
     return (
       <EmptyState

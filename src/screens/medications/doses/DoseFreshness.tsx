@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
 import { formatTimestamp } from '../../../i18n/formatDate';
 import { translate } from '../../../i18n/translate';
 import { useMembers } from '../../../services/data/useMembers';
@@ -10,25 +9,22 @@ import { useSyncStatus } from '../../../services/sync/useSyncStatus';
 export function DoseFreshness(): ReactElement | null {
   const { isOnline, error, lastSyncedAt, hasCompletedFirstPull } = useSyncStatus();
   const isShared = useMembers().length > 1;
+  const time = isShared && lastSyncedAt && formatTimestamp(lastSyncedAt);
 
   if (!hasCompletedFirstPull) {
-    return <Banner message={translate('medications.doses.neverSyncedMessage')} />;
-  }
-  if (!isShared || lastSyncedAt === null) return null;
-
-  const time = formatTimestamp(lastSyncedAt);
-  if (isOnline && !error) {
     return (
-      <AppText variant="caption" align="center">
-        {translate('medications.doses.updated', { time })}
+      <AppText variant="secondaryStrong" color="blue">
+        {translate('medications.doses.neverSyncedMessage')}
       </AppText>
     );
   }
-  return (
-    <Banner
-      icon="time-outline"
-      title={translate('medications.doses.staleTitle')}
-      message={translate('medications.doses.staleMessage', { time })}
-    />
+  if (!time) return null;
+
+  return isOnline && !error ? (
+    <AppText variant="caption">{translate('medications.doses.updated', { time })}</AppText>
+  ) : (
+    <AppText variant="secondaryStrong" color="blue">
+      {translate('medications.doses.staleMessage', { time })}
+    </AppText>
   );
 }

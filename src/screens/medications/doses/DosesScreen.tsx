@@ -9,6 +9,7 @@ import { useToday } from '../../../services/diary/useToday';
 import { useDayDoses } from '../../../services/medications/useDayDoses';
 import { useSyncStatus } from '../../../services/sync/useSyncStatus';
 import { QueryView } from '../../shared/QueryView';
+import { SyncBanner } from '../../shared/SyncBanner';
 import { MedicationChangeNotices } from '../MedicationChangeNotices';
 import { DayDoseList } from './DayDoseList';
 import { DayStepper } from './DayStepper';
@@ -45,8 +46,9 @@ export function DosesScreen({ navigation, route }: StackScreenProps<'Doses'>): R
         today={today}
         onChange={(nextDate) => navigation.setParams({ date: nextDate, time: undefined })}
       />
-      <DoseFreshness />
+      <SyncBanner />
       <MedicationChangeNotices />
+      <DoseFreshness />
       <QueryView query={query}>
         {(day) => <DayDoseList day={day} reminderTime={route.params?.time} />}
       </QueryView>

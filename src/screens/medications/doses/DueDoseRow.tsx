@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { DueDose } from '../../../../domain/medications/dayDoses.ts';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
-import { ListRow } from '../../../components/ListRow';
 import { SPACING } from '../../../design/tokens';
 import { formatLocalTime } from '../../../i18n/formatDate';
 import { joinDetails } from '../../../i18n/joinDetails';
@@ -19,13 +20,13 @@ export function DueDoseRow({ dose, timeText, canSkip }: DueDoseRowProps): ReactE
 
   return (
     <Row wrap justify="flex-end" style={styles.row}>
-      <View style={styles.description}>
-        <ListRow
-          leading={<DoseStatusIcon status="unrecorded" />}
-          title={dose.medicationName}
-          subtitle={joinDetails(timeText, dose.dose)}
-        />
-      </View>
+      <Row gap="sm" style={styles.description}>
+        <DoseStatusIcon status="unrecorded" />
+        <Column style={styles.text}>
+          <AppText variant="bodyStrong">{dose.medicationName}</AppText>
+          <AppText variant="secondary">{joinDetails(timeText, dose.dose)}</AppText>
+        </Column>
+      </Row>
       <Row wrap justify="flex-end" style={styles.buttons}>
         {canSkip && (
           <Button
@@ -47,8 +48,10 @@ export function DueDoseRow({ dose, timeText, canSkip }: DueDoseRowProps): ReactE
   );
 }
 
+// The description keeps its own width, so that the buttons wrap below a long name.
 const styles = StyleSheet.create({
-  row: { rowGap: 0 },
-  description: { flexGrow: 1, flexBasis: 135 },
-  buttons: { flexShrink: 1, paddingVertical: SPACING.xs },
+  row: { paddingVertical: SPACING.xs },
+  description: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xxs },
+  text: { flexShrink: 1 },
+  buttons: { flexShrink: 1 },
 });

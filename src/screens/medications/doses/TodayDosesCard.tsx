@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getDoseKey } from '../../../../domain/medications/dayDoses.ts';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
@@ -10,6 +10,7 @@ import { SPACING } from '../../../design/tokens';
 import { translate } from '../../../i18n/translate';
 import type { MedicationDay } from '../../../services/medications/useDayDoses';
 import { DoseEntryRow } from './DoseEntryRow';
+import { DoseFreshness } from './DoseFreshness';
 import { DoseProgress } from './DoseProgress';
 import { ScheduledDoseRow } from './ScheduledDoseRow';
 
@@ -26,6 +27,9 @@ export function TodayDosesCard({ day }: { day: MedicationDay }): ReactElement {
         {day.unscheduled.map((entry) => (
           <DoseEntryRow key={entry.id} entry={entry} />
         ))}
+        <View style={styles.freshness}>
+          <DoseFreshness />
+        </View>
         <Divider />
         <ListRow
           title={translate('medications.doses.seeAll')}
@@ -38,4 +42,5 @@ export function TodayDosesCard({ day }: { day: MedicationDay }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.xxs, gap: SPACING.xxs },
+  freshness: { paddingBottom: SPACING.xs },
 });

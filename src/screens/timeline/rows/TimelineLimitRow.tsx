@@ -21,8 +21,10 @@ export function TimelineLimitRow({ limitSet }: TimelineLimitRowProps): ReactElem
       record={{ authorUserId: limitSet.updatedByUserId, syncState: limitSet.syncState }}
       icon="options-outline"
       tone="neutral"
-      title={translate(change.previousLimitSet ? 'timeline.limitsChanged' : 'timeline.limitsSet')}
-      details={[describeLimitChange(change, profile)]}
+      title={describeLimitChange(change, profile)}
+      details={[
+        translate(change.previousLimitSet ? 'timeline.limitsChanged' : 'timeline.limitsSet'),
+      ]}
       onPress={() => navigation.navigate('LimitsAndUnits')}
     />
   );
