@@ -17,6 +17,8 @@ export type LocalDatabase = Pick<Database, 'query' | 'close'> & {
   /** Runs `work` in one transaction, then publishes the changes that it returns. */
   write(work: (transaction: Transaction) => Promise<StorageChange[]>): Promise<void>;
   subscribe(listener: (change: StorageChange) => void): () => void;
+  /** Resolves after the reads and writes that are queued now. */
+  waitForQueuedTasks(): Promise<void>;
 };
 
 async function runTransaction<Result>(
@@ -51,6 +53,8 @@ export function createLocalDatabase(connection: Database): LocalDatabase {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+
+    waitForQueuedTasks: () => enqueueTask(async () => undefined),
 
     close: () => enqueueTask(() => connection.close()),
   };

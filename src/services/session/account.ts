@@ -52,6 +52,8 @@ export async function openAccount(
   const reloadSnapshot = createCoalescedTask(async () => {
     try {
       const snapshot = await readAccountSnapshot(database, userId);
+      // Live queries of the same change publish first, so that stale rows never look up to date.
+      await database.waitForQueuedTasks();
       // Unchanged values keep their identity, so their subscribers do not render again.
       state.setState((current) => replaceEqualDeep(current, { ...current, ...snapshot }));
     } catch {
