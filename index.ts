@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { expoBackgroundTask } from './src/platform/backgroundTask/expoBackgroundTask';
 import { readApiUrl } from './src/platform/readApiUrl';
 import { cameraBarcodeScanner } from './src/platform/barcodeScanner/cameraBarcodeScanner';
 import { createNetInfoConnectivity } from './src/platform/connectivity/createNetInfoConnectivity';
@@ -14,6 +15,7 @@ const apiUrl = readApiUrl(process.env.EXPO_PUBLIC_API_URL, !__DEV__);
 
 registerApp({
   apiUrl,
+  backgroundTask: expoBackgroundTask,
   barcodeScanner: cameraBarcodeScanner,
   connectivity: createNetInfoConnectivity(apiUrl),
   createUuid: randomUUID,

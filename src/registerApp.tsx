@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './App';
 import { hideToast } from './components/overlays/toastStore';
 import type { PlatformServices } from './platform/PlatformServices';
+import { refreshReminders } from './services/reminders/refreshReminders';
 import { createDataClient } from './services/session/dataClient';
 
 /** Starts the app on `services`. An entry point calls this once, at module scope. */
@@ -10,6 +11,7 @@ export function registerApp(services: PlatformServices): void {
   const client = createDataClient(services);
   client.addSignOutListener(services.sharing.deleteSharedFiles);
   client.addSignOutListener(hideToast);
+  services.backgroundTask.register(() => refreshReminders(client, services.reminders));
 
   void preventAutoHideAsync();
   registerRootComponent(() => <App services={services} client={client} />);

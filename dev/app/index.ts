@@ -4,6 +4,7 @@ import { readApiUrl } from '../../src/platform/readApiUrl';
 import { expoDatabaseDriver } from '../../src/platform/database/expoDatabaseDriver';
 import { registerApp } from '../../src/registerApp';
 import { mountDevPanel } from './devPanel/mountDevPanel';
+import { backgroundTaskStandIn } from './standIns/backgroundTaskStandIn';
 import { browserLinks } from './standIns/browserLinks';
 import { browserConnectivity, fetchInBrowser } from './standIns/browserNetwork';
 import { browserPickers } from './standIns/browserPickers';
@@ -18,6 +19,7 @@ mountDevPanel();
 
 registerApp({
   apiUrl: readApiUrl(apiUrlParameter ?? process.env.EXPO_PUBLIC_API_URL, false),
+  backgroundTask: backgroundTaskStandIn,
   barcodeScanner: simulatedBarcodeScanner,
   connectivity: browserConnectivity,
   createUuid: randomUUID,

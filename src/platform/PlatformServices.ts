@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import type { DataServices } from '../services/session/sessionTypes';
+import type { BackgroundTask } from './backgroundTask/BackgroundTask';
 import type { BarcodeScanner } from './barcodeScanner/BarcodeScanner';
 import type { Pickers } from './datePicker/Pickers';
 import type { Links } from './links/Links';
@@ -8,6 +9,7 @@ import type { Sharing } from './sharing/Sharing';
 
 /** What only a phone has. Each entry point builds its own set. */
 export type PlatformServices = DataServices & {
+  backgroundTask: BackgroundTask;
   barcodeScanner: BarcodeScanner;
   links: Links;
   pickers: Pickers;

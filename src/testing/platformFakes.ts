@@ -6,6 +6,7 @@ const createAsyncMock = () => jest.fn(async () => undefined);
 /** Returns the native capabilities that a simulated phone lacks, as Jest mocks. */
 export function createPlatformFakes(): Omit<PlatformServices, keyof DataServices> {
   return {
+    backgroundTask: { register: jest.fn() },
     barcodeScanner: {
       hasPermission: jest.fn(async () => true),
       requestPermission: jest.fn(async () => true),

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { v5 as createUuidV5 } from 'uuid';
 import type {
   CollectionFields,
   CollectionName,
   SyncedRecord,
 } from '../../../domain/records/collections.ts';
-import { getNaturalKey, RECORD_ID_NAMESPACE } from '../../../domain/records/naturalKeys.ts';
+import { getNaturalId } from '../../../src/storage/recordStore.ts';
 import { sendRequest, type ApiCaller } from './sendRequest.ts';
 
 type PutOptions = { id?: string; idempotencyKey?: string };
@@ -18,8 +17,7 @@ export function putRecord<Name extends CollectionName>(
   fields: CollectionFields[Name],
   { id = randomUUID(), idempotencyKey = randomUUID() }: PutOptions = {},
 ): Promise<SyncedRecord<Name>> {
-  const naturalKey = getNaturalKey(collection, fields);
-  const recordId = naturalKey === null ? id : createUuidV5(naturalKey, RECORD_ID_NAMESPACE);
+  const recordId = getNaturalId(collection, fields) ?? id;
   return sendRequest(member, 'PUT', `/profiles/${profileId}/${collection}/${recordId}`, fields, {
     'Idempotency-Key': idempotencyKey,
   });
