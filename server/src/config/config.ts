@@ -10,6 +10,7 @@ const DEVELOPMENT_DEFAULTS = {
 };
 
 const positiveInteger = z.coerce.number().int().positive();
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const smtpUrlSchema = z.url({ protocol: /^smtps?$/ });
 
 const configSchema = z.object({
@@ -31,15 +32,15 @@ const configSchema = z.object({
   CONTACT_EMAIL: z.email(),
   RESEARCH_EXPORT_DIRECTORY: z.string().optional(),
   FOOD_DATA_DIRECTORY: z.string().optional(),
+  PLACE_DATA_DIRECTORY: z.string().optional(),
+  RECIPE_PARTNER_NAME: z.string().optional(),
+  RECIPE_PARTNER_FEED_URL: httpUrlSchema.optional(),
+  RECIPE_PARTNER_TIMEOUT_MS: positiveInteger.default(5000),
   FOOD_DOWNLOAD_TIMEOUT_MS: positiveInteger.default(4000),
-  SR_LEGACY_ARCHIVE_URL: z
-    .url({ protocol: /^https?$/ })
-    .default(
-      'https://fdc.nal.usda.gov/fdc-datasets/FoodData_Central_sr_legacy_food_csv_2018-04.zip',
-    ),
-  BLS_ARCHIVE_URL: z
-    .url({ protocol: /^https?$/ })
-    .default('https://blsdb.de/assets/uploads/BLS_4_0_2025_DE.zip'),
+  SR_LEGACY_ARCHIVE_URL: httpUrlSchema.default(
+    'https://fdc.nal.usda.gov/fdc-datasets/FoodData_Central_sr_legacy_food_csv_2018-04.zip',
+  ),
+  BLS_ARCHIVE_URL: httpUrlSchema.default('https://blsdb.de/assets/uploads/BLS_4_0_2025_DE.zip'),
 });
 
 const productionConfigSchema = configSchema.extend({ SMTP_URL: smtpUrlSchema });

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { listChangedNutrients } from '../../../domain/diary/limitChanges.ts';
 import { findLimitSetOnDate } from '../../../domain/profiles/limitSet.ts';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
@@ -16,11 +15,7 @@ import { IdentityFields } from './IdentityFields';
 import { LimitFields } from './LimitFields';
 import { LimitHistory } from './LimitHistory';
 import { createProfileFormSchema } from './profileFormSchema';
-import {
-  createProfileFormValues,
-  readLimitSet,
-  type ValidProfileFormValues,
-} from './profileFormValues';
+import { createProfileFormValues, type ValidProfileFormValues } from './profileFormValues';
 import { UnitFields } from './UnitFields';
 import { useSaveProfileForm } from './useSaveProfileForm';
 
@@ -59,10 +54,7 @@ export function ProfileForm({
   }
 
   async function submitValues(values: ValidProfileFormValues): Promise<void> {
-    const hasEditedLimits =
-      values.effectiveFrom !== initialValues.effectiveFrom ||
-      listChangedNutrients(readLimitSet(values), readLimitSet(initialValues)).length > 0;
-    const profileId = await saveProfileForm(values, { hasEditedLimits });
+    const profileId = await saveProfileForm(values, initialValues);
     playSaveHaptic();
     if (profile) returnToToday();
     else await selectProfile(profileId);
