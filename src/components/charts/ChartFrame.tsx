@@ -54,5 +54,6 @@ export function ChartFrame({
 }
 
 const styles = StyleSheet.create({
-  frame: { height: CHART_HEIGHT },
+  // A tooltip in large text extends over the content below the chart.
+  frame: { height: CHART_HEIGHT, zIndex: 1 },
 });

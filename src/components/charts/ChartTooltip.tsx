@@ -18,8 +18,12 @@ export function ChartTooltip({ reading, plot }: ChartTooltipProps): ReactElement
 
   return (
     <View role="status" aria-live="polite" style={[styles.tooltip, position]}>
-      <AppText variant="secondaryStrong">{reading.title}</AppText>
-      <AppText variant="caption">{reading.detail}</AppText>
+      <AppText variant="secondaryStrong" maxFontSizeMultiplier={1.4}>
+        {reading.title}
+      </AppText>
+      <AppText variant="caption" maxFontSizeMultiplier={1.4}>
+        {reading.detail}
+      </AppText>
     </View>
   );
 }

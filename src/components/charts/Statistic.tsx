@@ -1,15 +1,21 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../AppText';
+import { Row } from '../layout/Row';
 
 type StatisticProps = { qualifier?: string | null; number: string; description: string };
 
 /** The headline figure above a chart: a large number followed by what it measures. */
 export function Statistic({ qualifier, number, description }: StatisticProps): ReactElement {
   return (
-    <AppText variant="largeNumber">
-      {qualifier ? <AppText variant="secondary">{qualifier} </AppText> : null}
-      {number}
-      <AppText variant="secondary"> {description}</AppText>
-    </AppText>
+    <Row accessible gap="xxs" align="baseline" wrap style={styles.statistic}>
+      {qualifier ? <AppText variant="secondary">{qualifier}</AppText> : null}
+      <AppText variant="largeNumber">{number}</AppText>
+      <AppText variant="secondary">{description}</AppText>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  statistic: { flexShrink: 1 },
+});

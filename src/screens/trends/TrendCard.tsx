@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
   menuButton: {
     minHeight: SIZE.touchTarget,
     marginVertical: -SPACING.sm,
+    paddingVertical: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xxs,

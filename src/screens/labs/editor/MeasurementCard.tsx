@@ -77,7 +77,7 @@ export function MeasurementCard({
           error={fieldErrors?.unit?.message}
           history={history}
           onChange={(nextUnit) => setMeasurement(changeUnit(measurement, nextUnit, specimen))}
-          style={styles.half}
+          style={styles.unit}
         />
       </Row>
       {isUnitInDoubt && <UnitCheckBanner unit={unit} />}
@@ -114,4 +114,6 @@ export function MeasurementCard({
 
 const styles = StyleSheet.create({
   half: { flexGrow: 1, flexBasis: 120 },
+  // Sized by its text, so that a long unit moves to a line of its own.
+  unit: { flexGrow: 1, flexShrink: 1, minWidth: 120 },
 });
