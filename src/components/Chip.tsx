@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getTintColor } from '../design/colors';
 import { createThemedStyles } from '../design/theme';
-import { RADIUS, SIZE, SPACING } from '../design/tokens';
+import { SIZE, SPACING } from '../design/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -60,7 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.xxs + 2,
     paddingHorizontal: SPACING.sm + 2,
     paddingVertical: SPACING.xxs,
-    borderRadius: RADIUS.pill,
+    borderRadius: SPACING.xl,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
