@@ -9,6 +9,7 @@ describe('findNutrientIssues', () => {
     [{ phe_mg: 100_001 }, 'phe_mg', 'exceedsFoodWeight'],
     [{ protein_g: 1, phe_mg: 50, leu_mg: 9000 }, 'leu_mg', 'exceedsProtein'],
     [{ protein_g: 8, phe_mg: 0 }, 'phe_mg', 'zeroWithProtein'],
+    [{ protein_g: 8, phe_mg: 0.4 }, 'phe_mg', 'tooLowForProtein'],
   ])('refuses %j by naming %s', (per100g, nutrient, code) => {
     expect(findNutrientIssues(buildCustomFood(per100g))).toEqual([{ nutrient, code }]);
   });

@@ -6,11 +6,14 @@ import { containsMedicalFormula, type StoredNutrientKey } from './nutrientAmount
 export const PURE_FAT_KCAL_PER_100G = 902;
 /** A label rounds energy to the nearest 10 kcal a serving. */
 const LABEL_ENERGY_ROUNDING_KCAL = 5;
+/** Below every intact protein, gelatin included, and above an amount typed in g instead of mg. */
+const MIN_MG_PER_G_PROTEIN = 1;
 
-export type NutrientIssueCode =
+type NutrientIssueCode =
   | 'exceedsPureFat'
   | 'exceedsFoodWeight'
   | 'exceedsProtein'
+  | 'tooLowForProtein'
   | 'zeroWithProtein'
   | 'zeroWithAspartame';
 
@@ -56,15 +59,17 @@ function findProteinSumIssues(food: LabelValues): NutrientIssue[] {
   return [{ nutrient: largestAminoAcid, code: 'exceedsProtein' }];
 }
 
-function findFalseZeroIssues({ per100g, hasAspartame }: LabelValues): NutrientIssue[] {
-  const hasIntactProtein =
-    !containsMedicalFormula(per100g) && (per100g.protein_g ?? 0) >= LABEL_PROTEIN_ROUNDING_G;
-  return AMINO_ACID_KEYS.filter((nutrient) => per100g[nutrient] === 0).flatMap(
-    (nutrient): NutrientIssue[] => {
-      if (nutrient === 'phe_mg' && hasAspartame) return [{ nutrient, code: 'zeroWithAspartame' }];
-      return hasIntactProtein ? [{ nutrient, code: 'zeroWithProtein' }] : [];
-    },
-  );
+function findLowAmountIssues({ per100g, hasAspartame }: LabelValues): NutrientIssue[] {
+  const proteinG = containsMedicalFormula(per100g) ? 0 : (per100g.protein_g ?? 0);
+  const minAmountMg = proteinG >= LABEL_PROTEIN_ROUNDING_G ? proteinG * MIN_MG_PER_G_PROTEIN : 0;
+  return AMINO_ACID_KEYS.flatMap((nutrient): NutrientIssue[] => {
+    const amountMg = per100g[nutrient];
+    if (nutrient === 'phe_mg' && amountMg === 0 && hasAspartame) {
+      return [{ nutrient, code: 'zeroWithAspartame' }];
+    }
+    if (amountMg === null || amountMg >= minAmountMg) return [];
+    return [{ nutrient, code: amountMg === 0 ? 'zeroWithProtein' : 'tooLowForProtein' }];
+  });
 }
 
 /** Returns the values that no food can have. Amounts must be non-negative or null. */
@@ -73,6 +78,6 @@ export function findNutrientIssues(food: LabelValues): NutrientIssue[] {
     ...findEnergyIssues(food),
     ...findWeightIssues(food),
     ...findProteinSumIssues(food),
-    ...findFalseZeroIssues(food),
+    ...findLowAmountIssues(food),
   ];
 }

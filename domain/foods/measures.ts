@@ -35,8 +35,10 @@ export function listMeasures(details: FoodDetails): Measure[] {
 
 /** Returns null when the entry has no amount, or one in a measure that `details` lacks. */
 export function getEntryPortion(entry: FoodEntry, details: FoodDetails): Portion | null {
-  const { amount, unit, servingLabel } = entry;
-  if (amount === null || unit === null) return null;
+  const { servingLabel } = entry;
+  const amount = entry.amount ?? entry.grams;
+  const unit = entry.unit ?? details.baseUnit;
+  if (amount === null) return null;
   const portion = { amount, unit, servingLabel };
   return listMeasures(details).some((measure) => isSameMeasure(measure, portion)) ? portion : null;
 }

@@ -102,7 +102,7 @@ test('a long name with four limits', async ({ user, openPhone }) => {
 
   await searchFood(page, 'casserole');
   await page.getByRole('button', { name: /^Choose an amount/ }).click();
-  await expect(getField(page, 'Amount')).toBeVisible();
+  await expect(getButton(page, 'How much fits?')).toBeVisible();
   await captureScreen(page, 'logging-portion-four-limits', { isFullHeight: true });
 });
 

@@ -30,7 +30,7 @@ export const logging = {
     usdaSrLegacy: 'Source: USDA FoodData Central, SR Legacy.',
     bls: 'Source: Bundeslebensmittelschlüssel (BLS) 4.0, Max Rubner-Institut.',
     usdaBranded: 'Source: the maker’s label, from USDA FoodData Central. Check your package.',
-    customFood: 'Source: values entered by your care team.',
+    customFood: 'Source: values that you or another caregiver entered.',
     customRecipe: 'Source: your recipe, added up from its ingredients.',
     plumtallyRecipe: 'Source: a Plumtally recipe, added up from its ingredients.',
     partnerRecipe: 'Source: the recipe’s publisher.',
@@ -98,8 +98,8 @@ export const logging = {
   },
   fit: {
     question: 'How much fits?',
-    limited: 'Up to %{amount} fits in what’s left of %{nutrient}.',
-    estimated: 'About %{amount} fits in what’s left of %{nutrient}, going by estimates.',
+    limited: 'There’s enough %{nutrient} left for %{amount}.',
+    estimated: 'Going by estimates, there’s enough %{nutrient} left for %{amount}.',
     useAmount: 'Use %{amount}',
     nothingFits: 'There isn’t enough %{nutrient} left for this food. You can still log it.',
     unrestricted: 'This food doesn’t come near any of the limits.',
@@ -113,7 +113,7 @@ export const logging = {
     factor: '%{nutrient} %{factor} mg',
     caution: '%{factors} per gram of protein. The real amount can be higher or lower.',
     upperBound: '%{factors} per gram of protein. “0 g” can mean up to 0.5 g, so this counts 0.5 g.',
-    askTitle: 'This food lists no %{nutrients}.',
+    askTitle: 'Unknown for this food: %{nutrients}',
     askMessage:
       'We can estimate from its protein, and label it as an estimate. Always do that for %{name}?',
     policies: { always: 'Always estimate', perFood: 'Only this food' },

@@ -59,6 +59,7 @@ export const ownFoods = {
       exceedsProtein: '%{nutrient} is too high: the amino acids add up to more than the protein.',
       zeroWithProtein:
         '%{nutrient} can’t be 0 in a food with protein. Leave it empty, or turn on Medical formula.',
+      tooLowForProtein: '%{nutrient} is too low for this much protein. Check that it’s mg, not g.',
       zeroWithAspartame: '%{nutrient} can’t be 0 in a food with aspartame.',
     },
   },

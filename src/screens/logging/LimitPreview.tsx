@@ -1,37 +1,32 @@
-import type { ReactElement } from 'react';
-import type { DaySummary } from '../../../domain/diary/daySummary.ts';
-import type { FoodEntry } from '../../../domain/diary/foodEntry.ts';
+import type { ReactElement, ReactNode } from 'react';
 import {
-  calculateNutrientProgress,
   calculateProgressFraction,
-  isOverLimit,
+  type NutrientProgress,
 } from '../../../domain/diary/nutrientProgress.ts';
-import type { TrackedNutrientKey } from '../../../domain/nutrition/nutrients.ts';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/layout/Row';
 import { getProgressTone } from '../../components/nutrition/nutrientTone';
-import { OverLimitBadge } from '../../components/nutrition/OverLimitBadge';
 import { ProgressBar } from '../../components/ProgressBar';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { formatBalance } from './formatBalance';
 
 type LimitPreviewProps = {
-  nutrient: TrackedNutrientKey;
+  currentProgress: NutrientProgress;
+  /** The progress with the unsaved entry; null while the form has no valid amount. */
+  nextProgress: NutrientProgress | null;
   index: number;
-  draftEntry: FoodEntry | null;
-  day: DaySummary;
+  action?: ReactNode;
 };
 
 /** Renders nothing when the day's total is not compared with a limit. */
 export function LimitPreview(props: LimitPreviewProps): ReactElement | null {
-  const { nutrient, index, draftEntry, day } = props;
+  const { currentProgress, nextProgress, index, action } = props;
   const { units } = useCurrentProfile();
-  const entries = draftEntry ? [...day.entries, draftEntry] : day.entries;
-  const progress = calculateNutrientProgress({ ...day, entries }, nutrient);
+  const progress = nextProgress ?? currentProgress;
   if (!progress.status) return null;
 
-  const currentFraction = calculateProgressFraction(calculateNutrientProgress(day, nutrient));
+  const currentFraction = calculateProgressFraction(currentProgress);
   const balance = formatBalance(progress, units);
   return (
     <>
@@ -40,14 +35,14 @@ export function LimitPreview(props: LimitPreviewProps): ReactElement | null {
         previewFraction={calculateProgressFraction(progress) - currentFraction}
         tone={getProgressTone(progress, index)}
       />
-      {balance !== null && (
-        <Row justify="space-between" wrap>
+      <Row wrap>
+        {balance !== null && (
           <AppText variant="secondary">
-            {draftEntry ? translate('logging.portion.afterThis', { balance }) : balance}
+            {nextProgress ? translate('logging.portion.afterThis', { balance }) : balance}
           </AppText>
-          {isOverLimit(progress) && <OverLimitBadge />}
-        </Row>
-      )}
+        )}
+        {action}
+      </Row>
     </>
   );
 }

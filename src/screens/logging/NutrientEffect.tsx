@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { DaySummary } from '../../../domain/diary/daySummary.ts';
 import type { FoodEntry } from '../../../domain/diary/foodEntry.ts';
+import { calculateNutrientProgress, isOverLimit } from '../../../domain/diary/nutrientProgress.ts';
 import { getComparedNutrient } from '../../../domain/nutrition/limitStatus.ts';
 import type { TrackedNutrientKey } from '../../../domain/nutrition/nutrients.ts';
 import { isTotalUnknown, sumNutrient } from '../../../domain/nutrition/nutrientTotal.ts';
-import { AppText } from '../../components/AppText';
+import { AppText, type TextColor } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
+import { OverLimitBadge } from '../../components/nutrition/OverLimitBadge';
 import { formatNutrientName, formatTotalParts } from '../../i18n/formatNutrient';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
@@ -20,24 +22,35 @@ type NutrientEffectProps = {
   /** Null while the form has no valid amount. */
   draftEntry: FoodEntry | null;
   day: DaySummary | null;
+  /** Shown beside what is left of the limit. */
+  action?: ReactNode;
 };
 
 /** Shows how much of `nutrient` an unsaved entry holds, and what it does to the day's limit. */
 export function NutrientEffect(props: NutrientEffectProps): ReactElement {
-  const { index, draftEntry, day } = props;
+  const { index, draftEntry, day, action } = props;
   const { units } = useCurrentProfile();
   const nutrient = getComparedNutrient(props.nutrient, day?.limitSet ?? null);
   const total = draftEntry && sumNutrient([draftEntry], nutrient);
   const parts = total && formatTotalParts(total, nutrient, units);
-  const knownColor = index === 0 ? 'accent' : 'text';
-  const color = total && !isTotalUnknown(total) ? knownColor : 'secondaryText';
+  const nextDay = day && draftEntry && { ...day, entries: [...day.entries, draftEntry] };
+  const nextProgress = nextDay && calculateNutrientProgress(nextDay, props.nutrient);
+  const isOver = nextProgress !== null && isOverLimit(nextProgress);
 
+  function getAmountColor(): TextColor {
+    if (!total || isTotalUnknown(total)) return 'secondaryText';
+    if (isOver) return 'overLimit';
+    return index === 0 ? 'accent' : 'text';
+  }
+
+  const color = getAmountColor();
   return (
     <Column gap="xs" testID={`effect-${props.nutrient}`}>
       <Row justify="space-between" wrap>
-        <Row wrap>
+        <Row wrap style={{ flexShrink: 1 }}>
           <AppText variant="cardLabel">{formatNutrientName(nutrient)}</AppText>
           {total?.hasEstimates && <Badge label={translate('nutrition.estimate')} tone="violet" />}
+          {isOver && <OverLimitBadge />}
         </Row>
         <AppText variant="bodyStrong" color={color}>
           {parts?.qualifier ? `${parts.qualifier} ` : null}
@@ -47,7 +60,14 @@ export function NutrientEffect(props: NutrientEffectProps): ReactElement {
           {parts?.unit ? ` ${parts.unit}` : null}
         </AppText>
       </Row>
-      {day && <LimitPreview {...props} day={day} />}
+      {day && (
+        <LimitPreview
+          currentProgress={calculateNutrientProgress(day, props.nutrient)}
+          nextProgress={nextProgress}
+          index={index}
+          action={action}
+        />
+      )}
     </Column>
   );
 }

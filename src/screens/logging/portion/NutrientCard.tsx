@@ -1,27 +1,46 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { DaySummary } from '../../../../domain/diary/daySummary.ts';
 import type { FoodEntry } from '../../../../domain/diary/foodEntry.ts';
 import type { FoodSnapshot } from '../../../../domain/foods/food.ts';
 import { containsMedicalFormula } from '../../../../domain/foods/nutrientAmounts.ts';
 import { NUTRIENT_KEYS } from '../../../../domain/nutrition/nutrients.ts';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
+import { SPACING } from '../../../design/tokens';
+import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import { NutrientEffect } from '../NutrientEffect';
 import { NutrientGrid } from '../NutrientGrid';
+import { FittingAmount } from './FittingAmount';
+import type { PortionInput } from './usePortionInput';
 
 type NutrientCardProps = {
   food: FoodSnapshot;
+  input: PortionInput;
   draftEntry: FoodEntry | null;
   day: DaySummary | null;
   /** Shown between the tracked nutrients and the others. */
   children: ReactNode;
 };
 
-export function NutrientCard({ food, draftEntry, day, children }: NutrientCardProps): ReactElement {
+export function NutrientCard(props: NutrientCardProps): ReactElement {
+  const { food, input, draftEntry, day, children } = props;
+  const [isFitAsked, setIsFitAsked] = useState(false);
   const nutrients = new Set(useCurrentProfile().trackedNutrients);
   if (containsMedicalFormula(food.per100g)) nutrients.add('protein_equivalent_g');
   else if (nutrients.size > 1) nutrients.delete('protein_equivalent_g');
+
+  const lastLimitedNutrient = [...nutrients].filter((key) => day?.limitSet?.limits[key]).at(-1);
+  const fitButton = !isFitAsked && (
+    <Button
+      variant="link"
+      label={translate('logging.fit.question')}
+      onPress={() => setIsFitAsked(true)}
+      style={styles.fitButton}
+    />
+  );
 
   return (
     <Card>
@@ -32,8 +51,10 @@ export function NutrientCard({ food, draftEntry, day, children }: NutrientCardPr
           index={index}
           draftEntry={draftEntry}
           day={day}
+          action={nutrient === lastLimitedNutrient && fitButton}
         />
       ))}
+      {isFitAsked && day && <FittingAmount food={food} day={day} input={input} />}
       {children}
       <Divider />
       <NutrientGrid
@@ -43,3 +64,7 @@ export function NutrientCard({ food, draftEntry, day, children }: NutrientCardPr
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  fitButton: { marginLeft: 'auto', marginVertical: -SPACING.sm },
+});

@@ -15,7 +15,6 @@ import { useEntryTiming } from '../useEntryTiming';
 import { AmountCard } from './AmountCard';
 import { AspartameWarning } from './AspartameWarning';
 import { EstimateOffer } from './EstimateOffer';
-import { FittingAmount } from './FittingAmount';
 import { FoodHeading } from './FoodHeading';
 import { NutrientCard } from './NutrientCard';
 import { useEstimateChoice } from './useEstimateChoice';
@@ -70,8 +69,12 @@ export function PortionForm({ source, profileFood, children }: PortionFormProps)
       <FoodHeading food={food} />
       <AspartameWarning food={food} />
       <AmountCard food={food} input={input} autoFocus={!editedEntry} />
-      <NutrientCard food={food} draftEntry={content && { ...content, ...timing.value }} day={day}>
-        {day && isCounted && <FittingAmount food={food} day={day} input={input} />}
+      <NutrientCard
+        food={food}
+        input={input}
+        draftEntry={content && { ...content, ...timing.value }}
+        day={day}
+      >
         <EstimateOffer food={food} onChange={estimateChoice.setIsEstimated} />
       </NutrientCard>
       <EntryTimingFields timing={timing}>

@@ -1,0 +1,41 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { toLocalDate } from '../../../../domain/dates/localDate.ts';
+import { buildSnapshot } from '../../../../domain/foods/testing/foodFactories.ts';
+import { renderScreen } from '../../../testing/renderScreen';
+import { createTestPhone } from '../../../testing/testPhone';
+
+async function openPortion(food, profile = {}) {
+  const { phone } = await createTestPhone({ profile });
+  const params = { date: toLocalDate(new Date()), meal: 'lunch', food };
+  renderScreen(phone, 'Portion', { params });
+  return { phone, amountField: await screen.findByLabelText('Amount') };
+}
+
+describe('PortionScreen', () => {
+  it('keeps the amount and says so when the phone cannot save', async () => {
+    const { phone, amountField } = await openPortion(buildSnapshot({ phe_mg: 76 }));
+    phone.databaseDriver.failingStatements = /INSERT INTO outbox/;
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+
+    fireEvent.changeText(amountField, '120');
+    fireEvent.press(screen.getByRole('button', { name: 'Add to lunch' }));
+
+    expect(await screen.findByText(/That didn’t work/)).toBeOnTheScreen();
+    expect(amountField).toHaveDisplayValue('120');
+  });
+
+  it('offers an estimate without asking again once the policy is per food', async () => {
+    await openPortion(buildSnapshot({ protein_g: 2 }), { estimatePolicy: 'perFood' });
+
+    expect(screen.getByRole('switch', { name: /Estimate from protein/ })).not.toBeChecked();
+    expect(screen.queryByText('Always estimate')).toBeNull();
+  });
+
+  it('does not warn about aspartame on a profile that does not track phenylalanine', async () => {
+    const profile = { condition: 'UCD', trackedNutrients: ['protein_g'] };
+
+    await openPortion(buildSnapshot({}, { hasAspartame: true }), profile);
+
+    expect(screen.queryByText(/aspartame/i)).toBeNull();
+  });
+});

@@ -1,0 +1,65 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { toLocalDate } from '../../../../domain/dates/localDate.ts';
+import { buildCustomFood, buildNutrients } from '../../../../domain/foods/testing/foodFactories.ts';
+import { renderScreen } from '../../../testing/renderScreen';
+import { createTestPhone } from '../../../testing/testPhone';
+
+function buildSearchResponse(name) {
+  const food = {
+    id: name,
+    name,
+    brand: null,
+    per100g: buildNutrients({ phe_mg: 10 }),
+    servingG: null,
+    baseUnit: 'g',
+    servings: [],
+    dataset: 'usdaSrLegacy',
+    foodGroup: 'fruit',
+    hasAspartame: false,
+  };
+  return { items: [food] };
+}
+
+async function openSearch(records = []) {
+  const { phone, server } = await createTestPhone({ records });
+  renderScreen(phone, 'FoodSearch', { params: { date: toLocalDate(new Date()) } });
+  return { server, searchField: await screen.findByLabelText('Search foods') };
+}
+
+describe('FoodSearchScreen', () => {
+  it('shows only the results of the last search when an earlier one answers later', async () => {
+    const { server, searchField } = await openSearch();
+    const responders = {};
+    server.addRoute(
+      'GET /foods',
+      ({ query }) => new Promise((resolve) => (responders[query.get('q')] = resolve)),
+    );
+    for (const query of ['pea', 'pear']) {
+      fireEvent.changeText(searchField, query);
+      await waitFor(() => expect(responders[query]).toBeDefined());
+    }
+
+    responders.pear(buildSearchResponse('Pears, raw'));
+    await screen.findByText('Pears, raw');
+    await act(async () => responders.pea(buildSearchResponse('Peas, green')));
+
+    expect(screen.queryByText('Peas, green')).toBeNull();
+    expect(screen.getByText('Pears, raw')).toBeOnTheScreen();
+  });
+
+  it('falls back to own foods when the server fails, and recovers on retry', async () => {
+    const fields = buildCustomFood({}, { name: 'Pear bar' });
+    const { server, searchField } = await openSearch([{ collection: 'custom-foods', fields }]);
+    server.addRoute('GET /foods', () => buildSearchResponse('Pears, raw'));
+    server.setSwitches({ refuse: 500 });
+
+    fireEvent.changeText(searchField, 'pear');
+    await screen.findByText(/The food database didn’t answer/);
+    expect(screen.getByText('Pear bar')).toBeOnTheScreen();
+
+    server.setSwitches({ refuse: false });
+    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+    expect(await screen.findByText('Pears, raw')).toBeOnTheScreen();
+  });
+});
