@@ -17,7 +17,7 @@ import { translate } from './translate';
 type BalanceKind = 'excess' | 'remaining' | 'shortfall';
 
 /** The difference between a total and one bound of its limit. */
-export type Balance = AmountParts & { kind: BalanceKind };
+type Balance = AmountParts & { kind: BalanceKind };
 
 const BALANCE_KINDS: readonly BalanceKind[] = ['excess', 'remaining', 'shortfall'];
 

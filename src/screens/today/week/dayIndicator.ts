@@ -1,3 +1,4 @@
+import { listIncompleteEntries } from '../../../../domain/diary/dailyTotals.ts';
 import { assessDay } from '../../../../domain/diary/dayAssessment.ts';
 import type { DaySummary } from '../../../../domain/diary/daySummary.ts';
 import {
@@ -12,7 +13,7 @@ import { translate } from '../../../i18n/translate';
 import { DAY_STATUS_ICONS } from '../day/dayStatusIcons';
 
 /** `icon` repeats what `tone` says, so that no state depends on color alone. */
-export type DayIndicator = { description: string; fraction: number; tone: Tone; icon?: IconName };
+type DayIndicator = { description: string; fraction: number; tone: Tone; icon?: IconName };
 
 export function getDayIndicator(day: DaySummary, profile: ProfileFields): DayIndicator {
   if (day.dayStatus) {
@@ -37,8 +38,15 @@ export function getDayIndicator(day: DaySummary, profile: ProfileFields): DayInd
   }
 
   const description = formatNutrientTotal(progress.total, progress.nutrient, profile.units);
-  if (progress.total.isIncomplete)
-    return { description, fraction, tone: 'neutral', icon: 'help-circle-outline' };
+  if (listIncompleteEntries(day.entries, profile.trackedNutrients).length > 0) {
+    const incompleteDescription = `${description}, ${translate('nutrition.incomplete')}`;
+    return {
+      description: incompleteDescription,
+      fraction,
+      tone: 'neutral',
+      icon: 'help-circle-outline',
+    };
+  }
   // Without a limit, a full neutral bar distinguishes a logged day from an empty one.
   return progress.limit
     ? { description, fraction, tone: 'accent' }
