@@ -15,6 +15,7 @@ export function createPlatformFakes(): Omit<PlatformServices, keyof DataServices
     links: {
       openUrl: createAsyncMock(),
       openWebPage: createAsyncMock(),
+      openAuthSession: jest.fn(async () => null),
       openAppSettings: createAsyncMock(),
     },
     pickers: { DatePicker: jest.fn(() => null), TimePicker: jest.fn(() => null) },

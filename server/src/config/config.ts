@@ -32,6 +32,19 @@ const configSchema = z.object({
   CONTACT_EMAIL: z.email(),
   RESEARCH_EXPORT_DIRECTORY: z.string().optional(),
   FOOD_DATA_DIRECTORY: z.string().optional(),
+  GOOGLE_HEALTH_CLIENT_ID: z.string().optional(),
+  GOOGLE_HEALTH_CLIENT_SECRET: z.string().optional(),
+  GOOGLE_HEALTH_REDIRECT_URL: httpUrlSchema.optional(),
+  GOOGLE_HEALTH_TOKEN_KEY: z
+    .string()
+    .regex(/^[0-9a-f]{64}$/i, 'must be 64 hexadecimal digits')
+    .optional(),
+  GOOGLE_HEALTH_AUTHORIZATION_URL: httpUrlSchema.default(
+    'https://accounts.google.com/o/oauth2/v2/auth',
+  ),
+  GOOGLE_HEALTH_TOKEN_URL: httpUrlSchema.default('https://oauth2.googleapis.com/token'),
+  GOOGLE_HEALTH_REVOCATION_URL: httpUrlSchema.default('https://oauth2.googleapis.com/revoke'),
+  GOOGLE_HEALTH_API_URL: httpUrlSchema.default('https://health.googleapis.com'),
   PLACE_DATA_DIRECTORY: z.string().optional(),
   RECIPE_PARTNER_NAME: z.string().optional(),
   RECIPE_PARTNER_FEED_URL: httpUrlSchema.optional(),

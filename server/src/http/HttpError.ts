@@ -4,6 +4,7 @@ import { z } from 'zod';
 const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
   invalid_reset_code: 400,
+  vendor_authorization_invalid: 400,
   unauthenticated: 401,
   invalid_credentials: 401,
   invalid_refresh_token: 401,
@@ -23,13 +24,18 @@ const STATUS_BY_ERROR_CODE = {
   owner_not_removable: 409,
   shared_profiles_owned: 409,
   consent_version_outdated: 409,
+  vendor_not_configured: 409,
+  vendor_account_in_use: 409,
   invite_expired: 410,
   body_too_large: 413,
   adult_owner_required: 422,
   patient_too_young: 422,
+  vendor_account_missing: 422,
+  vendor_permission_missing: 422,
   rate_limited: 429,
   internal_error: 500,
   unavailable: 503,
+  vendor_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

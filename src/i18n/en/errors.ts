@@ -36,6 +36,15 @@ export const errors = {
     patient_already_member: 'The patient is already on this care team.',
     patient_too_young: 'A patient needs to be 13 or over to have their own account.',
     shared_profiles_owned: 'First choose what happens to the profiles that you share.',
+    vendor_authorization_invalid: 'That Google sign-in has expired. Please connect again.',
+    vendor_not_configured: 'Fitbit is not set up on this server.',
+    vendor_account_in_use:
+      'That Fitbit account is connected to another profile. Disconnect it there first.',
+    vendor_account_missing:
+      'That Google account has no Fitbit data. Sign in to the Fitbit app with it first, or choose another account.',
+    vendor_permission_missing:
+      'Nothing was shared. Connect again and allow steps, heart rate or sleep.',
+    vendor_unavailable: 'Fitbit isn’t answering right now. Please try again later.',
     consent_version_outdated: 'The consent text has changed. Please read it again.',
   },
 };
