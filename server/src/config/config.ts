@@ -26,6 +26,7 @@ const configSchema = z.object({
   AUTH_RATE_LIMIT_PER_MINUTE: positiveInteger.default(20),
   INVITE_ATTEMPT_LIMIT_PER_HOUR: positiveInteger.default(10),
   EXPORT_LIMIT_PER_HOUR: positiveInteger.default(20),
+  REPORT_LIMIT_PER_HOUR: positiveInteger.default(30),
   SMTP_URL: smtpUrlSchema.optional(),
   MAIL_FROM: z.string(),
   OPERATOR_NAME: z.string(),

@@ -22,6 +22,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
     AUTH_RATE_LIMIT_PER_MINUTE: UNLIMITED,
     INVITE_ATTEMPT_LIMIT_PER_HOUR: UNLIMITED,
     EXPORT_LIMIT_PER_HOUR: UNLIMITED,
+    REPORT_LIMIT_PER_HOUR: UNLIMITED,
     ...environment,
   });
   const logLines: string[] = [];

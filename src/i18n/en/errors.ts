@@ -45,6 +45,8 @@ export const errors = {
     vendor_permission_missing:
       'Nothing was shared. Connect again and allow steps, heart rate or sleep.',
     vendor_unavailable: 'Fitbit isn’t answering right now. Please try again later.',
+    report_limit_reached: 'This profile can’t keep any more reports. Delete an earlier one first.',
+    report_too_large: 'That is too much for one report. Choose a shorter period.',
     consent_version_outdated: 'The consent text has changed. Please read it again.',
   },
 };
