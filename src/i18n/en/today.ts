@@ -85,6 +85,9 @@ export const today = {
     title: '%{name} changed the daily limits.',
     message: 'From %{date}: %{changes}.',
     change: '%{name} %{limit} (was %{previousLimit})',
+    deletedTitle: 'The daily limits from %{date} were deleted.',
+    earlierApply: 'The limits from %{date} apply now.',
+    noneApply: 'No limits apply now.',
     current: '%{name} %{limit}',
   },
 };

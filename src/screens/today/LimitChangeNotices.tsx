@@ -6,11 +6,13 @@ import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useRecords } from '../../services/data/useRecords';
 import { useToday } from '../../services/diary/useToday';
 import { ChangeNotices } from '../shared/ChangeNotices';
+import { LimitDeletionNotice } from './LimitDeletionNotice';
 
-export function LimitChangeNotices(): ReactElement {
+export function LimitChangeNotices(): ReactElement | null {
   const today = useToday();
   const profile = useCurrentProfile();
-  const { data: limitSets = [] } = useRecords('limit-sets');
+  const limitSets = useRecords('limit-sets').data;
+  if (!limitSets) return null;
 
   const notices = listCurrentLimitChanges(limitSets, today).map((change) => ({
     id: change.limitSet.id,
@@ -20,5 +22,10 @@ export function LimitChangeNotices(): ReactElement {
     message: describeLimitChange(change, profile),
   }));
 
-  return <ChangeNotices notices={notices} icon="options-outline" />;
+  return (
+    <>
+      <LimitDeletionNotice limitSets={limitSets} />
+      <ChangeNotices notices={notices} icon="options-outline" />
+    </>
+  );
 }

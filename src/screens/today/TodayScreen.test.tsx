@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createSimulatedPhone } from '../../../dev/node/simulatedPhone/simulatedPhone';
 import { toLocalDate } from '../../../domain/dates/localDate.ts';
 import { buildEntry, buildLimitSet } from '../../../domain/diary/testing/diaryFactories.ts';
@@ -110,6 +110,27 @@ describe('TodayScreen', () => {
 
     expect(await screen.findByText(/by Alex/)).toBeOnTheScreen();
     expect(screen.getByText(/^Synced/)).toBeOnTheScreen();
+  });
+
+  it('announces that another member deleted the limits in force, until dismissed', async () => {
+    const raisedLimit = buildLimitWrite(
+      { phe_mg: { min: null, max: 350 } },
+      { effectiveFrom: '2026-03-01' },
+    );
+    const testPhone = await createTestPhone({ records: [PHE_LIMIT, raisedLimit] });
+    const { account, profileId, recordIds } = testPhone;
+    const memberPhone = await addMemberPhone(testPhone);
+    renderScreen(memberPhone);
+    await screen.findByText('0 / 350 mg');
+
+    await account.records.deleteRecords(profileId, 'limit-sets', [recordIds[1]]);
+    await account.sync.syncNow();
+    await act(() => memberPhone.account.sync.syncNow());
+
+    const notice = await screen.findByText('The daily limits from Mar 1 were deleted.');
+    expect(screen.getByText('0 / 300 mg')).toBeOnTheScreen();
+    fireEvent.press(screen.getAllByRole('button', { name: 'Dismiss' })[0]);
+    await waitFor(() => expect(notice).not.toBeOnTheScreen());
   });
 
   it('shows neither a total nor an empty day until the first pull completes', async () => {
