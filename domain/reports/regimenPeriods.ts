@@ -1,0 +1,31 @@
+import type { DateRange, LocalDate } from '../dates/dateTypes.ts';
+import { listDates } from '../dates/localDate.ts';
+import { areTimingsEqual } from '../medications/doseTiming.ts';
+import type { DoseTiming, Medication } from '../medications/medication.ts';
+import { findRevisionOnDate, isMedicationActiveOnDate } from '../medications/medicationStatus.ts';
+import { listPeriods, type Period } from './periods.ts';
+
+/** `timing` is null for a medication that has only its `schedule` text. */
+export type Regimen = { dose: string; timing: DoseTiming | null };
+
+function findRegimenOnDate(medication: Medication, date: LocalDate): Regimen | null {
+  if (!isMedicationActiveOnDate(medication, date)) return null;
+  // `medication.dose` is the latest dose, so days before the first revision use that revision's.
+  const revision = findRevisionOnDate(medication, date) ?? medication.revisions[0];
+  return { dose: revision?.dose ?? medication.dose, timing: revision?.timing ?? null };
+}
+
+function areRegimensEqual(first: Regimen | null, second: Regimen | null): boolean {
+  if (!first || !second) return first === second;
+  if (first.dose !== second.dose) return false;
+  return !first.timing || !second.timing || areTimingsEqual(first.timing, second.timing);
+}
+
+/** Returns the parts of `range` in which `medication` was active, divided at each change. */
+export function listRegimenPeriods(medication: Medication, range: DateRange): Period<Regimen>[] {
+  return listPeriods(
+    listDates(range),
+    (date) => findRegimenOnDate(medication, date),
+    areRegimensEqual,
+  ).flatMap(({ value, ...period }) => (value ? { ...period, value } : []));
+}

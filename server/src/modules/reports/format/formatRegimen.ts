@@ -1,0 +1,32 @@
+import type { DoseCounts } from '../../../../../domain/medications/doseCounts.ts';
+import type { DoseTiming } from '../../../../../domain/medications/medication.ts';
+import { formatList, formatNumber } from './formatValues.ts';
+
+const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+export function formatTiming(timing: DoseTiming): string {
+  switch (timing.kind) {
+    case 'asNeeded':
+      return 'As needed';
+    case 'daily':
+      return `Every day at ${formatList(timing.times)}`;
+    case 'interval': {
+      const interval = timing.intervalDays === 1 ? 'day' : `${timing.intervalDays} days`;
+      return `Every ${interval} at ${formatList(timing.times)}`;
+    }
+    case 'weekdays': {
+      const weekdays = WEEKDAY_NAMES.filter((_, index) => timing.weekdays.includes(index + 1));
+      return `${formatList(weekdays)} at ${formatList(timing.times)}`;
+    }
+  }
+}
+
+/** Returns "56 of 60", "56 of 60 + 2 extra", or the count alone when no dose was due. */
+export function formatGivenDoses({ dueCount, givenCount, unscheduledCount }: DoseCounts): string {
+  if (dueCount === 0)
+    return unscheduledCount > 0 ? formatNumber(unscheduledCount) : 'none recorded';
+  const scheduled = `${formatNumber(givenCount)} of ${formatNumber(dueCount)}`;
+  return unscheduledCount > 0
+    ? `${scheduled} + ${formatNumber(unscheduledCount)} extra`
+    : scheduled;
+}

@@ -1,0 +1,44 @@
+/** US Letter, in points. The vertical margins hold the running header and footer. */
+export const PAGE = { width: 612, height: 792, left: 44, right: 568, top: 56, bottom: 734 };
+export const CONTENT_WIDTH = PAGE.right - PAGE.left;
+
+export const COLORS = {
+  text: '#0F172A',
+  secondaryText: '#475569',
+  accent: '#2E6B00',
+  overLimit: '#8A4B00',
+  outOfRange: '#9F1730',
+  series: '#0B5A8A',
+  bar: '#8FA6B8',
+  band: '#DEE7D6',
+  panel: '#F1F4F8',
+  rule: '#D5DCE4',
+  axis: '#64748B',
+};
+
+/** The fills differ in lightness, so that they stay distinct in grayscale. */
+export const ASSESSMENT_COLORS = {
+  over: '#7A4100',
+  belowMinimum: '#4A86B8',
+  within: '#93C572',
+  undetermined: '#D9DEE4',
+  notLogged: '#FFFFFF',
+};
+
+type TextStyle = { font: 'regular' | 'bold'; size: number; color: string };
+
+export const TEXT_STYLES = {
+  title: { font: 'bold', size: 22, color: COLORS.text },
+  figure: { font: 'bold', size: 16, color: COLORS.text },
+  heading: { font: 'bold', size: 13, color: COLORS.accent },
+  subheading: { font: 'bold', size: 10, color: COLORS.text },
+  body: { font: 'regular', size: 8.5, color: COLORS.text },
+  strong: { font: 'bold', size: 8.5, color: COLORS.text },
+  overLimit: { font: 'bold', size: 8.5, color: COLORS.overLimit },
+  outOfRange: { font: 'bold', size: 8.5, color: COLORS.outOfRange },
+  secondary: { font: 'regular', size: 8.5, color: COLORS.secondaryText },
+  label: { font: 'bold', size: 7.5, color: COLORS.secondaryText },
+  caption: { font: 'regular', size: 7.5, color: COLORS.secondaryText },
+} satisfies Record<string, TextStyle>;
+
+export type TextStyleName = keyof typeof TEXT_STYLES;

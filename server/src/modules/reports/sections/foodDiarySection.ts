@@ -1,0 +1,87 @@
+import type { DaySummary } from '../../../../../domain/diary/daySummary.ts';
+import type { FoodEntry } from '../../../../../domain/diary/foodEntry.ts';
+import type { TrackedNutrientKey } from '../../../../../domain/nutrition/nutrients.ts';
+import { sumNutrient } from '../../../../../domain/nutrition/nutrientTotal.ts';
+import { formatTotal } from '../format/formatNutrients.ts';
+import { formatDate, formatNumber, joinDetails } from '../format/formatValues.ts';
+import { MEAL_NAMES } from '../format/labels.ts';
+import { drawEmptySection, drawHeading } from '../pdf/blocks.ts';
+import type { Pdf } from '../pdf/document.ts';
+import { drawTable, type Column } from '../pdf/table.ts';
+import type { Row } from '../pdf/tableRow.ts';
+import type { ReportData } from '../reportData.ts';
+import { describeDayStatus } from './dailyTotalsSection.ts';
+import {
+  createDayTotalCell,
+  createNutrientColumn,
+  listColumnNutrients,
+} from './nutrientColumns.ts';
+
+const TITLE = 'Food diary';
+const MAX_NUTRIENT_COUNT = 6;
+
+const ENTRY_COLUMNS: Column[] = [{ title: 'Time', width: 32 }, { title: 'Food' }];
+
+/** Returns the amount as typed, followed by its weight if that differs. */
+function formatEntryAmount(entry: FoodEntry): string {
+  const { kind, amount, unit, servingLabel, grams, foodDetails } = entry;
+  if (kind === 'quickAdd') return 'quick add';
+
+  const baseUnit = foodDetails?.baseUnit ?? 'g';
+  const weight = grams === null ? null : `${formatNumber(grams, 2)} ${baseUnit}`;
+  if (amount === null || unit === null) return weight ?? 'amount not measured';
+
+  const measure = unit === 'serving' ? `× ${servingLabel ?? unit}` : unit;
+  const portion = `${formatNumber(amount, 2)} ${measure}`;
+  return weight && unit !== baseUnit ? `${portion} (${weight})` : portion;
+}
+
+function createDayRows(data: ReportData, day: DaySummary, nutrients: TrackedNutrientKey[]): Row[] {
+  const { units } = data.profile;
+  const title = joinDetails(
+    formatDate(day.date, 'weekday'),
+    describeDayStatus(day, data.profile.trackedNutrients),
+  );
+  const header: Row = {
+    isGroupHeader: true,
+    firstCellSpan: ENTRY_COLUMNS.length,
+    cells: [
+      { text: title, style: 'strong' },
+      ...nutrients.map((nutrient) => createDayTotalCell(day, nutrient, units)),
+    ],
+  };
+  const entryRows = day.entries.map((entry): Row => {
+    const { loggedAt, foodName, foodDetails, meal, isCounted } = entry;
+    const detail = joinDetails(
+      MEAL_NAMES[meal],
+      formatEntryAmount(entry),
+      foodDetails?.brand,
+      !isCounted && 'not counted',
+    );
+    const amounts = nutrients.map((key) => formatTotal(sumNutrient([entry], key), key, units));
+    return {
+      cells: [
+        data.clock.getTime(loggedAt),
+        { text: foodName, details: [detail] },
+        ...amounts.map((amount) => (isCounted ? amount : `(${amount})`)),
+      ],
+    };
+  });
+  return [header, ...entryRows];
+}
+
+export function drawFoodDiarySection(pdf: Pdf, data: ReportData): void {
+  const days = data.days.filter(({ entries }) => entries.length > 0);
+  if (days.length === 0) return drawEmptySection(pdf, TITLE, 'The diary is empty in this period.');
+
+  const nutrients = listColumnNutrients(data).slice(0, MAX_NUTRIENT_COUNT);
+  const columns = nutrients.map((nutrient) => createNutrientColumn(nutrient, data.profile.units));
+  drawHeading(pdf, {
+    title: TITLE,
+    description:
+      'Each shaded row holds the day’s counted totals, with ▲ when over the limit. Amounts in parentheses are not counted.',
+    keptHeight: 120,
+  });
+  const rows = days.flatMap((day) => createDayRows(data, day, nutrients));
+  drawTable(pdf, [...ENTRY_COLUMNS, ...columns], rows);
+}

@@ -1,0 +1,88 @@
+import { calculateAverageIntake } from '../../../../../domain/diary/dailyIntake.ts';
+import {
+  getNutrientUnit,
+  isAminoAcid,
+  type TrackedNutrientKey,
+} from '../../../../../domain/nutrition/nutrients.ts';
+import type { NutrientTotal } from '../../../../../domain/nutrition/nutrientTotal.ts';
+import { DEFAULT_PROFILE_UNITS } from '../../../../../domain/profiles/profile.ts';
+import { calculateTotalPerKg } from '../../../../../domain/reports/reportedNutrients.ts';
+import { formatLimits, formatTotal, formatTotalWithUnit } from '../format/formatNutrients.ts';
+import { formatDate, formatNumber } from '../format/formatValues.ts';
+import { NUTRIENT_NAMES } from '../format/labels.ts';
+import { drawHeading, drawParagraph } from '../pdf/blocks.ts';
+import type { Pdf } from '../pdf/document.ts';
+import { drawTable, type Column } from '../pdf/table.ts';
+import type { Cell, Row } from '../pdf/tableRow.ts';
+import type { ReportData } from '../reportData.ts';
+
+const GENERAL_NUTRIENTS = ['protein_g', 'protein_equivalent_g', 'total_protein_g', 'kcal'] as const;
+
+const COLUMNS: Column[] = [
+  { title: 'Nutrient', width: 96 },
+  { title: 'Daily limit' },
+  { title: 'Daily average', width: 84, align: 'right' },
+  { title: 'Per kg', width: 76, align: 'right' },
+  { title: 'Uncounted foods', width: 80, align: 'right' },
+  { title: 'Days', width: 36, align: 'right' },
+];
+
+/** Shows the limit on the last day and, if it changed in the range, the one that it replaced. */
+function createLimitCell(data: ReportData, nutrient: TrackedNutrientKey): Cell {
+  const periods = data.limitPeriods.map(({ to, value }) => ({
+    to,
+    text: formatLimits(value, nutrient, data.profile.units) || 'no limit',
+  }));
+  const text = periods.at(-1)?.text ?? '';
+  const previous = periods.findLast((period) => period.text !== text);
+  return { text, details: previous && [`${previous.text} until ${formatDate(previous.to)}`] };
+}
+
+function formatPerKg(total: NutrientTotal, nutrient: TrackedNutrientKey, weightKg: number): string {
+  const unit = getNutrientUnit(nutrient);
+  const totalPerKg = calculateTotalPerKg(total, weightKg);
+  const decimalPlaces = unit === 'g' ? 2 : 1;
+  return `${formatTotal(totalPerKg, nutrient, DEFAULT_PROFILE_UNITS, decimalPlaces)} ${unit}/kg`;
+}
+
+function createRow(data: ReportData, nutrient: TrackedNutrientKey): Row {
+  const { profile, weight } = data;
+  const style = profile.trackedNutrients.includes(nutrient) ? 'strong' : 'body';
+  const cells: Cell[] = [
+    { text: NUTRIENT_NAMES[nutrient].full, style },
+    createLimitCell(data, nutrient),
+  ];
+  const average = calculateAverageIntake(data.days, nutrient);
+  if (!average) return { cells: [...cells, { text: 'no complete day', style: 'secondary' }] };
+
+  const { counted, uncounted, dayCount } = average;
+  return {
+    cells: [
+      ...cells,
+      { text: formatTotalWithUnit(counted, nutrient, profile.units), style },
+      weight ? formatPerKg(counted, nutrient, weight.weightKg) : '–',
+      uncounted ? formatTotalWithUnit(uncounted, nutrient, profile.units) : '–',
+      String(dayCount),
+    ],
+  };
+}
+
+export function drawIntakeSummary(pdf: Pdf, data: ReportData): void {
+  const { monitoredNutrients, weight } = data;
+  const nutrients = [...monitoredNutrients.filter(isAminoAcid), ...GENERAL_NUTRIENTS];
+  drawHeading(pdf, { title: 'Limits and average intake' });
+  drawTable(
+    pdf,
+    COLUMNS,
+    nutrients.map((nutrient) => createRow(data, nutrient)),
+  );
+
+  const weightNote = weight
+    ? `Per kg uses ${formatNumber(weight.weightKg, 2)} kg, measured ${formatDate(weight.takenAt)}.`
+    : 'Per kg needs a weight recorded in this period.';
+  drawParagraph(
+    pdf,
+    `Averages leave out today and days that are incomplete, sick or not fully logged. Uncounted foods are a daily average in addition to the counted one. Medications are not included. ${weightNote}`,
+    'caption',
+  );
+}

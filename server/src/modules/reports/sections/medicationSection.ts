@@ -1,0 +1,66 @@
+import type { DateRange } from '../../../../../domain/dates/dateTypes.ts';
+import { countDosesInRange } from '../../../../../domain/medications/doseCounts.ts';
+import type { IdentifiedMedication } from '../../../../../domain/medications/medication.ts';
+import { listRegimenPeriods } from '../../../../../domain/reports/regimenPeriods.ts';
+import { formatTiming } from '../format/formatRegimen.ts';
+import { formatCount, formatDateRange, formatNumber, joinDetails } from '../format/formatValues.ts';
+import { drawHeading } from '../pdf/blocks.ts';
+import type { Pdf } from '../pdf/document.ts';
+import { drawTable, type Column } from '../pdf/table.ts';
+import type { Row } from '../pdf/tableRow.ts';
+import type { ReportData } from '../reportData.ts';
+
+const COUNT_TITLES = ['Due', 'Given', 'Skipped', 'No record', 'Extra'];
+
+const COLUMNS: Column[] = [
+  { title: 'Medication and dates', width: 130 },
+  { title: 'Dose and schedule' },
+  ...COUNT_TITLES.map((title): Column => ({
+    title,
+    width: title.length > 5 ? 48 : 36,
+    align: 'right',
+  })),
+];
+
+function createRows({ doseEntries, range }: ReportData, medication: IdentifiedMedication): Row[] {
+  const countDoses = (dates: DateRange) => countDosesInRange(medication, doseEntries, dates);
+  function formatCounts(dates: DateRange): string[] {
+    const { dueCount, givenCount, skippedCount, unscheduledCount } = countDoses(dates);
+    const counts = [dueCount, givenCount, skippedCount, dueCount - givenCount - skippedCount];
+    const scheduledCounts = counts.map((count) => (dueCount > 0 ? formatNumber(count) : '–'));
+    return [...scheduledCounts, formatNumber(unscheduledCount)];
+  }
+
+  const periods = listRegimenPeriods(medication, range);
+  const { duplicateCount } = countDoses(range);
+  const header: Row = {
+    isGroupHeader: true,
+    firstCellSpan: 2,
+    cells: [medication.name, ...formatCounts(range)].map((text) => ({ text, style: 'strong' })),
+    note: joinDetails(
+      periods.length === 0 && `Stopped or deleted; last recorded dose ${medication.dose}`,
+      duplicateCount > 0 && `${formatCount(duplicateCount, 'dose')} recorded more than once`,
+      medication.note,
+    ),
+  };
+  const periodRows = periods.map(({ value: { dose, timing }, ...period }) => ({
+    cells: [
+      formatDateRange(period),
+      joinDetails(dose, timing ? formatTiming(timing) : medication.schedule),
+      ...(periods.length > 1 ? formatCounts(period) : []),
+    ],
+  }));
+  return [header, ...periodRows];
+}
+
+export function drawMedicationSection(pdf: Pdf, data: ReportData): void {
+  if (data.medications.length === 0) return;
+
+  drawHeading(pdf, {
+    title: 'Medication doses',
+    description:
+      'A dose with no record may have been given, or may be due later today. Extra doses were given as needed or outside the schedule.',
+  });
+  const rows = data.medications.flatMap((medication) => createRows(data, medication));
+  drawTable(pdf, COLUMNS, rows);
+}
