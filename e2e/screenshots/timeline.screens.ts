@@ -8,11 +8,18 @@ test('a shared Timeline', async ({ user, profile, createUser, openPhone }) => {
   const caregiver = await createUser({ name: 'Sam' });
   await addCaregiver(user, profile.id, caregiver);
   await putTimelineRecords(user, caregiver, profile.id);
-  const { page } = await openPhone({ user, profile });
+  const { page, goOffline } = await openPhone({ user, profile });
   await openTimeline(page);
 
   await expect(getButton(page, /Headache/)).toBeVisible();
   await captureScreen(page, 'timeline');
+
+  await goOffline();
+  await getButton(page, /Sapropterin/).click();
+  await page.getByRole('radio', { name: 'Skipped' }).click();
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, /Sapropterin.*pending/)).toBeVisible();
+  await captureScreen(page, 'timeline-offline');
 });
 
 test('an empty Timeline', async ({ user, profile, openPhone }) => {

@@ -8,6 +8,7 @@ import { SPACING } from '../../design/tokens';
 import { formatDate, formatRelativeDate } from '../../i18n/formatDate';
 import { useToday } from '../../services/diary/useToday';
 import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { SyncBanner } from '../shared/SyncBanner';
 import { TimelineRow } from './rows/TimelineRow';
 import { buildTimelineItems, type TimelineItem, type TimelineRecord } from './timelineItems';
 
@@ -41,6 +42,7 @@ export function TimelineList({ entries, onEndReached }: TimelineListProps): Reac
     <FlashList
       data={items}
       extraData={today}
+      ListHeaderComponent={SyncBanner}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => (item.type === 'day' ? item.type : item.entry.collection)}
@@ -58,6 +60,6 @@ export function TimelineList({ entries, onEndReached }: TimelineListProps): Reac
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.xl },
-  day: { paddingBottom: SPACING.xs },
+  day: { paddingVertical: SPACING.xs },
   laterDay: { paddingTop: SPACING.lg },
 });

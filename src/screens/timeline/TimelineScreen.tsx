@@ -24,7 +24,7 @@ export function TimelineScreen(): ReactElement {
       isScrollable={false}
     >
       <TimelineFilters filters={filters} onChange={setFilters} />
-      <SyncBanner />
+      {!pages.data?.items.length && <SyncBanner />}
       <QueryView query={pages}>
         {({ items }) =>
           items.length > 0 ? (

@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { addDays, toLocalDate } from '../../../domain/dates/localDate.ts';
 import {
   buildDoseEntry,
@@ -92,6 +93,17 @@ describe('startReminderScheduler', () => {
     await account.sync.syncNow();
 
     await waitForFirstReminder(reminders, '12:30');
+  });
+
+  it('reads the permission again on foreground', async () => {
+    const { reminders } = await startScheduledPhone();
+    const permission = { canNotify: false, canUseExactAlarms: true };
+    reminders.getPermission = async () => permission;
+
+    const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+    await handleAppStateChange('active');
+
+    expect(useReminderStatusStore.getState().permission).toEqual(permission);
   });
 
   it('cancels every reminder on sign-out', async () => {

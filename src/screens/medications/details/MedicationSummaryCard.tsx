@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { LocalDate } from '../../../../domain/dates/dateTypes.ts';
 import {
   getMedicationStatus,
@@ -33,9 +34,9 @@ export function MedicationSummaryCard({
 
   return (
     <Card>
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         <IconBox icon="medical-outline" tone="blue" />
-        <Column fill>
+        <Column style={styles.name}>
           <AppText variant="title" role="heading" aria-level={2}>
             {medication.name}
           </AppText>
@@ -55,3 +56,7 @@ export function MedicationSummaryCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
+});

@@ -1,25 +1,32 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
 import { SyncBadge } from '../../../components/SyncBadge';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
-import { useMemberName } from '../../../services/medications/useMemberName';
 import type { SyncState } from '../../../storage/recordTypes';
+import { useMemberName } from '../../shared/useMemberName';
 
 type AuthoredRowProps = Omit<ComponentProps<typeof ListRow>, 'subtitle'> & {
   record: { authorUserId: string | null; syncState: SyncState };
   details: Parameters<typeof joinDetails>;
 };
 
+/** Below this width, in points at the default font size, a value moves under the details. */
+const MIN_TRAILING_WIDTH = 340;
+
 /** A row that ends its details with the record's author and sync state. */
 export function AuthoredRow({
   record,
   details,
   badges,
+  trailing,
   ...rowProps
 }: AuthoredRowProps): ReactElement {
   const getMemberName = useMemberName();
   const author = getMemberName(record.authorUserId);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_TRAILING_WIDTH;
 
   return (
     <ListRow
@@ -27,10 +34,12 @@ export function AuthoredRow({
       subtitle={joinDetails(...details, translate('medications.byAuthor', { author }))}
       badges={
         <>
+          {isNarrow && trailing}
           {badges}
           <SyncBadge syncState={record.syncState} />
         </>
       }
+      trailing={!isNarrow && trailing}
       hasChevron={false}
     />
   );
