@@ -11,6 +11,7 @@ import { createPageRoutes } from './modules/pages/pages.routes.ts';
 import { createPasswordResetRoutes } from './modules/passwordReset/passwordReset.routes.ts';
 import { createProfileRoutes } from './modules/profiles/profiles.routes.ts';
 import { createRecordRoutes } from './modules/records/records.routes.ts';
+import { createReportRoutes } from './modules/reports/reports.routes.ts';
 import { createResearchRoutes } from './modules/research/research.routes.ts';
 import { createSyncRoutes } from './modules/sync/sync.routes.ts';
 
@@ -28,6 +29,7 @@ const ROUTE_FACTORIES: ((dependencies: Dependencies) => Route[])[] = [
   createResearchRoutes,
   createDataExportRoutes,
   createPageRoutes,
+  createReportRoutes,
 ];
 
 export function createRoutes(dependencies: Dependencies): Route[] {
