@@ -5,8 +5,15 @@ import { createValidationError } from './HttpError.ts';
 
 const MAX_REPORTED_FIELD_COUNT = 20;
 
-/** With `fileName`, the response is a download. `status` lets an HTML page report a refusal. */
-type FileResult = { content: Buffer | string; fileName?: string; status?: number };
+type FileResult = {
+  content: Buffer | string;
+  /** Makes the response a download. */
+  fileName?: string;
+  /** Replaces the declared status, as when an HTML page reports a refusal. */
+  status?: number;
+  /** The target of a redirect. */
+  location?: string;
+};
 
 export type BodyType = 'application/json' | 'application/x-www-form-urlencoded';
 
@@ -76,8 +83,9 @@ function sendResult(response: Response, declaration: ResponseDeclaration, result
   if (declaration === null) {
     response.end();
   } else if ('contentType' in declaration) {
-    const { content, fileName, status } = result as FileResult;
+    const { content, fileName, status, location } = result as FileResult;
     if (status) response.status(status);
+    if (location) response.location(location);
     if (fileName) response.attachment(fileName);
     response.type(declaration.contentType).send(content);
   } else {
