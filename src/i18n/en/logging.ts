@@ -113,7 +113,7 @@ export const logging = {
     factor: '%{nutrient} %{factor} mg',
     caution: '%{factors} per gram of protein. The real amount can be higher or lower.',
     upperBound: '%{factors} per gram of protein. “0 g” can mean up to 0.5 g, so this counts 0.5 g.',
-    askTitle: 'Unknown for this food: %{nutrients}',
+    askTitle: 'We don’t know how much %{nutrients} is in this food.',
     askMessage:
       'We can estimate from its protein, and label it as an estimate. Always do that for %{name}?',
     policies: { always: 'Always estimate', perFood: 'Only this food' },

@@ -9,7 +9,9 @@ import { SPACING } from '../../design/tokens';
 import { formatNutrientShortName, formatNutrientTotal } from '../../i18n/formatNutrient';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 
-const MIN_FOUR_COLUMN_WIDTH = 375;
+/** Of the window, at the default font size. Includes a share of the page and card padding. */
+const MIN_WIDTH_PER_COLUMN = 90;
+const MAX_COLUMN_COUNT = 4;
 
 type NutrientGridProps = {
   nutrients: readonly TrackedNutrientKey[];
@@ -20,14 +22,16 @@ type NutrientGridProps = {
 export function NutrientGrid({ nutrients, source }: NutrientGridProps): ReactElement {
   const { units } = useCurrentProfile();
   const { width, fontScale } = useWindowDimensions();
-  const minWidth = width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? '25%' : '33.3%';
+  const fittingCount = Math.floor(width / fontScale / MIN_WIDTH_PER_COLUMN);
+  const columnCount = Math.max(Math.min(fittingCount, MAX_COLUMN_COUNT), 2);
+  const cellWidth = `${Math.floor(100 / columnCount)}%` as const;
 
   return (
     <Row wrap align="flex-start" style={styles.grid}>
       {nutrients.map((nutrient) => {
         const total = source && sumNutrient([source], nutrient);
         return (
-          <Column key={nutrient} accessible style={[styles.cell, { minWidth }]}>
+          <Column key={nutrient} accessible style={[styles.cell, { width: cellWidth }]}>
             <AppText variant="caption">{formatNutrientShortName(nutrient)}</AppText>
             <AppText
               variant="secondaryStrong"

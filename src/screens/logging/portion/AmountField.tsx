@@ -33,7 +33,7 @@ export function AmountField({ input, autoFocus }: AmountFieldProps): ReactElemen
           isLabelHidden
           value={input.text}
           onChangeText={input.setText}
-          suffix={measure.unit === 'serving' ? '×' : formatMeasure(measure)}
+          suffix={measure.unit === 'serving' ? undefined : formatMeasure(measure)}
           autoFocus={autoFocus}
           style={styles.field}
         />
