@@ -1,0 +1,1 @@
+export { appleHealthSource as systemHealthSource } from './appleHealthSource';
