@@ -1,4 +1,5 @@
-import { addCaregiver, createProfile } from '../../dev/node/api/profiles.ts';
+import { addCaregiver, createProfile, listProfiles } from '../../dev/node/api/profiles.ts';
+import { sendRequest } from '../../dev/node/api/sendRequest.ts';
 import { registerUser } from '../../dev/node/api/users.ts';
 import { buildFoodEntry, buildProfileFields } from '../../src/testing/factories.ts';
 import { expect, test as baseTest } from '../support/test.ts';
@@ -77,4 +78,48 @@ test("the owner's phone re-creates a profile that is newer than the backup", asy
   await syncUntilSettled(ownerPhone);
 
   await expectEntriesEverywhere(ids, { user, profileId, phones: [ownerPhone] });
+});
+
+test('the latest lost edit or deletion wins when a phone with older copies syncs first', async ({
+  server,
+}) => {
+  const shared = await backUpSharedProfile(server);
+  const { profileId, phones } = shared;
+  const [currentPhone, stalePhone] = phones;
+  const [editedId, deletedId] = shared.ids;
+  const { records } = currentPhone.account;
+  const saveGrams = (id, grams) =>
+    records.saveRecord(profileId, 'food-entries', buildFoodEntry({ grams }), id);
+  await Promise.all([saveGrams(editedId, 1), saveGrams(deletedId, 1)]);
+  await syncUntilSettled(currentPhone, stalePhone);
+  await saveGrams(editedId, 2);
+  await records.deleteRecords(profileId, 'food-entries', [deletedId]);
+  await syncUntilSettled(currentPhone);
+
+  await server.restoreBackup();
+  await syncUntilSettled(stalePhone, currentPhone, stalePhone);
+
+  await expectEntriesEverywhere([editedId], shared);
+  expect(await records.getRecord(profileId, 'food-entries', editedId)).toMatchObject({ grams: 2 });
+});
+
+test('the latest lost profile edit wins, and a lost consent stays off', async ({ server }) => {
+  const { user, profileId, phones } = await backUpSharedProfile(server);
+  const [currentPhone, stalePhone] = phones;
+  const saveName = (name) =>
+    currentPhone.account.profiles.saveProfile(buildProfileFields({ name }), profileId);
+  await saveName('Earlier');
+  await sendRequest(user, 'PUT', `/profiles/${profileId}/research-consent`);
+  await syncUntilSettled(currentPhone, stalePhone);
+  await saveName('Later');
+  await syncUntilSettled(currentPhone);
+
+  await server.restoreBackup();
+  await syncUntilSettled(stalePhone, currentPhone, stalePhone);
+
+  const expectedProfiles = [{ name: 'Later', researchOptIn: false }];
+  expect(await listProfiles(user)).toMatchObject(expectedProfiles);
+  for (const { account } of phones) {
+    expect(account.state.getState().profiles).toMatchObject(expectedProfiles);
+  }
 });

@@ -19,6 +19,8 @@ CREATE TABLE profiles (
   change_counter bigint NOT NULL,
   -- The value of change_counter at the last change to the profile itself.
   version bigint NOT NULL,
+  -- The version at which the editable fields got their values. A recovery keeps the lost version.
+  fields_version bigint NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now(),
   updated_at timestamptz NOT NULL DEFAULT now(),
   deleted_at timestamptz

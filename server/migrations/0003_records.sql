@@ -5,6 +5,8 @@ CREATE TABLE record_versions (
   collection text NOT NULL,
   id uuid NOT NULL,
   version bigint NOT NULL,
+  -- The version that this content had before a restore lost it. NULL after an ordinary write.
+  recovered_version bigint,
   is_deleted boolean NOT NULL,
   author_user_id uuid REFERENCES users ON DELETE SET NULL,
   updated_by_user_id uuid REFERENCES users ON DELETE SET NULL,

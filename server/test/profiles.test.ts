@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
-import { addMember, buildProfileFields, createProfile, getBirthDate } from './support/profiles.ts';
+import { describe, expect, it } from 'vitest';
+import {
+  addMember,
+  buildProfileFields,
+  createProfile,
+  getBirthDate,
+  type TestProfile,
+} from './support/profiles.ts';
+import { createRecord } from './support/records.ts';
 import { startTestServer } from './support/testServer.ts';
 import { createUser } from './support/users.ts';
 
@@ -77,4 +84,45 @@ it('answers a foreign and an unknown profile alike', async () => {
   const unknown = await api.get(`/profiles/${randomUUID()}`).expect(403);
 
   expect(foreign.body).toEqual(unknown.body);
+});
+
+describe('limits', () => {
+  const limits = { phe_mg: { min: null, max: 300 } };
+
+  async function listLimitSets({ owner, path }: TestProfile) {
+    return (await owner.api.get(`${path}/limit-sets`)).body.items;
+  }
+
+  it('are those of the limit set in force', async () => {
+    const profile = await createProfile(await createUser(server));
+    await createRecord(profile, 'limit-sets', { effectiveFrom: '2020-01-01', limits: {} });
+    await createRecord(profile, 'limit-sets', { effectiveFrom: '2021-01-01', limits });
+    await createRecord(profile, 'limit-sets', { effectiveFrom: '2199-01-01', limits: {} });
+
+    expect((await profile.owner.api.get(profile.path)).body.limits).toEqual(limits);
+  });
+
+  it('start a limit set when a PUT states them', async () => {
+    const profile = await createProfile(await createUser(server), { limits });
+
+    expect(await listLimitSets(profile)).toMatchObject([{ limits }]);
+  });
+
+  it.each([{}, { limits }])('stay as they are after a PUT with %j', async (overrides) => {
+    const profile = await createProfile(await createUser(server));
+    const limitSet = await createRecord(profile, 'limit-sets', { limits });
+
+    await profile.owner.api.put(profile.path).send(buildProfileFields(overrides)).expect(200);
+
+    expect(await listLimitSets(profile)).toEqual([limitSet.body]);
+  });
+
+  it('must not have a min above the max', async () => {
+    const { api } = await createUser(server);
+    const fields = buildProfileFields({ limits: { phe_mg: { min: 301, max: 300 } } });
+
+    const response = await api.put(`/profiles/${randomUUID()}`).send(fields).expect(400);
+
+    expect(Object.keys(response.body.fields)).toEqual(['limits.phe_mg.min']);
+  });
 });

@@ -1,7 +1,7 @@
 import type { LocalDatabase } from './localDatabase';
 import { enqueueChanges } from './outbox';
 import type { Author, Member, ServerCopy, ServerProfile, StoredCollection } from './recordTypes';
-import { mergeServerCopies, toProfileCopy } from './serverCopies';
+import { mergeServerCopies, replaceServerCopy, toProfileCopy } from './serverCopies';
 
 export type ChangePage = {
   items: ServerCopy[];
@@ -30,12 +30,14 @@ export function storeChangePage(database: LocalDatabase, page: ChangePage): Prom
   const profileId = page.profile.id;
 
   return database.write(async (transaction) => {
+    const profileCopy = toProfileCopy(page.profile);
     if (page.isReset) {
       await transaction.query('UPDATE records SET is_unconfirmed = 1 WHERE profile_id = ?', [
         profileId,
       ]);
+      await replaceServerCopy(transaction, profileId, profileCopy);
     }
-    const copies = [toProfileCopy(page.profile), ...page.items];
+    const copies = [profileCopy, ...page.items];
     const collections = await mergeServerCopies(transaction, profileId, copies);
     await transaction.query(
       `INSERT INTO profile_states (profile_id, cursor, members, authors, last_synced_at)
@@ -56,7 +58,7 @@ export function storeChangePage(database: LocalDatabase, page: ChangePage): Prom
 }
 
 /**
- * After a complete pull, moves the copies that a restored server has lost into the outbox.
+ * After a complete pull, moves the copies that a restored server did not return into the outbox.
  * Returns whether there were any.
  */
 export async function requeueLostRecords(
@@ -74,25 +76,20 @@ export async function requeueLostRecords(
       collection: StoredCollection;
       id: string;
       body: string | null;
+      recoveredVersion: number;
     }>(
-      `SELECT collection, id, body FROM ${unconfirmedRows}
+      `SELECT collection, id, body, version AS recoveredVersion FROM ${unconfirmedRows}
          AND (collection, profile_id, id) NOT IN (SELECT collection, profile_id, id FROM outbox)
        ORDER BY version`,
       [profileId],
     );
-    const changes = rows.map(({ body, ...key }) => ({
-      ...key,
+    const changes = rows.map(({ body, ...change }) => ({
+      ...change,
       fields: JSON.parse(body ?? 'null'),
     }));
 
     // The next pull starts again, and replaces these rows with whatever the server holds.
-    await transaction.query(`DELETE FROM ${unconfirmedRows} AND collection <> 'profiles'`, [
-      profileId,
-    ]);
-    await transaction.query(
-      'UPDATE records SET version = 0, is_unconfirmed = 0 WHERE profile_id = ? AND is_unconfirmed',
-      [profileId],
-    );
+    await transaction.query(`DELETE FROM ${unconfirmedRows}`, [profileId]);
     await transaction.query('UPDATE profile_states SET cursor = NULL WHERE profile_id = ?', [
       profileId,
     ]);

@@ -9,7 +9,7 @@ CREATE TABLE records (
   version INTEGER NOT NULL,
   sort_date TEXT NOT NULL,
   sort_time TEXT NOT NULL,
-  -- Set when the server's epoch changes, until the server returns this version or a later one.
+  -- Set when the server's epoch changes, until the server returns this same version.
   is_unconfirmed INTEGER NOT NULL DEFAULT 0,
   body TEXT,
   PRIMARY KEY (collection, profile_id, id)
@@ -28,6 +28,8 @@ CREATE TABLE outbox (
   sort_date TEXT NOT NULL,
   sort_time TEXT NOT NULL,
   queued_at TEXT NOT NULL,
+  -- The version of a copy that is re-sent because a restore of the server may have lost it.
+  recovered_version INTEGER,
   failure TEXT,
   body TEXT
 );

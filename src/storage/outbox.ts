@@ -5,7 +5,13 @@ import { getSortKey } from './sortKeys';
 import { omitMetadata } from './writableFields';
 
 /** `fields` is null for a deletion. */
-export type LocalChange = { collection: StoredCollection; id: string; fields: object | null };
+export type LocalChange = {
+  collection: StoredCollection;
+  id: string;
+  fields: object | null;
+  /** Set for a copy that a restore may have lost. The server keeps the later of two such copies. */
+  recoveredVersion?: number | null;
+};
 
 export type OutboxItem = LocalChange & RecordKey & { sequence: number; idempotencyKey: string };
 
@@ -18,15 +24,16 @@ export async function enqueueChanges(
   changes: readonly LocalChange[],
   createUuid: () => string,
 ): Promise<StorageChange> {
-  const rows = changes.map(({ collection, id, fields }) => {
+  const rows = changes.map(({ collection, id, fields, recoveredVersion }) => {
     const { date, time } = getSortKey(collection, fields);
-    const body = fields && JSON.stringify(omitMetadata(fields));
-    return [createUuid(), collection, id, date, time, body];
+    const body = fields && JSON.stringify(omitMetadata(collection, fields));
+    return [createUuid(), collection, id, date, time, body, recoveredVersion];
   });
   await transaction.query(
-    `INSERT INTO outbox
-       (profile_id, queued_at, idempotency_key, collection, id, sort_date, sort_time, body)
-     SELECT ?, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
+    `INSERT INTO outbox (profile_id, queued_at, idempotency_key, collection, id, sort_date,
+       sort_time, body, recovered_version)
+     SELECT ?, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+       value ->> 6
      FROM json_each(?) ORDER BY key`,
     [profileId, new Date().toISOString(), JSON.stringify(rows)],
   );
@@ -47,15 +54,17 @@ export async function listPushableProfileIds(database: LocalDatabase): Promise<s
 export async function findNextOutboxItem(
   database: LocalDatabase,
   profileId: string,
-  excludedCollections: readonly StoredCollection[],
+  excluded: { collections: readonly StoredCollection[]; records: readonly RecordKey[] },
 ): Promise<OutboxItem | null> {
   const [row] = await database.query<Omit<OutboxItem, 'fields'> & { body: string | null }>(
-    `SELECT sequence, idempotency_key AS idempotencyKey, profile_id AS profileId, collection, id, body
+    `SELECT sequence, idempotency_key AS idempotencyKey, profile_id AS profileId, collection, id,
+       body, recovered_version AS recoveredVersion
      FROM outbox
      WHERE profile_id = ? AND failure IS NULL
        AND collection NOT IN (SELECT value FROM json_each(?))
+       AND (collection, id) NOT IN (SELECT value ->> 'collection', value ->> 'id' FROM json_each(?))
      ORDER BY collection <> 'profiles', sequence LIMIT 1`,
-    [profileId, JSON.stringify(excludedCollections)],
+    [profileId, JSON.stringify(excluded.collections), JSON.stringify(excluded.records)],
   );
   if (!row) return null;
 

@@ -33,6 +33,8 @@ export type RecordWrite = {
 export type ServerProfile = ProfileFields & {
   id: string;
   version: number;
+  /** The version of the last edit of the profile's fields. */
+  fieldsVersion: number;
   role: MemberRole;
   ownerUserId: string;
   researchOptIn: boolean;

@@ -23,23 +23,22 @@ export function toProfileCopy(profile: ServerProfile): ServerCopy {
   return { collection: 'profiles', id: profile.id, version: profile.version, record: profile };
 }
 
+// An unconfirmed copy can be newer than a higher version that another phone re-sent, so it stays.
+const MERGE_RECORDS = `${UPSERT_RECORDS}
+  WHERE excluded.version = records.version
+    OR (excluded.version > records.version AND NOT records.is_unconfirmed)`;
+
 /** Stores each copy unless a higher version is stored. Returns the collections of `copies`. */
 export async function mergeServerCopies(
   transaction: Transaction,
   profileId: string,
   copies: readonly ServerCopy[],
 ): Promise<StoredCollection[]> {
-  await transaction.query(`${UPSERT_RECORDS} WHERE excluded.version >= records.version`, [
-    profileId,
-    serializeCopies(copies),
-  ]);
+  await transaction.query(MERGE_RECORDS, [profileId, serializeCopies(copies)]);
   return [...new Set(copies.map(({ collection }) => collection))];
 }
 
-/**
- * Stores the response to a push whatever its version: a profile that is created again after a
- * database restore restarts its counter.
- */
+/** Stores `copy` whatever its version, which a restore of the server can have lowered. */
 export async function replaceServerCopy(
   transaction: Transaction,
   profileId: string,

@@ -47,6 +47,7 @@ export function toLocalProfile(row: VisibleRow, userId: string): LocalProfile {
   return {
     id: row.id,
     version: 0,
+    fieldsVersion: 0,
     role: 'owner',
     ownerUserId: userId,
     researchOptIn: false,

@@ -119,7 +119,8 @@ export function defineRoute<
         params: parseInput(declaration.params, request.params),
         query: parseInput(declaration.query, declaration.query && request.query),
         headers: parseInput(declaration.headers, request.headers),
-        body: parseInput(declaration.body, request.body),
+        // An absent body is read as an empty one, so that the error names each required field.
+        body: parseInput(declaration.body, request.body ?? {}),
       });
       sendResult(response.status(status), declaration.response, result);
     },

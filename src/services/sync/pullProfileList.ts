@@ -9,20 +9,25 @@ import type { SyncContext } from './syncContext';
 import { isForbidden, isPermanentRefusal } from './syncErrors';
 
 /**
- * A database restored from a backup lacks the profiles created since, and this phone may hold the
- * only copy. The server accepts the `PUT` in that case alone: a deleted or foreign id gets 403.
+ * Re-sends a profile, or an edit of it, that a restore from backup lost. Returns null when the
+ * server refuses, as it does for a deleted or foreign id.
  */
-async function recreateProfile(
+async function recoverProfile(
   api: ApiClient,
   profile: ServerProfile,
 ): Promise<ServerProfile | null> {
-  if (profile.role !== 'owner') return null;
   try {
-    return await putProfile(api, profile.id, omitMetadata(profile));
+    const fields = omitMetadata('profiles', profile);
+    return await putProfile(api, profile.id, fields, { recoveredVersion: profile.fieldsVersion });
   } catch (error) {
     if (error instanceof ApiError && (isForbidden(error) || isPermanentRefusal(error))) return null;
     throw error;
   }
+}
+
+/** Only the owner re-creates an unlisted profile, because whoever creates it becomes its owner. */
+function isRecoveryNeeded(known: ServerProfile, listed: ServerProfile | undefined): boolean {
+  return listed ? listed.fieldsVersion < known.fieldsVersion : known.role === 'owner';
 }
 
 /** Stores the profiles that the user can reach, and erases the records of the others. */
@@ -30,15 +35,13 @@ export async function pullProfileList({ api, database }: SyncContext): Promise<v
   // Read before the request, so that a profile acknowledged meanwhile does not count as lost.
   const knownProfiles = await listServerProfiles(database);
   const { items } = await unwrapResponse(api.GET('/profiles'));
-  const profiles: ServerProfile[] = [...items];
-  const lostProfiles: ServerProfile[] = [];
 
+  const profilesById = new Map<string, ServerProfile>(items.map((item) => [item.id, item]));
   for (const profile of knownProfiles) {
-    if (items.some(({ id }) => id === profile.id)) continue;
-
-    const recreatedProfile = await recreateProfile(api, profile);
-    if (recreatedProfile) profiles.push(recreatedProfile);
-    else lostProfiles.push(profile);
+    if (!isRecoveryNeeded(profile, profilesById.get(profile.id))) continue;
+    const recoveredProfile = await recoverProfile(api, profile);
+    if (recoveredProfile) profilesById.set(profile.id, recoveredProfile);
   }
-  await storeProfileList(database, profiles, lostProfiles);
+  const lostProfiles = knownProfiles.filter(({ id }) => !profilesById.has(id));
+  await storeProfileList(database, [...profilesById.values()], lostProfiles);
 }

@@ -93,6 +93,42 @@ it('sends the items behind one that the server refuses', async () => {
   ]);
 });
 
+it('sends the items behind one that always gets a 5xx', async () => {
+  const { server, account, id, saveEntry, getEntry, getStatus } =
+    await createPhoneWithUnsentEntry();
+  server.addRoute(`PUT /profiles/:profileId/food-entries/${id}`, () =>
+    createJsonResponse({ code: 'internal_error', message: '' }, 500),
+  );
+  const laterId = await saveEntry({});
+
+  await account.sync.syncNow();
+
+  expect(await getEntry(laterId)).toMatchObject({ syncState: 'synced' });
+  expect(getStatus()).toMatchObject({ pendingCount: 1, error: 'server' });
+});
+
+it("keeps a record's later change behind its change that got a 5xx", async () => {
+  const { server, account, profileId, id } = await createPhoneWithUnsentEntry();
+  server.addRoute(`PUT /profiles/:profileId/food-entries/${id}`, () =>
+    createJsonResponse({ code: 'internal_error', message: '' }, 500),
+  );
+  await account.records.deleteRecords(profileId, 'food-entries', [id]);
+
+  await account.sync.syncNow();
+
+  expect(server.requests.filter(({ method }) => method === 'DELETE')).toEqual([]);
+});
+
+it('tries only three items of a collection during an outage', async () => {
+  const { server, account, saveEntry } = await createPhoneWithUnsentEntry();
+  for (const grams of [1, 2, 3, 4]) await saveEntry({ grams });
+  server.setSwitches({ refuse: 500 });
+
+  await account.sync.syncNow();
+
+  expect(server.requests.filter(({ path }) => path.includes('/food-entries/'))).toHaveLength(3);
+});
+
 it("sends other profiles' items when one profile answers 403", async () => {
   const { server, account, profileId } = await createPhoneWithUnsentEntry();
   server.addRoute(`PUT /profiles/${profileId}/food-entries/:id`, () =>

@@ -6,12 +6,20 @@ import type { OutboxItem } from '../../storage/outbox';
 import type { ServerCopy, ServerProfile } from '../../storage/recordTypes';
 import { toProfileCopy } from '../../storage/serverCopies';
 
+type WriteOptions = Partial<Pick<OutboxItem, 'idempotencyKey' | 'recoveredVersion'>>;
+
+/** openapi-fetch omits a header whose value is null or undefined. */
+function buildWriteHeaders({ idempotencyKey, recoveredVersion }: WriteOptions) {
+  return { 'Idempotency-Key': idempotencyKey, 'Recovered-Version': recoveredVersion };
+}
+
 export function putProfile(
   api: ApiClient,
   profileId: string,
   fields: object | null,
-  headers?: Record<string, string>,
+  options: WriteOptions,
 ): Promise<ServerProfile> {
+  const headers = buildWriteHeaders(options);
   const params = { path: { profileId } };
   const body = fields as ProfileFields;
   return unwrapResponse(api.PUT('/profiles/{profileId}', { params, headers, body }));
@@ -20,9 +28,9 @@ export function putProfile(
 /** Sends one outbox item, and returns the record as the server now holds it. */
 export async function sendOutboxItem(api: ApiClient, item: OutboxItem): Promise<ServerCopy> {
   const { profileId, collection, id, fields } = item;
-  const headers = { 'Idempotency-Key': item.idempotencyKey };
+  const headers = buildWriteHeaders(item);
 
-  if (collection === 'profiles') return toProfileCopy(await putProfile(api, id, fields, headers));
+  if (collection === 'profiles') return toProfileCopy(await putProfile(api, id, fields, item));
 
   if (collection === 'research-consent') {
     const request = api.DELETE('/profiles/{profileId}/research-consent', {

@@ -6,12 +6,18 @@ import type { Profile } from './profiles.schemas.ts';
 /** Selects a `Profile` from `PROFILE_SOURCE`, which has one row per member. */
 export const PROFILE_COLUMNS = `
   profiles.id, name, birth_date AS "birthDate", condition, tracked_nutrients AS "trackedNutrients",
-  units, estimate_policy AS "estimatePolicy", version, membership.role,
+  units, estimate_policy AS "estimatePolicy", version, fields_version AS "fieldsVersion",
+  coalesce((
+    SELECT limits FROM limit_sets
+    WHERE profile_id = profiles.id AND effective_from <= (now() AT TIME ZONE 'UTC')::date
+    ORDER BY effective_from DESC LIMIT 1
+  ), '{}') AS limits,
+  membership.role,
   (SELECT user_id FROM memberships WHERE profile_id = profiles.id AND role = 'owner')
     AS "ownerUserId",
   consented_at IS NOT NULL AS "researchOptIn", consented_at AS "researchOptInAt",
   consented_by AS "researchConsentedByUserId",
-  created_at AS "createdAt", updated_at AS "updatedAt"`;
+  created_at AS "createdAt", updated_at AS "updatedAt", deleted_at AS "deletedAt"`;
 
 export const PROFILE_SOURCE = `profiles
   JOIN memberships AS membership ON membership.profile_id = profiles.id
@@ -68,11 +74,13 @@ export async function insertProfile(
   client: PoolClient,
   profileId: string,
   fields: ProfileFields,
+  recoveredVersion?: number,
 ): Promise<void> {
   await client.query(
-    `INSERT INTO profiles (id, ${FIELD_COLUMNS}, change_counter, version)
-     SELECT $1, $2, $3, $4, $5, $6, $7, first_version, first_version FROM sync_epoch`,
-    [profileId, ...listFieldValues(fields)],
+    `INSERT INTO profiles (id, ${FIELD_COLUMNS}, fields_version, change_counter, version)
+     SELECT $1, $2, $3, $4, $5, $6, $7, coalesce($8, first_version), first_version, first_version
+     FROM sync_epoch`,
+    [profileId, ...listFieldValues(fields), recoveredVersion],
   );
 }
 
@@ -93,10 +101,13 @@ export async function updateProfile(
   client: PoolClient,
   profileId: string,
   fields: ProfileFields,
+  recoveredVersion?: number,
 ): Promise<void> {
   await client.query(
-    `UPDATE profiles SET (${FIELD_COLUMNS}) = ($2, $3, $4, $5, $6, $7) WHERE id = $1`,
-    [profileId, ...listFieldValues(fields)],
+    `UPDATE profiles SET (${FIELD_COLUMNS}) = ($2, $3, $4, $5, $6, $7),
+       fields_version = coalesce($8, change_counter + 1)
+     WHERE id = $1`,
+    [profileId, ...listFieldValues(fields), recoveredVersion],
   );
   await incrementProfileVersion(client, profileId);
 }

@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { DEFAULT_TRACKED_NUTRIENTS } from '../../../../domain/profiles/conditions.ts';
 import { withTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { profileParamsSchema } from '../../http/authorize.ts';
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
-import { idempotencyHeadersSchema } from '../sync/sync.schemas.ts';
+import { writeHeadersSchema } from '../sync/sync.schemas.ts';
 import { getProfile, lockProfileAsOwner } from './profileAccess.ts';
 import { deleteProfile } from './profileDeletion.ts';
 import { listProfiles } from './profiles.repository.ts';
@@ -40,14 +39,14 @@ export function createProfileRoutes({ pool }: Dependencies): Route[] {
         summary: 'Create a profile under an unused id, or edit one as its member',
         access: 'user',
         params: profileParamsSchema,
-        headers: idempotencyHeadersSchema,
+        headers: writeHeadersSchema,
         body: profileBodySchema,
         response: profileSchema,
       },
       ({ caller, params, headers, body }) => {
-        const { trackedNutrients = [...DEFAULT_TRACKED_NUTRIENTS[body.condition]] } = body;
-        const request = { ...caller, ...params, idempotencyKey: headers['idempotency-key'] };
-        return saveProfile(pool, request, { ...body, trackedNutrients });
+        const { 'idempotency-key': idempotencyKey, 'recovered-version': recoveredVersion } =
+          headers;
+        return saveProfile(pool, { ...caller, ...params, idempotencyKey, recoveredVersion }, body);
       },
     ),
     defineRoute(

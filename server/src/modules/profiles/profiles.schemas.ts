@@ -17,6 +17,7 @@ import {
   instantSchema,
   pastDateSchema,
 } from '../../http/fieldSchemas.ts';
+import { limitsSchema } from '../records/schemas/limitSet.ts';
 
 const exchangeSizeSchema = z.number().positive().max(MAX_LIMIT_BOUND);
 
@@ -39,12 +40,17 @@ const profileFieldsSchema = z.object({
 }) satisfies z.ZodType<ProfileFields>;
 
 /** `trackedNutrients` defaults to those of the condition. */
-export const profileBodySchema = profileFieldsSchema.partial({ trackedNutrients: true });
+export const profileBodySchema = profileFieldsSchema.partial({ trackedNutrients: true }).extend({
+  limits: limitsSchema.optional().describe('Changed limits start a limit set today in UTC.'),
+});
+export type ProfileBody = z.output<typeof profileBodySchema>;
 
 export const profileSchema = profileFieldsSchema
   .extend({
     id: idSchema,
     version: z.int(),
+    fieldsVersion: z.int().describe('The version of the last edit. Only a restore lowers it.'),
+    limits: limitsSchema.describe('Those of the limit set in force today in UTC.'),
     role: z.enum(MEMBER_ROLES),
     ownerUserId: idSchema,
     researchOptIn: z.boolean(),
@@ -52,6 +58,7 @@ export const profileSchema = profileFieldsSchema
     researchConsentedByUserId: idSchema.nullable(),
     createdAt: instantSchema,
     updatedAt: instantSchema,
+    deletedAt: z.null().describe('A deleted profile is never returned.'),
   })
   .meta({ id: 'Profile' });
 

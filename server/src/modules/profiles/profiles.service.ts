@@ -1,6 +1,7 @@
 import type { Pool, PoolClient } from 'pg';
 import { getLatestCurrentDate } from '../../../../domain/dates/futureDates.ts';
 import { canOwnProfile } from '../../../../domain/profiles/age.ts';
+import { DEFAULT_TRACKED_NUTRIENTS } from '../../../../domain/profiles/conditions.ts';
 import type { ProfileFields } from '../../../../domain/profiles/profile.ts';
 import { withTransaction } from '../../db/transaction.ts';
 import { HttpError } from '../../http/HttpError.ts';
@@ -9,8 +10,12 @@ import { getUser, lockUser } from '../account/users.repository.ts';
 import { insertMembership } from '../members/members.repository.ts';
 import { claimIdempotencyKey, type IdempotentRequest } from '../sync/idempotency.repository.ts';
 import { assertBelowProfileLimit, getProfile, lockProfileAsMember } from './profileAccess.ts';
+import { saveCurrentLimits } from './profileLimits.ts';
 import { claimProfileId, insertProfile, updateProfile } from './profiles.repository.ts';
-import type { Profile } from './profiles.schemas.ts';
+import type { Profile, ProfileBody } from './profiles.schemas.ts';
+
+/** `recoveredVersion` is the `fieldsVersion` of a copy that a restore from backup lost. */
+type ProfileWrite = IdempotentRequest & { recoveredVersion?: number };
 
 function assertCanOwnProfile(owner: User, fields: ProfileFields): void {
   const birthDates = { owner: owner.birthDate, patient: fields.birthDate };
@@ -24,39 +29,42 @@ function assertCanOwnProfile(owner: User, fields: ProfileFields): void {
 
 async function createProfile(
   client: PoolClient,
-  request: IdempotentRequest,
+  write: ProfileWrite,
   fields: ProfileFields,
 ): Promise<void> {
-  assertCanOwnProfile(await lockUser(client, request.userId), fields);
-  await assertBelowProfileLimit(client, request.userId);
-  await insertProfile(client, request.profileId, fields);
-  await insertMembership(client, request, 'owner');
-  await claimIdempotencyKey(client, request);
+  assertCanOwnProfile(await lockUser(client, write.userId), fields);
+  await assertBelowProfileLimit(client, write.userId);
+  await insertProfile(client, write.profileId, fields, write.recoveredVersion);
+  await insertMembership(client, write, 'owner');
+  await claimIdempotencyKey(client, write);
 }
 
+/** Returns false for a replay, and for a recovered copy that is older than the stored one. */
 async function editProfile(
   client: PoolClient,
-  request: IdempotentRequest,
+  write: ProfileWrite,
   fields: ProfileFields,
-): Promise<void> {
+): Promise<boolean> {
   // Refuses a purged id before the key's foreign key would.
-  await getProfile(client, request);
-  if (!(await claimIdempotencyKey(client, request))) return;
-
-  const { ownerUserId } = await lockProfileAsMember(client, request);
+  await getProfile(client, write);
+  if (!(await claimIdempotencyKey(client, write))) return false;
+  const { ownerUserId, fieldsVersion } = await lockProfileAsMember(client, write);
+  if (write.recoveredVersion !== undefined && write.recoveredVersion <= fieldsVersion) return false;
   assertCanOwnProfile(await getUser(client, ownerUserId), fields);
-  await updateProfile(client, request.profileId, fields);
+  await updateProfile(client, write.profileId, fields, write.recoveredVersion);
+  return true;
 }
 
 /** Creates the profile if its id was never used; otherwise the caller must be a member. */
-export function saveProfile(
-  pool: Pool,
-  request: IdempotentRequest,
-  fields: ProfileFields,
-): Promise<Profile> {
+export function saveProfile(pool: Pool, write: ProfileWrite, body: ProfileBody): Promise<Profile> {
+  const { trackedNutrients = [...DEFAULT_TRACKED_NUTRIENTS[body.condition]], limits } = body;
+  const fields = { ...body, trackedNutrients };
+
   return withTransaction(pool, async (client) => {
-    const isNewProfile = await claimProfileId(client, request.profileId);
-    await (isNewProfile ? createProfile : editProfile)(client, request, fields);
-    return getProfile(client, request);
+    const isNewProfile = await claimProfileId(client, write.profileId);
+    if (isNewProfile) await createProfile(client, write, fields);
+    const isWritten = isNewProfile || (await editProfile(client, write, fields));
+    if (isWritten && limits) await saveCurrentLimits(client, write, limits);
+    return getProfile(client, write);
   });
 }

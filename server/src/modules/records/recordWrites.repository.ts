@@ -15,11 +15,13 @@ import type { RecordKey, Tombstone } from './recordReads.repository.ts';
 export type RecordWrite<Name extends CollectionName = CollectionName> = RecordKey<Name> & {
   userId: string | null;
   idempotencyKey?: string;
+  /** Set when a phone re-sends a copy that a restore from backup lost. */
+  recoveredVersion?: number;
 };
 
 // Claims the idempotency key, takes the profile's next version and stores it for the record.
-// `metadata` is empty for a repeated key. The profile row stays locked until the commit, so that
-// version order equals commit order.
+// `metadata` is empty for a repeated key, and for a recovered copy that is older than the stored
+// one. The profile row stays locked until the commit, so that version order equals commit order.
 const ASSIGN_VERSION_CLAUSE = `
   WITH claimed_key AS (${CLAIM_KEY_STATEMENT} RETURNING key),
   counter AS (
@@ -28,18 +30,21 @@ const ASSIGN_VERSION_CLAUSE = `
     RETURNING change_counter
   ),
   metadata AS (
-    INSERT INTO record_versions
-      (profile_id, collection, id, version, is_deleted, author_user_id, updated_by_user_id)
-    SELECT $1, $4, $5, change_counter, $6, $2, $2 FROM counter
+    INSERT INTO record_versions (profile_id, collection, id, version, is_deleted,
+      recovered_version, author_user_id, updated_by_user_id)
+    SELECT $1, $4, $5, change_counter, $6, $7, $2, $2 FROM counter
     ON CONFLICT (profile_id, collection, id) DO UPDATE
     SET version = excluded.version, is_deleted = excluded.is_deleted,
+        recovered_version = excluded.recovered_version,
         updated_by_user_id = excluded.updated_by_user_id, updated_at = now()
+    WHERE excluded.recovered_version IS NULL OR excluded.recovered_version
+      > coalesce(record_versions.recovered_version, record_versions.version)
     RETURNING ${METADATA_COLUMNS}
   )`;
 
 function listVersionParameters(write: RecordWrite, isDeleted: boolean): unknown[] {
-  const { profileId, userId, idempotencyKey, collection, id } = write;
-  return [profileId, userId, idempotencyKey, collection, id, isDeleted];
+  const { profileId, userId, idempotencyKey, collection, id, recoveredVersion } = write;
+  return [profileId, userId, idempotencyKey, collection, id, isDeleted, recoveredVersion];
 }
 
 const UPSERT_STATEMENTS = mapCollections((collection) => {
@@ -49,14 +54,14 @@ const UPSERT_STATEMENTS = mapCollections((collection) => {
     stored_fields AS (
       INSERT INTO ${table} (profile_id, id, ${listColumns('')})
       SELECT $1, $5, ${listColumns('fields.')}
-      FROM metadata, json_populate_record(NULL::${table}, $7) AS fields
+      FROM metadata, json_populate_record(NULL::${table}, $8) AS fields
       ON CONFLICT (profile_id, id) DO UPDATE
       SET (${listColumns('')}) = ROW(${listColumns('excluded.')})
     )
     SELECT * FROM metadata`;
 });
 
-/** One atomic statement. Returns undefined, and changes nothing, for a repeated key. */
+/** One atomic statement. Returns undefined when the write is skipped. */
 export async function upsertRecord<Name extends CollectionName>(
   database: Queryable,
   write: RecordWrite<Name>,
@@ -73,7 +78,7 @@ export async function upsertRecord<Name extends CollectionName>(
   return rows[0] && { ...fields, ...rows[0] };
 }
 
-/** Needs an open transaction. Returns undefined, and changes nothing, for a repeated key. */
+/** Needs an open transaction. Returns undefined when the write is skipped. */
 export async function replaceWithTombstone(
   client: PoolClient,
   write: RecordWrite,

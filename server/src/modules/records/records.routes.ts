@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { MemberCaller } from '../../http/authorize.ts';
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { idSchema } from '../../http/fieldSchemas.ts';
-import { idempotencyHeadersSchema } from '../sync/sync.schemas.ts';
+import { writeHeadersSchema } from '../sync/sync.schemas.ts';
 import { COLLECTION_NAMES, COLLECTIONS } from './collections.ts';
 import { listRecordPage } from './recordReads.repository.ts';
 import {
@@ -19,7 +19,7 @@ import { deleteRecord, saveRecord } from './records.service.ts';
 type WriteInput = {
   caller: MemberCaller;
   params: z.output<typeof recordParamsSchema>;
-  headers: z.output<typeof idempotencyHeadersSchema>;
+  headers: z.output<typeof writeHeadersSchema>;
 };
 
 function createCollectionRoutes<Name extends CollectionName>(
@@ -32,7 +32,7 @@ function createCollectionRoutes<Name extends CollectionName>(
     path: `/profiles/:profileId/${collection}/:recordId`,
     access: 'member',
     params: recordParamsSchema,
-    headers: idempotencyHeadersSchema,
+    headers: writeHeadersSchema,
     response: z.union([recordSchema, tombstoneSchema]),
   } as const;
   const describeWrite = ({ caller, params, headers }: WriteInput) => ({
@@ -41,6 +41,7 @@ function createCollectionRoutes<Name extends CollectionName>(
     id: params.recordId,
     userId: caller.userId,
     idempotencyKey: headers['idempotency-key'],
+    recoveredVersion: headers['recovered-version'],
   });
 
   return [

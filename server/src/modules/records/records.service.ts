@@ -19,7 +19,7 @@ import { replaceWithTombstone, upsertRecord, type RecordWrite } from './recordWr
 
 type RecordState<Name extends CollectionName> = SyncedRecord<Name> | Tombstone;
 
-/** Returns the only id that these fields may have, or null if the collection's ids are random. */
+/** Returns the id that derives from `fields`, or null if the collection's ids are random. */
 export function getNaturalRecordId<Name extends CollectionName>(
   collection: Name,
   fields: CollectionFields[Name],
@@ -28,7 +28,7 @@ export function getNaturalRecordId<Name extends CollectionName>(
   return naturalKey === null ? null : createUuidV5(naturalKey, RECORD_ID_NAMESPACE);
 }
 
-function readStateForReplay<Name extends CollectionName>(
+function readRecordState<Name extends CollectionName>(
   pool: Pool,
   key: RecordKey<Name>,
 ): Promise<RecordState<Name>> {
@@ -42,19 +42,17 @@ function readStateForReplay<Name extends CollectionName>(
   });
 }
 
-/** Creates, replaces or restores a record, and returns its current state. */
+/**
+ * Creates, replaces or restores a record, and returns its current state. A record with a natural
+ * key is stored under that key's id, whichever id the request names.
+ */
 export async function saveRecord<Name extends CollectionName>(
   pool: Pool,
-  write: RecordWrite<Name>,
+  request: RecordWrite<Name>,
   fields: CollectionFields[Name],
 ): Promise<RecordState<Name>> {
-  const naturalId = getNaturalRecordId(write.collection, fields);
-  if (naturalId !== null && naturalId !== write.id) {
-    throw createValidationError({
-      recordId: `must be ${naturalId}, the UUIDv5 of the record's natural key`,
-    });
-  }
-  return (await upsertRecord(pool, write, fields)) ?? readStateForReplay(pool, write);
+  const write = { ...request, id: getNaturalRecordId(request.collection, fields) ?? request.id };
+  return (await upsertRecord(pool, write, fields)) ?? readRecordState(pool, write);
 }
 
 /** Returns the record's current state. An id that never existed gets a tombstone too. */
@@ -63,5 +61,5 @@ export async function deleteRecord<Name extends CollectionName>(
   write: RecordWrite<Name>,
 ): Promise<RecordState<Name>> {
   const tombstone = await withTransaction(pool, (client) => replaceWithTombstone(client, write));
-  return tombstone ?? readStateForReplay(pool, write);
+  return tombstone ?? readRecordState(pool, write);
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { addDays } from '../../../../domain/dates/localDate.ts';
 import { RESEARCH_CONSENT_TEXT_VERSION } from '../../../../domain/research/consent.ts';
+import { getCurrentUtcDate } from '../../dates/getCurrentUtcDate.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { pastDateSchema } from '../../http/fieldSchemas.ts';
@@ -8,15 +9,11 @@ import { profileSchema } from '../profiles/profiles.schemas.ts';
 import { idempotencyHeadersSchema } from '../sync/sync.schemas.ts';
 import { giveConsent, withdrawConsent } from './consents.service.ts';
 
-function getUtcDate(): string {
-  return new Date().toISOString().slice(0, 10);
-}
-
 const consentBodySchema = z
   .object({
     textVersion: z.int().default(RESEARCH_CONSENT_TEXT_VERSION),
     localDate: pastDateSchema
-      .refine((date) => date >= addDays(getUtcDate(), -1), 'must be the current date')
+      .refine((date) => date >= addDays(getCurrentUtcDate(), -1), 'must be the current date')
       .optional()
       .describe("Today on the caller's phone. Defaults to today in UTC."),
   })
@@ -42,7 +39,7 @@ export function createResearchRoutes({ pool }: Dependencies): Route[] {
         giveConsent(
           pool,
           { ...caller, idempotencyKey: headers['idempotency-key'] },
-          { textVersion: body.textVersion, consentDate: body.localDate ?? getUtcDate() },
+          { textVersion: body.textVersion, consentDate: body.localDate ?? getCurrentUtcDate() },
         ),
     ),
     defineRoute(

@@ -11,6 +11,9 @@ const ROTATE_EPOCH_STATEMENT = `
     UPDATE sync_epoch
     SET id = gen_random_uuid(), first_version = extract(epoch FROM now()) * 1000
     RETURNING first_version
+  ),
+  earlier_recoveries AS (
+    UPDATE record_versions SET recovered_version = NULL WHERE recovered_version IS NOT NULL
   )
   UPDATE profiles SET change_counter = greatest(change_counter, first_version) FROM new_epoch`;
 

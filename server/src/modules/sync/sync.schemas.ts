@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { CollectionName, RecordMetadata } from '../../../../domain/records/collections.ts';
-import { createTextSchema, idSchema } from '../../http/fieldSchemas.ts';
+import { createQueryIntegerSchema, createTextSchema, idSchema } from '../../http/fieldSchemas.ts';
 import { memberSchema } from '../members/members.schemas.ts';
 import { profileSchema } from '../profiles/profiles.schemas.ts';
 import { COLLECTION_NAMES } from '../records/collections.ts';
@@ -10,6 +10,12 @@ const MAX_KEY_LENGTH = 200;
 
 export const idempotencyHeadersSchema = z.object({
   'idempotency-key': createTextSchema(MAX_KEY_LENGTH).min(1).optional(),
+});
+
+export const writeHeadersSchema = idempotencyHeadersSchema.extend({
+  'recovered-version': createQueryIntegerSchema(1, Number.MAX_SAFE_INTEGER)
+    .optional()
+    .describe('The version of a copy that a restore lost. It replaces only an older one.'),
 });
 
 export const changesQuerySchema = z.object({

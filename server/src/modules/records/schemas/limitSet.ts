@@ -20,8 +20,10 @@ const limitSchema = z
   .refine(({ min, max }) => min !== null || max !== null, 'must have min or max')
   .refine(areLimitBoundsOrdered, { path: ['min'], error: 'must not exceed max' });
 
+export const limitsSchema = z.partialRecord(z.enum(TRACKED_NUTRIENT_KEYS), limitSchema);
+
 export const limitSetSchema = z.object({
   effectiveFrom: localDateSchema,
-  limits: z.partialRecord(z.enum(TRACKED_NUTRIENT_KEYS), limitSchema),
+  limits: limitsSchema,
   proteinBasis: z.enum(PROTEIN_BASES).nullable().default(null),
 }) satisfies z.ZodType<LimitSet>;
