@@ -25,33 +25,3 @@ export function measureScrollOverflow(page: Page): Promise<number> {
     ),
   );
 }
-
-/**
- * Emulates the system font scale, which react-native-web ignores. As on a phone, icons and SVG
- * text keep their size; unlike on a phone, `maxFontSizeMultiplier` has no effect.
- */
-export async function scaleText(page: Page, textScale: number): Promise<void> {
-  await page.evaluate((scale) => {
-    const elements = [
-      ...document.querySelectorAll<HTMLElement>('[dir=auto], span, input, textarea'),
-    ];
-    for (const { dataset, style } of elements) {
-      dataset.unscaledStyle ??= JSON.stringify({
-        fontSize: style.fontSize,
-        lineHeight: style.lineHeight,
-      });
-      Object.assign(style, JSON.parse(dataset.unscaledStyle));
-    }
-    // Nested text inherits its size, so every size is read before any is changed.
-    const measurements = elements.map((element) => {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      return { style: element.style, fontFamily, fontSize, lineHeight };
-    });
-    for (const { style, fontFamily, fontSize, lineHeight } of measurements) {
-      if (/ionicons/i.test(fontFamily)) continue;
-      style.fontSize = `${parseFloat(fontSize) * scale}px`;
-      if (lineHeight !== 'normal') style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-    }
-  }, textScale);
-  await waitForRendering(page);
-}
