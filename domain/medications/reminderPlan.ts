@@ -13,7 +13,7 @@ import { listTimesOnDate } from './doseTiming.ts';
 import { MEDICATION_LIMITS, type IdentifiedMedication } from './medication.ts';
 
 /** iOS keeps an app's 64 nearest pending notifications and discards the others. */
-export const MAX_PENDING_REMINDER_COUNT = 64;
+const MAX_PENDING_REMINDER_COUNT = 64;
 
 /** Blood-sample reminders per profile that dose reminders cannot displace. */
 const RESERVED_SAMPLE_REMINDER_COUNT = 4;

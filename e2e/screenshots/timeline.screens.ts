@@ -12,6 +12,7 @@ test('a shared Timeline', async ({ user, profile, createUser, openPhone }) => {
   await openTimeline(page);
 
   await expect(getButton(page, /Headache/)).toBeVisible();
+  await expect(page.getByText(/Still fetching/)).toHaveCount(0);
   await captureScreen(page, 'timeline');
 
   await goOffline();

@@ -60,6 +60,6 @@ export function TimelineList({ entries, onEndReached }: TimelineListProps): Reac
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.xl },
-  day: { paddingVertical: SPACING.xs },
+  day: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   laterDay: { paddingTop: SPACING.lg },
 });

@@ -54,7 +54,7 @@ export const medicationFormSchema = z.object({
   hasReminder: z.boolean(),
 });
 
-export type MedicationFormValues = z.input<typeof medicationFormSchema>;
+type MedicationFormValues = z.input<typeof medicationFormSchema>;
 export type MedicationFormOutput = z.output<typeof medicationFormSchema>;
 export type MedicationFormControl = Control<MedicationFormValues, unknown, MedicationFormOutput>;
 

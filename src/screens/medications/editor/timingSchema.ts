@@ -35,7 +35,7 @@ const weekdaysSchema = z
   .transform((weekdays) => [...weekdays].sort());
 
 /** The form keeps the fields of every kind, so that switching kinds loses no input. */
-export type TimingValues = {
+type TimingValues = {
   kind: DoseTiming['kind'] | null;
   /** A null element is a row whose time is not chosen; it is ignored. */
   times: (string | null)[];
