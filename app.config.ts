@@ -101,6 +101,13 @@ const config: ExpoConfig = {
       },
     ],
     'react-native-health-connect',
+    [
+      './src/platform/health/healthRationale.config.js',
+      {
+        privacyUrl: new URL('/privacy', process.env.EXPO_PUBLIC_API_URL || 'http://localhost:4000')
+          .href,
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-sqlite', { useSQLCipher: true }],

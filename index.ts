@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { expoBackgroundTask } from './src/platform/backgroundTask/expoBackgroundTask';
+import { systemHealthSource } from './src/platform/health/systemHealthSource';
 import { readApiUrl } from './src/platform/readApiUrl';
 import { cameraBarcodeScanner } from './src/platform/barcodeScanner/cameraBarcodeScanner';
 import { createNetInfoConnectivity } from './src/platform/connectivity/createNetInfoConnectivity';
@@ -21,6 +22,7 @@ registerApp({
   createUuid: randomUUID,
   databaseDriver: expoDatabaseDriver,
   fetch: (url, init) => fetch(url, init),
+  healthSource: systemHealthSource,
   links: systemLinks,
   pickers: systemPickers,
   reminders: createNotifeeReminders(),

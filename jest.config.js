@@ -15,7 +15,7 @@ const BABEL_TRANSFORM = ['babel-jest', { presets: ['babel-preset-expo'] }];
 
 module.exports = {
   // The first render compiles React Native, which is slow on a cold cache.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     {
       displayName: 'domain',

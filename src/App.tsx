@@ -6,6 +6,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { OverlayHost } from './components/overlays/OverlayHost';
 import { FONT_ASSETS } from './design/fonts';
 import { PlatformServicesContext, type PlatformServices } from './platform/PlatformServices';
+import { useForegroundHealthImport } from './services/health/useForegroundHealthImport';
 import { useReminderService } from './services/reminders/useReminderService';
 import { DataProvider } from './services/session/DataProvider';
 import type { DataClient } from './services/session/sessionTypes';
@@ -21,6 +22,7 @@ export function App({ services, client }: AppProps): ReactElement {
   const isReady = (areFontsLoaded || fontError !== null) && themePreference !== null;
 
   useReminderService(client, services.reminders);
+  useForegroundHealthImport(client, services.healthSource);
 
   useEffect(() => {
     void loadThemePreference(services.secureStore);

@@ -9,6 +9,7 @@ import { browserLinks } from './standIns/browserLinks';
 import { browserConnectivity, fetchInBrowser } from './standIns/browserNetwork';
 import { browserPickers } from './standIns/browserPickers';
 import { browserSharing } from './standIns/browserSharing';
+import { healthSourceStandIn } from './standIns/healthSourceStandIn';
 import { localStorageSecureStore } from './standIns/localStorageSecureStore';
 import { createRemindersStandIn } from './standIns/remindersStandIn';
 import { simulatedBarcodeScanner } from './standIns/simulatedBarcodeScanner';
@@ -25,6 +26,7 @@ registerApp({
   createUuid: randomUUID,
   databaseDriver: expoDatabaseDriver,
   fetch: fetchInBrowser,
+  healthSource: healthSourceStandIn,
   links: browserLinks,
   pickers: browserPickers,
   reminders: createRemindersStandIn(),

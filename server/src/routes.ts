@@ -4,6 +4,7 @@ import { createAccountRoutes } from './modules/account/account.routes.ts';
 import { createAuthRoutes } from './modules/auth/auth.routes.ts';
 import { createDataExportRoutes } from './modules/dataExport/dataExport.routes.ts';
 import { createFoodRoutes } from './modules/foods/foods.routes.ts';
+import { createGoogleHealthRoutes } from './modules/googleHealth/googleHealth.routes.ts';
 import { createHealthRoutes } from './modules/health/health.routes.ts';
 import { createInviteRoutes } from './modules/invites/invites.routes.ts';
 import { createMemberRoutes } from './modules/members/members.routes.ts';
@@ -30,6 +31,7 @@ const ROUTE_FACTORIES: ((dependencies: Dependencies) => Route[])[] = [
   createDataExportRoutes,
   createPageRoutes,
   createReportRoutes,
+  createGoogleHealthRoutes,
 ];
 
 export function createRoutes(dependencies: Dependencies): Route[] {

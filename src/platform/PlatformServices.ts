@@ -3,6 +3,7 @@ import type { DataServices } from '../services/session/sessionTypes';
 import type { BackgroundTask } from './backgroundTask/BackgroundTask';
 import type { BarcodeScanner } from './barcodeScanner/BarcodeScanner';
 import type { Pickers } from './datePicker/Pickers';
+import type { HealthSource } from './health/HealthSource';
 import type { Links } from './links/Links';
 import type { Reminders } from './reminders/Reminders';
 import type { Sharing } from './sharing/Sharing';
@@ -11,6 +12,7 @@ import type { Sharing } from './sharing/Sharing';
 export type PlatformServices = DataServices & {
   backgroundTask: BackgroundTask;
   barcodeScanner: BarcodeScanner;
+  healthSource: HealthSource;
   links: Links;
   pickers: Pickers;
   reminders: Reminders;

@@ -2,7 +2,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 // The default of one second is too short for a first render on a busy machine.
-configure({ asyncUtilTimeout: 45_000 });
+configure({ asyncUtilTimeout: 120_000 });
 
 // React Query's five-minute cache timers would keep the Jest process alive.
 timeoutManager.setTimeoutProvider({

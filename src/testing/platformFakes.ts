@@ -6,6 +6,13 @@ const createAsyncMock = () => jest.fn(async () => undefined);
 /** Returns the native capabilities that a simulated phone lacks, as Jest mocks. */
 export function createPlatformFakes(): Omit<PlatformServices, keyof DataServices> {
   return {
+    healthSource: {
+      provider: 'appleHealth',
+      getAvailability: jest.fn(async () => 'available' as const),
+      requestPermission: createAsyncMock(),
+      readActivity: jest.fn(async () => ({ status: 'read' as const, readings: {} })),
+      openSettings: createAsyncMock(),
+    },
     backgroundTask: { register: jest.fn() },
     barcodeScanner: {
       hasPermission: jest.fn(async () => true),

@@ -1,4 +1,5 @@
 import type { Dependencies } from '../dependencies.ts';
+import { createGoogleHealthJobs } from '../modules/googleHealth/googleHealth.jobs.ts';
 import { createPasswordResetJobs } from '../modules/passwordReset/passwordReset.jobs.ts';
 import { createResearchJobs } from '../modules/research/research.jobs.ts';
 import type { Job } from './job.ts';
@@ -8,6 +9,7 @@ const JOB_FACTORIES: ((dependencies: Dependencies) => Job[])[] = [
   createPurgeJobs,
   createPasswordResetJobs,
   createResearchJobs,
+  createGoogleHealthJobs,
 ];
 
 export function createJobs(dependencies: Dependencies): Job[] {

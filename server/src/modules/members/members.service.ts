@@ -5,6 +5,7 @@ import { withTransaction } from '../../db/transaction.ts';
 import { assertOwnerRole } from '../../http/authorize.ts';
 import { HttpError } from '../../http/HttpError.ts';
 import { getUser } from '../account/users.repository.ts';
+import { revokeDeviceLinksOfMember } from '../googleHealth/disconnection.ts';
 import { revokeInvitesOfMember } from '../invites/invites.repository.ts';
 import {
   getProfile,
@@ -18,6 +19,7 @@ import { deleteMembership, listMembers, updateMemberRole } from './members.repos
 
 /** Runs when a member leaves, is removed or deletes their account, and the profile stays. */
 const MEMBER_REMOVAL_STEPS: ((client: PoolClient, member: ProfileMember) => Promise<void>)[] = [
+  revokeDeviceLinksOfMember,
   deleteMembership,
   revokeInvitesOfMember,
 ];

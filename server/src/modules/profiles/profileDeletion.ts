@@ -1,4 +1,5 @@
 import type { PoolClient } from 'pg';
+import { revokeVendorAccess } from '../googleHealth/disconnection.ts';
 import { deleteMemberships } from '../members/members.repository.ts';
 import { deleteInvites } from '../invites/invites.repository.ts';
 import { withdrawOpenConsent } from '../research/consents.repository.ts';
@@ -9,6 +10,7 @@ async function markProfileDeleted(client: PoolClient, profileId: string): Promis
 
 /** What must stop at once. The daily purge removes the remaining rows. */
 const PROFILE_DELETION_STEPS: ((client: PoolClient, profileId: string) => Promise<void>)[] = [
+  revokeVendorAccess,
   markProfileDeleted,
   deleteMemberships,
   deleteInvites,
