@@ -1,7 +1,10 @@
 import type { DateRange } from '../dates/dateTypes.ts';
 import type { DoseEntry } from '../medications/doseEntry.ts';
 import type { IdentifiedMedication } from '../medications/medication.ts';
-import { isMedicationActiveInRange } from '../medications/medicationStatus.ts';
+import {
+  isMedicationActiveInRange,
+  isMedicationActiveOnDate,
+} from '../medications/medicationStatus.ts';
 
 function createInactiveMedication(entry: DoseEntry): IdentifiedMedication {
   return {
@@ -18,17 +21,22 @@ function createInactiveMedication(entry: DoseEntry): IdentifiedMedication {
 }
 
 /**
- * Returns the medications that were active in `range`. They are followed by the deleted or inactive
- * ones that have one of `doseEntries`, which must all be in `range`, as those entries describe them.
+ * Returns the medications that were active in `range`, first those that still were at its end.
+ * Then follow the deleted or inactive ones, as `doseEntries` describe them. Those must be in `range`.
  */
 export function listReportedMedications(
   medications: readonly IdentifiedMedication[],
   doseEntries: readonly DoseEntry[],
   range: DateRange,
 ): IdentifiedMedication[] {
+  const rankByStatus = (medication: IdentifiedMedication) =>
+    isMedicationActiveOnDate(medication, range.to) ? 0 : 1;
   const activeMedications = medications
     .filter((medication) => isMedicationActiveInRange(medication, range))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort(
+      (first, second) =>
+        rankByStatus(first) - rankByStatus(second) || first.name.localeCompare(second.name),
+    );
 
   const lastEntries = new Map(doseEntries.map((entry) => [entry.medicationId, entry]));
   for (const { id } of activeMedications) lastEntries.delete(id);

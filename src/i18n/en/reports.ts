@@ -1,1 +1,62 @@
-export const reports = {};
+export const reports = {
+  title: 'Report',
+  headline: 'For %{name}’s care team',
+  introduction: 'A PDF to print or send before the next visit.',
+  period: {
+    label: 'Period',
+    month: '30 days',
+    quarter: '3 months',
+    custom: 'Custom',
+    from: 'From',
+    to: 'To',
+    reversed: 'The first day can’t be after the last',
+    tooLong: 'A report can cover up to two years',
+  },
+  sections: {
+    intake: {
+      title: 'Daily intake',
+      count: { one: '1 day logged', other: '%{count} days logged' },
+    },
+    labs: { title: 'Labs', count: { one: '1 result', other: '%{count} results' } },
+    medications: {
+      title: 'Medications',
+      count: { one: '1 medication', other: '%{count} medications' },
+    },
+    diagnoses: { title: 'Diagnoses', count: { one: '1 diagnosis', other: '%{count} diagnoses' } },
+    mood: { title: 'Mood and symptoms', count: { one: '1 entry', other: '%{count} entries' } },
+    activity: { title: 'Sleep and activity', count: { one: '1 day', other: '%{count} days' } },
+    foodDiary: {
+      title: 'Food diary',
+      count: { one: '1 entry', other: '%{count} entries, listed one by one' },
+    },
+  },
+  emptySection: 'Nothing in this period',
+  noSections: 'Switch on at least one part.',
+  checkDates: 'Please check the dates.',
+  create: 'Create PDF',
+  steps: {
+    syncing: 'Sending your latest entries…',
+    building: 'Creating the PDF…',
+    downloading: 'Getting it ready to share…',
+  },
+  offline: 'You’re offline. Creating a report needs a connection.',
+  unsent: {
+    title: { one: '1 change is still pending', other: '%{count} changes are still pending' },
+    message: 'What hasn’t been sent from this phone yet will be missing from the report.',
+    confirm: 'Create anyway',
+  },
+  fileName: '%{name} report %{from} to %{to}.pdf',
+  earlier: {
+    title: 'Earlier reports',
+    emptyTitle: 'No reports yet',
+    emptyMessage: 'Reports you create are kept here for everyone on the care team.',
+    loadFailed: 'Earlier reports couldn’t be loaded',
+    made: 'Made %{date} by %{name}',
+    share: 'Share report for %{range}',
+    delete: 'Delete report for %{range}',
+    deleteTitle: 'Delete this report?',
+    deleteMessage:
+      'The report for %{range} is deleted for everyone on the care team. The records in it are kept.',
+    deleted: 'Report deleted',
+  },
+};

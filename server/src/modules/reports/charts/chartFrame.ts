@@ -19,7 +19,7 @@ const MAX_BAR_WIDTH = 18;
 const MIN_DAY_COUNT_FOR_MONTH_TICKS = 100;
 
 /** A heading, a chart and its legend. */
-export const CHART_BLOCK_HEIGHT = 215;
+export const CHART_BLOCK_HEIGHT = 205;
 
 export type ChartFrame = {
   /** The center of the day's slot. */

@@ -3,7 +3,7 @@ import { drawText, measureTextWidth } from '../pdf/text.ts';
 import { COLORS, PAGE } from '../pdf/theme.ts';
 import { PLOT_LEFT } from './chartFrame.ts';
 
-const LEGEND_HEIGHT = 14;
+const LEGEND_HEIGHT = 18;
 const SYMBOL_WIDTH = 14;
 const ITEM_GAP = 12;
 

@@ -11,7 +11,8 @@ import {
 } from '../../../../../domain/nutrition/nutrientTotal.ts';
 import type { Limit, LimitSet } from '../../../../../domain/profiles/limitSet.ts';
 import type { ProfileUnits } from '../../../../../domain/profiles/profile.ts';
-import { formatNumber } from './formatValues.ts';
+import { formatNumber, joinDetails } from './formatValues.ts';
+import { NUTRIENT_NAMES } from './labels.ts';
 
 export const TOTAL_LEGEND =
   '≥ at least: some foods have no value   ·   * includes an estimate   ·   ≤ up to: the label says 0 g   ·   PE protein equivalent, from medical formula';
@@ -89,4 +90,12 @@ export function formatLimits(
     .flatMap((nutrient) => limitSet?.limits[nutrient] ?? [])
     .map((limit) => formatLimit(limit, comparedNutrient, units))
     .join(', ');
+}
+
+export function formatLimitSet(limitSet: LimitSet | null, units: ProfileUnits): string {
+  const limits = (Object.keys(NUTRIENT_NAMES) as TrackedNutrientKey[]).map((nutrient) => {
+    const text = formatLimits(limitSet, nutrient, units);
+    return text && `${NUTRIENT_NAMES[nutrient].full} ${text}`;
+  });
+  return joinDetails(...limits) || 'No limits';
 }

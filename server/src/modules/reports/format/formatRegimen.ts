@@ -1,10 +1,11 @@
 import type { DoseCounts } from '../../../../../domain/medications/doseCounts.ts';
-import type { DoseTiming } from '../../../../../domain/medications/medication.ts';
-import { formatList, formatNumber } from './formatValues.ts';
+import type { DoseTiming, Medication } from '../../../../../domain/medications/medication.ts';
+import type { Regimen } from '../../../../../domain/reports/regimenPeriods.ts';
+import { formatList, formatNumber, joinDetails } from './formatValues.ts';
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
-export function formatTiming(timing: DoseTiming): string {
+function formatTiming(timing: DoseTiming): string {
   switch (timing.kind) {
     case 'asNeeded':
       return 'As needed';
@@ -19,6 +20,10 @@ export function formatTiming(timing: DoseTiming): string {
       return `${formatList(weekdays)} at ${formatList(timing.times)}`;
     }
   }
+}
+
+export function formatRegimen({ dose, timing }: Regimen, { schedule }: Medication): string {
+  return joinDetails(dose, timing ? formatTiming(timing) : schedule);
 }
 
 /** Returns "56 of 60", "56 of 60 + 2 extra", or the count alone when no dose was due. */

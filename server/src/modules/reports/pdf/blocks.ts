@@ -2,7 +2,7 @@ import { reserveHeight, type Pdf } from './document.ts';
 import { drawText, measureTextHeight } from './text.ts';
 import { CONTENT_WIDTH, PAGE, type TextStyleName } from './theme.ts';
 
-const SECTION_GAP = 18;
+const SECTION_GAP = 13;
 const SUBSECTION_GAP = 11;
 const PARAGRAPH_GAP = 4;
 /** A heading, its description, a table header and one row. */

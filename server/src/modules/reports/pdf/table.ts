@@ -1,3 +1,4 @@
+import { drawParagraph } from './blocks.ts';
 import { drawRule, reserveHeight, type Pdf } from './document.ts';
 import { drawRow, measureRowHeight, type ColumnBox, type Row } from './tableRow.ts';
 import type { Alignment } from './text.ts';
@@ -28,8 +29,11 @@ function createHeaderRow(columns: Column[]): Row {
   };
 }
 
-/** Repeats the header on each page. A row is never split, nor a group header left at a page's end. */
-export function drawTable(pdf: Pdf, columns: Column[], rows: Row[]): void {
+/**
+ * Repeats `title`, which the caller has drawn, and the header on each further page. A row is never
+ * split, and a group header stays with its first row.
+ */
+export function drawTable(pdf: Pdf, title: string, columns: Column[], rows: Row[]): void {
   const boxes = layOutColumns(columns);
   const measureRow = (row: Row) => ({ row, height: measureRowHeight(pdf, row, boxes) });
   const header = measureRow(createHeaderRow(columns));
@@ -47,6 +51,7 @@ export function drawTable(pdf: Pdf, columns: Column[], rows: Row[]): void {
     const headerHeight = index === 0 ? header.height : 0;
     const isNewPage = reserveHeight(pdf, headerHeight + height + nextRowHeight);
 
+    if (isNewPage) drawParagraph(pdf, `${title} (continued)`, 'subheading');
     if (isNewPage || index === 0) drawMeasuredRow(header);
     if (row.isGroupHeader) groupHeader = measuredRow;
     else if (isNewPage && groupHeader) drawMeasuredRow(groupHeader);

@@ -3,7 +3,7 @@ import { drawText, measureTextHeight, measureTextWidth, type Alignment } from '.
 import { COLORS, CONTENT_WIDTH, PAGE, type TextStyleName } from './theme.ts';
 
 const CELL_PADDING_X = 4;
-const CELL_PADDING_Y = 3;
+const CELL_PADDING_Y = 2.5;
 const NOTE_WIDTH = CONTENT_WIDTH - 2 * CELL_PADDING_X;
 
 /** `details` are smaller lines below `text`. */

@@ -19,9 +19,9 @@ export const COLORS = {
 /** The fills differ in lightness, so that they stay distinct in grayscale. */
 export const ASSESSMENT_COLORS = {
   over: '#7A4100',
-  belowMinimum: '#4A86B8',
-  within: '#93C572',
-  undetermined: '#D9DEE4',
+  belowMinimum: '#3F7CB0',
+  within: '#82BA5F',
+  undetermined: '#CFD5DC',
   notLogged: '#FFFFFF',
 };
 

@@ -21,17 +21,17 @@ function listCharts({ dailyMetrics }: ReportData): DailyValueChart[] {
   const sleepMinutes = getMetricValues(dailyMetrics, 'sleepMinutes');
   return [
     {
-      title: 'Sleep (hours)',
+      title: 'Sleep',
       points: sleepMinutes.map(({ date, value }) => ({ date, value: value / MINUTES_PER_HOUR })),
       mark: 'bar',
-      axis: { values: [0] },
+      axis: { values: [0], formatTick: (hours) => `${formatNumber(hours)} h` },
       formatValue: formatDuration,
     },
     {
-      title: 'Resting heart rate (bpm)',
+      title: 'Resting heart rate',
       points: getMetricValues(dailyMetrics, 'restingHr'),
       mark: 'line',
-      axis: { values: [] },
+      axis: { values: [], formatTick: (rate) => `${formatNumber(rate)} bpm` },
       formatValue: (rate) => `${formatNumber(rate, 0)} bpm`,
     },
     {

@@ -1,13 +1,14 @@
+import { isDateInRange } from '../../../../../domain/dates/localDate.ts';
 import { calculateUncountedTotal } from '../../../../../domain/diary/dailyTotals.ts';
 import { assessDay } from '../../../../../domain/diary/dayAssessment.ts';
 import type { DaySummary } from '../../../../../domain/diary/daySummary.ts';
 import type { TrackedNutrientKey } from '../../../../../domain/nutrition/nutrients.ts';
 import { getPrimaryNutrient } from '../../../../../domain/profiles/profile.ts';
 import { listPeriods } from '../../../../../domain/reports/periods.ts';
-import { formatTotal, formatUnit } from '../format/formatNutrients.ts';
+import { formatLimitSet, formatTotal, formatUnit } from '../format/formatNutrients.ts';
 import { formatDate, formatDateRange, joinDetails } from '../format/formatValues.ts';
 import { ASSESSMENT_NAMES, DAY_STATUS_NAMES, NUTRIENT_NAMES } from '../format/labels.ts';
-import { drawEmptySection, drawHeading } from '../pdf/blocks.ts';
+import { drawHeading } from '../pdf/blocks.ts';
 import type { Pdf } from '../pdf/document.ts';
 import { drawTable, type Column } from '../pdf/table.ts';
 import type { Row } from '../pdf/tableRow.ts';
@@ -37,14 +38,17 @@ function createDayRow(data: ReportData, day: DaySummary, nutrients: TrackedNutri
       formatDate(day.date, 'weekday'),
       describeDayStatus(day, data.profile.trackedNutrients),
       ...nutrients.map((nutrient) => createDayTotalCell(day, nutrient, units)),
-      uncounted ? formatTotal(uncounted, primaryNutrient, units) : '',
+      uncounted ? formatTotal(uncounted, primaryNutrient, units) : '–',
     ],
   };
 }
 
 /** Consecutive days without entries share a row. */
-function createRows(data: ReportData, nutrients: TrackedNutrientKey[]): Row[] {
-  const { days } = data;
+function createDayRows(
+  data: ReportData,
+  days: DaySummary[],
+  nutrients: TrackedNutrientKey[],
+): Row[] {
   const periods = listPeriods(
     days.map(({ date }) => date),
     (_, index) => days[index],
@@ -53,11 +57,25 @@ function createRows(data: ReportData, nutrients: TrackedNutrientKey[]): Row[] {
   return periods.map(({ value: day, ...period }) => {
     if (day?.entries.length) return createDayRow(data, day, nutrients);
     const text = joinDetails(
-      formatDateRange(period),
+      period.from === period.to ? formatDate(period.from, 'weekday') : formatDateRange(period),
       ASSESSMENT_NAMES.notLogged,
       day?.dayStatus && DAY_STATUS_NAMES[day.dayStatus],
     );
-    return { cells: [{ text, style: 'secondary' }], firstCellSpan: nutrients.length + 2 };
+    return { cells: [{ text, style: 'secondary' }], firstCellSpan: Infinity };
+  });
+}
+
+/** Groups the days under the limits that were in force on them. */
+function createRows(data: ReportData, nutrients: TrackedNutrientKey[]): Row[] {
+  return data.limitPeriods.flatMap((period) => {
+    const text = formatLimitSet(period.value, data.profile.units);
+    const header: Row = {
+      cells: [{ text, style: 'label' }],
+      isGroupHeader: true,
+      firstCellSpan: Infinity,
+    };
+    const days = data.days.filter(({ date }) => isDateInRange(date, period));
+    return [header, ...createDayRows(data, days, nutrients)];
   });
 }
 
@@ -78,19 +96,19 @@ function listColumns({ profile }: ReportData, nutrients: TrackedNutrientKey[]): 
 }
 
 export function drawDailyTotalsSection(pdf: Pdf, data: ReportData): void {
-  if (data.days.every(({ entries }) => entries.length === 0)) {
-    return drawEmptySection(pdf, TITLE, 'No food was logged in this period.');
-  }
+  if (data.days.every(({ entries }) => entries.length === 0)) return;
 
   drawHeading(pdf, {
     title: TITLE,
-    description: 'Counted foods. ▲ marks a total over the limit in force on that day.',
+    keptHeight: 120,
+    description:
+      'Counted foods, under the daily limits that were in force. ▲ marks a total over its limit.',
   });
   const remainingNutrients = listColumnNutrients(data);
   const tableCount = Math.ceil(remainingNutrients.length / MAX_NUTRIENT_COUNT_PER_TABLE);
   const nutrientCount = Math.ceil(remainingNutrients.length / tableCount);
   while (remainingNutrients.length > 0) {
     const nutrients = remainingNutrients.splice(0, nutrientCount);
-    drawTable(pdf, listColumns(data, nutrients), createRows(data, nutrients));
+    drawTable(pdf, TITLE, listColumns(data, nutrients), createRows(data, nutrients));
   }
 }

@@ -6,13 +6,13 @@ import { CHART_BLOCK_HEIGHT, drawChartFrame, type ValueAxis } from '../charts/ch
 import { drawBar, drawDailyLine, drawMarkerRow } from '../charts/chartMarks.ts';
 import { formatCount, formatDate } from '../format/formatValues.ts';
 import { DAY_STATUS_NAMES } from '../format/labels.ts';
-import { drawSubheading } from '../pdf/blocks.ts';
+import { drawParagraph, drawSubheading } from '../pdf/blocks.ts';
 import type { Pdf } from '../pdf/document.ts';
 import { COLORS } from '../pdf/theme.ts';
 import type { ReportData } from '../reportData.ts';
 
 /** These charts have at most one marker row and no legend. */
-export const DAILY_CHART_HEIGHT = CHART_BLOCK_HEIGHT - 50;
+export const DAILY_CHART_HEIGHT = CHART_BLOCK_HEIGHT - 40;
 
 export type DailyValueChart = {
   title: string;
@@ -25,7 +25,7 @@ export type DailyValueChart = {
 
 function describeValues(data: ReportData, { points, formatValue }: DailyValueChart): string {
   const [firstPoint] = points;
-  if (!firstPoint) return 'No data in this period.';
+  if (!firstPoint) return 'no data in this period.';
   if (points.length === 1)
     return `${formatValue(firstPoint.value)} on ${formatDate(firstPoint.date)}.`;
 
@@ -37,11 +37,10 @@ function describeValues(data: ReportData, { points, formatValue }: DailyValueCha
 /** A single value is stated without a chart. */
 export function drawDailyValueChart(pdf: Pdf, data: ReportData, chart: DailyValueChart): void {
   const { title, points, mark, axis } = chart;
-  const hasChart = points.length > 1;
-  const keptHeight = hasChart ? DAILY_CHART_HEIGHT : 30;
-  drawSubheading(pdf, { title, description: describeValues(data, chart), keptHeight });
-  if (!hasChart) return;
+  const description = describeValues(data, chart);
+  if (points.length < 2) return drawParagraph(pdf, `${title}: ${description}`, 'body');
 
+  drawSubheading(pdf, { title, description, keptHeight: DAILY_CHART_HEIGHT });
   const values = [...axis.values, ...points.map(({ value }) => value)];
   const frame = drawChartFrame(pdf, data.range, { ...axis, values });
   if (mark === 'line') drawDailyLine(pdf, frame, points);

@@ -34,7 +34,10 @@ export function drawDayStatusSummary(pdf: Pdf, { days, profile }: ReportData): v
   }
   pdf.y = figureY + FIGURES_HEIGHT + 7;
 
-  const names = profile.trackedNutrients.map((key) => NUTRIENT_NAMES[key].full.toLowerCase());
+  // A protein limit counts either intact or total protein.
+  const names = profile.trackedNutrients.map((key) =>
+    key === 'protein_g' ? 'protein' : NUTRIENT_NAMES[key].full.toLowerCase(),
+  );
   const formatDayCount = (kind: DayStatusKind) =>
     formatCount(days.filter(({ dayStatus }) => dayStatus === kind).length, 'day');
   drawParagraph(

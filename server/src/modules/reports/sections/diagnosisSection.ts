@@ -20,5 +20,5 @@ export function drawDiagnosisSection(pdf: Pdf, { diagnoses }: ReportData): void 
     cells: [{ text: name, style: 'strong' }, diagnosedAt ? formatDate(diagnosedAt) : '–', note],
   }));
   drawHeading(pdf, { title: TITLE });
-  drawTable(pdf, COLUMNS, rows);
+  drawTable(pdf, TITLE, COLUMNS, rows);
 }

@@ -74,7 +74,9 @@ export function drawFoodDiarySection(pdf: Pdf, data: ReportData): void {
   const days = data.days.filter(({ entries }) => entries.length > 0);
   if (days.length === 0) return drawEmptySection(pdf, TITLE, 'The diary is empty in this period.');
 
-  const nutrients = listColumnNutrients(data).slice(0, MAX_NUTRIENT_COUNT);
+  const nutrients = listColumnNutrients(data)
+    .filter((nutrient) => nutrient !== 'total_protein_g')
+    .slice(0, MAX_NUTRIENT_COUNT);
   const columns = nutrients.map((nutrient) => createNutrientColumn(nutrient, data.profile.units));
   drawHeading(pdf, {
     title: TITLE,
@@ -83,5 +85,5 @@ export function drawFoodDiarySection(pdf: Pdf, data: ReportData): void {
     keptHeight: 120,
   });
   const rows = days.flatMap((day) => createDayRows(data, day, nutrients));
-  drawTable(pdf, [...ENTRY_COLUMNS, ...columns], rows);
+  drawTable(pdf, TITLE, [...ENTRY_COLUMNS, ...columns], rows);
 }

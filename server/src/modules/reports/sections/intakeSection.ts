@@ -5,14 +5,13 @@ import { getComparedNutrient } from '../../../../../domain/nutrition/limitStatus
 import type { TrackedNutrientKey } from '../../../../../domain/nutrition/nutrients.ts';
 import { CHART_BLOCK_HEIGHT } from '../charts/chartFrame.ts';
 import { drawIntakeChart } from '../charts/intakeChart.ts';
-import { formatLimits, formatUnit } from '../format/formatNutrients.ts';
+import { formatLimitSet, formatUnit } from '../format/formatNutrients.ts';
 import { formatCount, formatDateRange, joinDetails } from '../format/formatValues.ts';
 import { ASSESSMENT_NAMES, NUTRIENT_NAMES } from '../format/labels.ts';
 import { drawHeading, drawSubheading } from '../pdf/blocks.ts';
 import type { Pdf } from '../pdf/document.ts';
 import { drawTable } from '../pdf/table.ts';
 import type { ReportData } from '../reportData.ts';
-import { listColumnNutrients } from './nutrientColumns.ts';
 
 /** A protein limit can count formula on some days, and the bars follow it. */
 function formatChartTitle(data: ReportData, nutrient: TrackedNutrientKey): string {
@@ -35,16 +34,13 @@ function describeDayCounts({ days }: ReportData, nutrient: TrackedNutrientKey): 
   );
 }
 
-function drawLimitHistory(pdf: Pdf, data: ReportData): void {
-  const rows = data.limitPeriods.map(({ value: limitSet, ...period }) => {
-    const limits = listColumnNutrients(data).map((nutrient) => {
-      const text = formatLimits(limitSet, nutrient, data.profile.units);
-      return text && `${NUTRIENT_NAMES[nutrient].full} ${text}`;
-    });
-    return { cells: [formatDateRange(period), joinDetails(...limits) || 'No limits'] };
-  });
-  drawSubheading(pdf, { title: 'Limit changes', keptHeight: 70 });
-  drawTable(pdf, [{ title: 'In force', width: 138 }, { title: 'Daily limits' }], rows);
+function drawLimitHistory(pdf: Pdf, { limitPeriods, profile }: ReportData): void {
+  const title = 'Limit changes';
+  const rows = limitPeriods.map(({ value: limitSet, ...period }) => ({
+    cells: [formatDateRange(period), formatLimitSet(limitSet, profile.units)],
+  }));
+  drawSubheading(pdf, { title, keptHeight: 70 });
+  drawTable(pdf, title, [{ title: 'In force', width: 138 }, { title: 'Daily limits' }], rows);
 }
 
 export function drawIntakeSection(pdf: Pdf, data: ReportData): void {
@@ -57,7 +53,7 @@ export function drawIntakeSection(pdf: Pdf, data: ReportData): void {
       'Counted foods against the limit in force on each day. A gap is a day with nothing logged or nothing known.',
     keptHeight: CHART_BLOCK_HEIGHT + 40,
   });
-  for (const nutrient of monitoredNutrients) {
+  for (const nutrient of new Set([...monitoredNutrients, 'kcal'] as const)) {
     drawSubheading(pdf, {
       title: formatChartTitle(data, nutrient),
       description: describeDayCounts(data, nutrient),

@@ -16,6 +16,7 @@ import { drawTable, type Column } from '../pdf/table.ts';
 import type { Cell, Row } from '../pdf/tableRow.ts';
 import type { ReportData } from '../reportData.ts';
 
+const TITLE = 'Limits and average intake';
 const GENERAL_NUTRIENTS = ['protein_g', 'protein_equivalent_g', 'total_protein_g', 'kcal'] as const;
 
 const COLUMNS: Column[] = [
@@ -70,9 +71,13 @@ function createRow(data: ReportData, nutrient: TrackedNutrientKey): Row {
 export function drawIntakeSummary(pdf: Pdf, data: ReportData): void {
   const { monitoredNutrients, weight } = data;
   const nutrients = [...monitoredNutrients.filter(isAminoAcid), ...GENERAL_NUTRIENTS];
-  drawHeading(pdf, { title: 'Limits and average intake' });
+  drawHeading(pdf, { title: TITLE });
+  if (data.days.every(({ entries }) => entries.length === 0)) {
+    drawParagraph(pdf, 'No food was logged in this period.');
+  }
   drawTable(
     pdf,
+    TITLE,
     COLUMNS,
     nutrients.map((nutrient) => createRow(data, nutrient)),
   );

@@ -61,12 +61,13 @@ function drawSeries(pdf: Pdf, data: ReportData, series: LabSeries): void {
     note: point.result.note,
   }));
 
+  const title = joinDetails(formatSeriesName(series), unit);
   drawSubheading(pdf, {
-    title: joinDetails(formatSeriesName(series), unit),
+    title,
     keptHeight: hasChart(series) ? CHART_BLOCK_HEIGHT : 80,
   });
   if (hasChart(series)) drawLabChart(pdf, data, series);
-  drawTable(pdf, columns, rows);
+  drawTable(pdf, title, columns, rows);
 }
 
 export function drawLabSection(pdf: Pdf, data: ReportData): void {

@@ -18,9 +18,9 @@ const MAX_ROW_COUNT = 6;
 
 const COLUMNS: Column[] = [
   { title: 'Test' },
-  { title: 'Result', width: 104 },
-  { title: 'Status', width: 70 },
-  { title: 'Target', width: 66 },
+  { title: 'Result', width: 128 },
+  { title: 'Status', width: 68 },
+  { title: 'Target', width: 56 },
   { title: 'Sample date', width: 68 },
   { title: 'Results in range', width: 78, align: 'right' },
 ];
@@ -44,7 +44,7 @@ export function drawLabSummary(pdf: Pdf, { labSeries }: ReportData): void {
   if (labSeries.length === 0) return drawEmptySection(pdf, TITLE, 'No lab results in this period.');
 
   drawHeading(pdf, { title: TITLE, keptHeight: 55 });
-  drawTable(pdf, COLUMNS, labSeries.slice(0, MAX_ROW_COUNT).flatMap(createRows));
+  drawTable(pdf, TITLE, COLUMNS, labSeries.slice(0, MAX_ROW_COUNT).flatMap(createRows));
   const omittedCount = labSeries.length - MAX_ROW_COUNT;
   if (omittedCount > 0) {
     drawParagraph(

@@ -2,7 +2,7 @@ import type { DateRange } from '../../../../../domain/dates/dateTypes.ts';
 import { countDosesInRange } from '../../../../../domain/medications/doseCounts.ts';
 import type { IdentifiedMedication } from '../../../../../domain/medications/medication.ts';
 import { listRegimenPeriods } from '../../../../../domain/reports/regimenPeriods.ts';
-import { formatTiming } from '../format/formatRegimen.ts';
+import { formatRegimen } from '../format/formatRegimen.ts';
 import { formatCount, formatDateRange, formatNumber, joinDetails } from '../format/formatValues.ts';
 import { drawHeading } from '../pdf/blocks.ts';
 import type { Pdf } from '../pdf/document.ts';
@@ -10,16 +10,16 @@ import { drawTable, type Column } from '../pdf/table.ts';
 import type { Row } from '../pdf/tableRow.ts';
 import type { ReportData } from '../reportData.ts';
 
-const COUNT_TITLES = ['Due', 'Given', 'Skipped', 'No record', 'Extra'];
+const TITLE = 'Medication doses';
 
 const COLUMNS: Column[] = [
   { title: 'Medication and dates', width: 130 },
   { title: 'Dose and schedule' },
-  ...COUNT_TITLES.map((title): Column => ({
-    title,
-    width: title.length > 5 ? 48 : 36,
-    align: 'right',
-  })),
+  { title: 'Due', width: 36, align: 'right' },
+  { title: 'Given', width: 36, align: 'right' },
+  { title: 'Skipped', width: 44, align: 'right' },
+  { title: 'No record', width: 50, align: 'right' },
+  { title: 'Extra', width: 36, align: 'right' },
 ];
 
 function createRows({ doseEntries, range }: ReportData, medication: IdentifiedMedication): Row[] {
@@ -43,10 +43,10 @@ function createRows({ doseEntries, range }: ReportData, medication: IdentifiedMe
       medication.note,
     ),
   };
-  const periodRows = periods.map(({ value: { dose, timing }, ...period }) => ({
+  const periodRows = periods.map(({ value: regimen, ...period }) => ({
     cells: [
       formatDateRange(period),
-      joinDetails(dose, timing ? formatTiming(timing) : medication.schedule),
+      formatRegimen(regimen, medication),
       ...(periods.length > 1 ? formatCounts(period) : []),
     ],
   }));
@@ -57,10 +57,10 @@ export function drawMedicationSection(pdf: Pdf, data: ReportData): void {
   if (data.medications.length === 0) return;
 
   drawHeading(pdf, {
-    title: 'Medication doses',
+    title: TITLE,
     description:
       'A dose with no record may have been given, or may be due later today. Extra doses were given as needed or outside the schedule.',
   });
   const rows = data.medications.flatMap((medication) => createRows(data, medication));
-  drawTable(pdf, COLUMNS, rows);
+  drawTable(pdf, TITLE, COLUMNS, rows);
 }

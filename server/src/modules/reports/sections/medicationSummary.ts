@@ -1,8 +1,9 @@
+import type { DateRange } from '../../../../../domain/dates/dateTypes.ts';
 import { countDosesInRange } from '../../../../../domain/medications/doseCounts.ts';
 import type { IdentifiedMedication } from '../../../../../domain/medications/medication.ts';
 import { listRegimenPeriods } from '../../../../../domain/reports/regimenPeriods.ts';
-import { formatGivenDoses, formatTiming } from '../format/formatRegimen.ts';
-import { formatCount, formatDate, joinDetails } from '../format/formatValues.ts';
+import { formatGivenDoses, formatRegimen } from '../format/formatRegimen.ts';
+import { formatCount, formatDate } from '../format/formatValues.ts';
 import { drawEmptySection, drawHeading, drawParagraph } from '../pdf/blocks.ts';
 import type { Pdf } from '../pdf/document.ts';
 import { drawTable, type Column } from '../pdf/table.ts';
@@ -13,27 +14,29 @@ const TITLE = 'Medications';
 const MAX_ROW_COUNT = 6;
 
 const COLUMNS: Column[] = [
-  { title: 'Medication', width: 138 },
-  { title: 'Latest dose', width: 104 },
-  { title: 'Schedule' },
-  { title: 'Doses given', width: 92, align: 'right' },
+  { title: 'Medication', width: 104 },
+  { title: 'Latest dose and schedule' },
+  { title: 'Status', width: 122 },
+  { title: 'Marked as given', width: 84, align: 'right' },
 ];
 
-function createRow({ doseEntries, range }: ReportData, medication: IdentifiedMedication): Row {
-  const latest = listRegimenPeriods(medication, range).at(-1);
-  const givenDoses = formatGivenDoses(countDosesInRange(medication, doseEntries, range));
-  if (!latest) {
-    const schedule = { text: 'Stopped or deleted', style: 'secondary' } as const;
-    return { cells: [medication.name, medication.dose, schedule, givenDoses] };
-  }
+function describeStatus(range: DateRange, latest: DateRange, periodCount: number): string {
+  if (latest.to < range.to) return `Stopped after ${formatDate(latest.to)}`;
+  if (periodCount > 1) return `Changed ${formatDate(latest.from)}`;
+  return latest.from > range.from ? `Started ${formatDate(latest.from)}` : 'Active throughout';
+}
 
-  const { dose, timing } = latest.value;
-  const period = joinDetails(
-    latest.from > range.from && `from ${formatDate(latest.from)}`,
-    latest.to < range.to && `stopped, last day ${formatDate(latest.to)}`,
-  );
-  const schedule = { text: timing ? formatTiming(timing) : medication.schedule, details: [period] };
-  return { cells: [{ text: medication.name, style: 'strong' }, dose, schedule, givenDoses] };
+function createRow({ doseEntries, range }: ReportData, medication: IdentifiedMedication): Row {
+  const periods = listRegimenPeriods(medication, range);
+  const latest = periods.at(-1);
+  return {
+    cells: [
+      { text: medication.name, style: latest?.to === range.to ? 'strong' : 'body' },
+      latest ? formatRegimen(latest.value, medication) : medication.dose,
+      latest ? describeStatus(range, latest, periods.length) : 'Stopped or deleted',
+      formatGivenDoses(countDosesInRange(medication, doseEntries, range)),
+    ],
+  };
 }
 
 export function drawMedicationSummary(pdf: Pdf, data: ReportData): void {
@@ -44,7 +47,7 @@ export function drawMedicationSummary(pdf: Pdf, data: ReportData): void {
 
   drawHeading(pdf, { title: TITLE, keptHeight: 55 });
   const rows = medications.slice(0, MAX_ROW_COUNT).map((medication) => createRow(data, medication));
-  drawTable(pdf, COLUMNS, rows);
+  drawTable(pdf, TITLE, COLUMNS, rows);
   const omittedCount = medications.length - MAX_ROW_COUNT;
   if (omittedCount > 0) {
     const count = formatCount(omittedCount, 'more medication');

@@ -81,7 +81,7 @@ export function drawMoodSection(pdf: Pdf, data: ReportData): void {
   }));
   if (symptomRows.length > 0) {
     drawSubheading(pdf, { title: 'Symptoms', keptHeight: 60 });
-    drawTable(pdf, SYMPTOM_COLUMNS, symptomRows);
+    drawTable(pdf, TITLE, SYMPTOM_COLUMNS, symptomRows);
   }
 
   const entryRows = moodEntries
@@ -90,6 +90,6 @@ export function drawMoodSection(pdf: Pdf, data: ReportData): void {
     .map((entry) => createEntryRow(data, entry));
   if (entryRows.length > 0) {
     drawSubheading(pdf, { title: 'Entries with symptoms or notes', keptHeight: 70 });
-    drawTable(pdf, ENTRY_COLUMNS, entryRows);
+    drawTable(pdf, TITLE, ENTRY_COLUMNS, entryRows);
   }
 }

@@ -1,0 +1,42 @@
+import type { Route } from '@playwright/test';
+import { chooseDate, clickCreate, logPendingMood, openReports } from '../reports/reportsPage.ts';
+import { expect, test } from '../support/test.ts';
+import { captureScreen } from './support/captureScreen.ts';
+
+test('reports with history', async ({ demo, openPhone }) => {
+  const { page, goOffline } = await openPhone({ user: demo.owner, profile: demo.profiles.PKU });
+  await openReports(page);
+  await expect(page.getByText(/days logged/).filter({ visible: true })).toBeVisible();
+  await expect(page.getByText(/^Made .* by you$/)).toBeVisible();
+  await captureScreen(page, 'reports-history', { isFullHeight: true });
+
+  await goOffline();
+  await expect(page.getByText('Needs connection')).toBeVisible();
+  await captureScreen(page, 'reports-offline', { isFullHeight: true });
+});
+
+test('reports without records', async ({ user, profile, openPhone }) => {
+  const { page } = await openPhone({ user, profile });
+  await logPendingMood(page);
+  await openReports(page);
+  await expect(page.getByText('No reports yet')).toBeVisible();
+  await captureScreen(page, 'reports-empty', { isFullHeight: true });
+
+  await clickCreate(page);
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'reports-pending');
+
+  const heldRequest = new Promise<Route>((resolve) => page.route('**/reports/*', resolve));
+  await page.getByRole('button', { name: 'Create anyway' }).click();
+  await expect(page.getByText('Creating the PDF…')).toBeVisible();
+  await captureScreen(page, 'reports-progress');
+
+  await (await heldRequest).abort();
+  await expect(page.getByText('No connection')).toBeVisible();
+  await captureScreen(page, 'reports-error');
+
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await chooseDate(page, 'From', '2020-03-01');
+  await expect(page.getByText('A report can cover up to two years')).toBeVisible();
+  await captureScreen(page, 'reports-custom-range-error');
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { ListCard } from '../../components/ListCard';
+import { SkeletonCard } from '../../components/SkeletonCard';
+import { translate } from '../../i18n/translate';
+import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { describeError } from '../shared/describeError';
+import { ReportRow } from './ReportRow';
+import type { Reports } from './useReports';
+
+export function EarlierReports({ reports }: { reports: Reports }): ReactElement {
+  const { isOnline } = useSyncStatus();
+  const { data, error, refetch } = reports.query;
+
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="neutral"
+        title={translate('common.needsConnection')}
+      />
+    );
+  }
+  if (error) {
+    const title = translate('reports.earlier.loadFailed');
+    return <ErrorState title={title} message={describeError(error)} onRetry={() => refetch()} />;
+  }
+  if (!data) return <SkeletonCard rowCount={2} />;
+  if (data.length === 0) {
+    return (
+      <EmptyState
+        icon="document-text-outline"
+        title={translate('reports.earlier.emptyTitle')}
+        message={translate('reports.earlier.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <ListCard>
+      {data.map((report) => (
+        <ReportRow key={report.id} report={report} reports={reports} />
+      ))}
+    </ListCard>
+  );
+}

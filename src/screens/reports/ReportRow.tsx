@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { toLocalDate } from '../../../domain/dates/localDate.ts';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/layout/Row';
+import { ListRow } from '../../components/ListRow';
+import { requestConfirmation } from '../../components/overlays/confirmationStore';
+import { showToast } from '../../components/overlays/toastStore';
+import { formatDate, formatDateRange } from '../../i18n/formatDate';
+import { translate } from '../../i18n/translate';
+import { showErrorToast } from '../shared/describeError';
+import { useMemberName } from '../shared/useMemberName';
+import type { Report, Reports } from './useReports';
+
+type ReportRowProps = { report: Report; reports: Reports };
+
+export function ReportRow({ report, reports }: ReportRowProps): ReactElement {
+  const getMemberName = useMemberName();
+  const [isDownloading, setIsDownloading] = useState(false);
+  const range = formatDateRange(report);
+  const origin = translate('reports.earlier.made', {
+    date: formatDate(toLocalDate(new Date(report.createdAt))),
+    name: getMemberName(report.authorUserId),
+  });
+
+  async function shareReport(): Promise<void> {
+    setIsDownloading(true);
+    await reports.shareReport(report).catch(showErrorToast);
+    setIsDownloading(false);
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: translate('reports.earlier.deleteTitle'),
+      message: translate('reports.earlier.deleteMessage', { range }),
+      confirmLabel: translate('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await reports
+      .deleteReport(report)
+      .then(() => showToast({ message: translate('reports.earlier.deleted') }), showErrorToast);
+  }
+
+  return (
+    <ListRow
+      icon="document-text-outline"
+      tone="neutral"
+      title={range}
+      subtitle={isDownloading ? translate('reports.steps.downloading') : origin}
+      action={
+        <Row gap="xxs">
+          <IconButton
+            icon="share-outline"
+            variant="plain"
+            color="accent"
+            label={translate('reports.earlier.share', { range })}
+            onPress={shareReport}
+          />
+          <IconButton
+            icon="trash-outline"
+            variant="plain"
+            color="secondaryText"
+            label={translate('reports.earlier.delete', { range })}
+            onPress={confirmDeletion}
+          />
+        </Row>
+      }
+    />
+  );
+}
