@@ -1,0 +1,71 @@
+import { putRecord } from '../../dev/node/api/records.ts';
+import {
+  connectFitbit,
+  connectHealthStore,
+  getDeviceCard,
+  openDevices,
+  sendGrantRequest,
+} from '../devices/devicesPage.ts';
+import { expect, test } from '../support/test.ts';
+import { captureScreen } from './support/captureScreen.ts';
+
+async function captureWhenVisible(page, text, screenName) {
+  await expect(page.getByText(text).first()).toBeVisible();
+  await captureScreen(page, screenName, { isFullHeight: true });
+}
+
+test('devices: connecting', async ({ user, profile, openPhone }) => {
+  const { page } = await openPhone({ user, profile });
+  await openDevices(page);
+  await captureWhenVisible(page, 'Connect Fitbit', 'devices-empty');
+
+  await page.getByRole('button', { name: 'Connect Apple Health' }).click();
+  await page.getByRole('radio', { name: 'It’s Maya’s' }).click();
+  await captureScreen(page, 'devices-ownership');
+  await page.getByRole('button', { name: 'Continue' }).click();
+
+  await connectFitbit(page, profile.id);
+  await expect(getDeviceCard(page, 'Fitbit')).toContainText('Last synced');
+  await expect(page.getByText('pending')).toHaveCount(0);
+  await captureWhenVisible(page, 'Latest readings', 'devices-connected');
+});
+
+test('devices: problems', async ({ user, profile, backend, openPhone }) => {
+  const { page, setDevSwitch } = await openPhone({ user, profile });
+  const syncProvider = (name) => page.getByRole('button', { name: `Sync now: ${name}` }).click();
+  await setDevSwitch('Health store has no data', true);
+  await openDevices(page);
+  await connectHealthStore(page);
+  await connectFitbit(page, profile.id, { toggledCheckboxes: ['Sleep', 'Health metrics'] });
+  await expect(page.getByText('No recent resting heart rate or sleep data')).toBeVisible();
+  await captureWhenVisible(page, 'No data received', 'devices-no-data-and-partial');
+
+  await setDevSwitch('Health permission denied', true);
+  await sendGrantRequest(backend, 'DELETE', profile.id);
+  await syncProvider('Apple Health');
+  await syncProvider('Fitbit');
+  await expect(page.getByText('Permission is off')).toBeVisible();
+  await captureWhenVisible(page, 'Access has ended', 'devices-revoked');
+});
+
+test('devices: unavailable', async ({ user, profile, openPhone }) => {
+  await putRecord(user, profile.id, 'device-links', {
+    kind: 'healthStore',
+    provider: 'appleHealth',
+    status: 'connected',
+    lastSyncAt: new Date().toISOString(),
+    missingMetrics: [],
+  });
+  const { page, setDevSwitch, goOffline } = await openPhone({ user, profile });
+  await setDevSwitch('Health store is Health Connect', true);
+  await setDevSwitch('Health store needs an update', true);
+  await openDevices(page);
+  await captureWhenVisible(page, 'needs to be installed or updated', 'devices-update-required');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await setDevSwitch('Health store unavailable', true);
+  await goOffline();
+  await openDevices(page);
+  await expect(page.getByText('isn’t available on this phone')).toBeVisible();
+  await captureWhenVisible(page, 'Needs connection', 'devices-unavailable-offline');
+});

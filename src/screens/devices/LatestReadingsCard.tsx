@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { FIRST_IMPORT_DAY_COUNT } from '../../../domain/activity/activityImport.ts';
+import {
+  getMetricValues,
+  selectDailyMetrics,
+} from '../../../domain/activity/selectDailyMetrics.ts';
+import { addDays } from '../../../domain/dates/localDate.ts';
+import { AppText } from '../../components/AppText';
+import { EmptyState } from '../../components/EmptyState';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { SectionLabel } from '../../components/SectionLabel';
+import { formatRelativeDate } from '../../i18n/formatDate';
+import { translate } from '../../i18n/translate';
+import { useCurrentProfile } from '../../services/data/useCurrentProfile';
+import { useRecords } from '../../services/data/useRecords';
+import { useToday } from '../../services/diary/useToday';
+import { QueryView } from '../shared/QueryView';
+import { formatMetricValue } from '../trends/trendMetrics';
+
+const METRIC_ROWS = [
+  { metric: 'sleepMinutes', icon: 'moon-outline', tone: 'violet' },
+  { metric: 'restingHr', icon: 'pulse-outline', tone: 'blue' },
+  { metric: 'steps', icon: 'footsteps-outline', tone: 'teal' },
+] as const;
+
+export function LatestReadingsCard(): ReactElement {
+  const { name } = useCurrentProfile();
+  const from = addDays(useToday(), -FIRST_IMPORT_DAY_COUNT);
+  const query = useRecords('daily-activities', { from });
+
+  return (
+    <QueryView query={query}>
+      {(activities) =>
+        activities.length === 0 ? (
+          <EmptyState
+            icon="watch-outline"
+            tone="teal"
+            title={translate('devices.intro.title')}
+            message={translate('devices.intro.message', { name })}
+          />
+        ) : (
+          <>
+            <SectionLabel label={translate('devices.latest.title')} />
+            <ListCard>
+              {METRIC_ROWS.map(({ metric, ...iconProps }) => {
+                const latest = getMetricValues(selectDailyMetrics(activities), metric).at(-1);
+                return (
+                  <ListRow
+                    key={metric}
+                    {...iconProps}
+                    title={translate(`trends.metrics.${metric}`)}
+                    subtitle={
+                      latest ? formatRelativeDate(latest.date) : translate('devices.latest.noValue')
+                    }
+                    trailing={
+                      latest && (
+                        <AppText variant="header">
+                          {formatMetricValue(metric, latest.value)}
+                        </AppText>
+                      )
+                    }
+                  />
+                );
+              })}
+            </ListCard>
+          </>
+        )
+      }
+    </QueryView>
+  );
+}
