@@ -1,0 +1,45 @@
+import { states } from 'zipcodes';
+import { toCityKey } from './localityKeys.ts';
+
+/** `adminCode` is the GeoNames code of the state, province or nation. */
+export type CityRegion = { country: string; adminCode: string };
+
+const COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region' });
+const COUNTRY_ALIASES: Record<string, string[]> = { US: ['USA'], GB: ['UK', 'Great Britain'] };
+
+const DIVISION_NAMES: Record<string, string[]> = {
+  'CA.01': ['AB', 'Alberta'],
+  'CA.02': ['BC', 'British Columbia'],
+  'CA.03': ['MB', 'Manitoba'],
+  'CA.04': ['NB', 'New Brunswick'],
+  'CA.05': ['NL', 'Newfoundland'],
+  'CA.07': ['NS', 'Nova Scotia'],
+  'CA.08': ['ON', 'Ontario'],
+  'CA.09': ['PE', 'Prince Edward Island'],
+  'CA.10': ['QC', 'Quebec'],
+  'CA.11': ['SK', 'Saskatchewan'],
+  'GB.ENG': ['England'],
+  'GB.NIR': ['Northern Ireland'],
+  'GB.SCT': ['Scotland'],
+  'GB.WLS': ['Wales'],
+};
+
+function listDivisionNames({ country, adminCode }: CityRegion): string[] {
+  if (country === 'US') return [adminCode, states.abbr[adminCode] ?? adminCode];
+  return DIVISION_NAMES[`${country}.${adminCode}`] ?? [];
+}
+
+/** Returns "MA" for a US state, and the name of any other country. */
+export function formatRegion({ country, adminCode }: CityRegion): string {
+  return country === 'US' ? adminCode : (COUNTRY_NAMES.of(country) ?? country);
+}
+
+/** True when `text` names the division of `region`, its country, or both in that order. */
+export function matchesRegion(region: CityRegion, text: string): boolean {
+  const { country } = region;
+  const countryNames = [country, COUNTRY_NAMES.of(country), ...(COUNTRY_ALIASES[country] ?? [])];
+  const key = toCityKey(text);
+  return ['', ...listDivisionNames(region)].some((divisionName) =>
+    ['', ...countryNames].some((countryName) => toCityKey(`${divisionName}${countryName}`) === key),
+  );
+}

@@ -1,0 +1,20 @@
+import type { Dependencies } from '../../dependencies.ts';
+import { defineRoute, type Route } from '../../http/defineRoute.ts';
+import { placeListSchema, placeQuerySchema } from './places.schemas.ts';
+import { searchPlaces } from './places.service.ts';
+
+export function createPlaceRoutes({ pool }: Dependencies): Route[] {
+  return [
+    defineRoute(
+      {
+        method: 'get',
+        path: '/places',
+        summary: 'List the stores and restaurants near a position, city or postcode',
+        access: 'user',
+        query: placeQuerySchema,
+        response: placeListSchema,
+      },
+      ({ query }) => searchPlaces(pool, query),
+    ),
+  ];
+}
