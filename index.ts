@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { expoBackgroundTask } from './src/platform/backgroundTask/expoBackgroundTask';
 import { systemHealthSource } from './src/platform/health/systemHealthSource';
+import { expoLocation } from './src/platform/location/expoLocation';
+import { googleMaps } from './src/platform/map/googleMaps';
 import { readApiUrl } from './src/platform/readApiUrl';
 import { cameraBarcodeScanner } from './src/platform/barcodeScanner/cameraBarcodeScanner';
 import { createNetInfoConnectivity } from './src/platform/connectivity/createNetInfoConnectivity';
@@ -24,6 +26,8 @@ registerApp({
   fetch: (url, init) => fetch(url, init),
   healthSource: systemHealthSource,
   links: systemLinks,
+  location: expoLocation,
+  maps: googleMaps,
   pickers: systemPickers,
   reminders: createNotifeeReminders(),
   secureStore: expoSecureStore,

@@ -13,6 +13,8 @@ import { healthSourceStandIn } from './standIns/healthSourceStandIn';
 import { localStorageSecureStore } from './standIns/localStorageSecureStore';
 import { createRemindersStandIn } from './standIns/remindersStandIn';
 import { simulatedBarcodeScanner } from './standIns/simulatedBarcodeScanner';
+import { simulatedLocation } from './standIns/simulatedLocation';
+import { simulatedMaps } from './standIns/simulatedMaps';
 
 const apiUrlParameter = new URLSearchParams(location.search).get('apiUrl');
 
@@ -28,6 +30,8 @@ registerApp({
   fetch: fetchInBrowser,
   healthSource: healthSourceStandIn,
   links: browserLinks,
+  location: simulatedLocation,
+  maps: simulatedMaps,
   pickers: browserPickers,
   reminders: createRemindersStandIn(),
   secureStore: localStorageSecureStore,

@@ -10,7 +10,9 @@ import { createInviteRoutes } from './modules/invites/invites.routes.ts';
 import { createMemberRoutes } from './modules/members/members.routes.ts';
 import { createPageRoutes } from './modules/pages/pages.routes.ts';
 import { createPasswordResetRoutes } from './modules/passwordReset/passwordReset.routes.ts';
+import { createPlaceRoutes } from './modules/places/places.routes.ts';
 import { createProfileRoutes } from './modules/profiles/profiles.routes.ts';
+import { createRecipeRoutes } from './modules/recipes/recipes.routes.ts';
 import { createRecordRoutes } from './modules/records/records.routes.ts';
 import { createReportRoutes } from './modules/reports/reports.routes.ts';
 import { createResearchRoutes } from './modules/research/research.routes.ts';
@@ -32,6 +34,8 @@ const ROUTE_FACTORIES: ((dependencies: Dependencies) => Route[])[] = [
   createPageRoutes,
   createReportRoutes,
   createGoogleHealthRoutes,
+  createPlaceRoutes,
+  createRecipeRoutes,
 ];
 
 export function createRoutes(dependencies: Dependencies): Route[] {

@@ -5,6 +5,8 @@ import type { BarcodeScanner } from './barcodeScanner/BarcodeScanner';
 import type { Pickers } from './datePicker/Pickers';
 import type { HealthSource } from './health/HealthSource';
 import type { Links } from './links/Links';
+import type { DeviceLocation } from './location/DeviceLocation';
+import type { Maps } from './map/Maps';
 import type { Reminders } from './reminders/Reminders';
 import type { Sharing } from './sharing/Sharing';
 
@@ -14,6 +16,8 @@ export type PlatformServices = DataServices & {
   barcodeScanner: BarcodeScanner;
   healthSource: HealthSource;
   links: Links;
+  location: DeviceLocation;
+  maps: Maps;
   pickers: Pickers;
   reminders: Reminders;
   sharing: Sharing;

@@ -6,6 +6,16 @@ const createAsyncMock = () => jest.fn(async () => undefined);
 /** Returns the native capabilities that a simulated phone lacks, as Jest mocks. */
 export function createPlatformFakes(): Omit<PlatformServices, keyof DataServices> {
   return {
+    maps: {
+      isAvailable: () => true,
+      PinMap: jest.fn(() => null),
+      getDirectionsUrl: ({ lat, lng }) => `geo:${lat},${lng}`,
+    },
+    location: {
+      getPermission: jest.fn(async () => 'denied' as const),
+      requestPermission: jest.fn(async () => 'denied' as const),
+      getCoordinates: jest.fn(async () => ({ lat: 42.358, lng: -71.06 })),
+    },
     healthSource: {
       provider: 'appleHealth',
       getAvailability: jest.fn(async () => 'available' as const),

@@ -61,6 +61,14 @@ const productionConfigSchema = configSchema.extend({ SMTP_URL: smtpUrlSchema });
 
 export type Config = z.output<typeof configSchema>;
 
+function checkRecipePartner(config: Config): Config {
+  if (Boolean(config.RECIPE_PARTNER_NAME) === Boolean(config.RECIPE_PARTNER_FEED_URL))
+    return config;
+  throw new OperatorError(
+    'Invalid configuration. Set both RECIPE_PARTNER_NAME and RECIPE_PARTNER_FEED_URL, or neither',
+  );
+}
+
 /** Treats an empty variable as unset. Throws an `OperatorError` that names each invalid one. */
 export function loadConfig(environment: Record<string, string | undefined>): Config {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
@@ -70,7 +78,7 @@ export function loadConfig(environment: Record<string, string | undefined>): Con
     { ...defaults, ...variables },
     { error: (issue) => (issue.input === undefined ? 'is required in production' : undefined) },
   );
-  if (result.success) return result.data;
+  if (result.success) return checkRecipePartner(result.data);
 
   const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
   throw new OperatorError(`Invalid configuration. ${problems.join('; ')}`);
