@@ -17,7 +17,7 @@ type NutrientIssueCode =
   | 'zeroWithProtein'
   | 'zeroWithAspartame';
 
-export type NutrientIssue = { nutrient: StoredNutrientKey; code: NutrientIssueCode };
+type NutrientIssue = { nutrient: StoredNutrientKey; code: NutrientIssueCode };
 
 type LabelValues = Pick<CustomFood, 'per100g' | 'labelBasis' | 'servingG' | 'hasAspartame'>;
 

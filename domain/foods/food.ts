@@ -43,7 +43,7 @@ export type Serving = { label: string; grams: number };
 /** The label of a serving that its source does not name. */
 export const DEFAULT_SERVING_LABEL = 'serving';
 
-export type NutrientEstimate = {
+type NutrientEstimate = {
   /** mg per g of protein. Null when no single factor applies, as in a recipe. */
   factor: number | null;
   /** True when the source label rounds protein down to 0 g, so the amount reads "up to". */

@@ -33,6 +33,9 @@ function createActionCounter(page: Page) {
     async typeDigits(field: Locator, digits: string) {
       actionCount += digits.length;
       await expect(field).toBeFocused();
+      // The field selects its proposed amount just after it gains focus.
+      await expect(field).toHaveJSProperty('selectionStart', 0);
+      await expect(field).toHaveJSProperty('selectionEnd', (await field.inputValue()).length);
       await page.keyboard.type(digits);
     },
   };

@@ -139,7 +139,7 @@ export const logging = {
     torchOff: 'Turn light off',
     field: 'Or type the barcode',
     lookUp: 'Look up',
-    invalid: 'Check the digits. A barcode has 8, 12 or 13, and these don’t add up.',
+    invalid: 'Check the digits against the package. A barcode has 8, 12 or 13 of them.',
     deniedTitle: 'Camera access is off',
     deniedMessage: 'Allow the camera to scan barcodes, or type the digits below.',
     failedTitle: 'The camera didn’t start',

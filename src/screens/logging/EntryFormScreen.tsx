@@ -36,30 +36,33 @@ type EntryFormScreenProps = {
   source: EntrySource;
   timing: EntryTimingInput;
   isDirty: boolean;
-  /** Resolves to null, after showing the field's error, when the input is invalid. */
-  submitContent: () => Promise<EntryContent | null>;
+  /** Null while the input is invalid. */
+  content: EntryContent | null;
+  /** Called on each attempt to save, before the entry is written. */
+  onSubmit: () => unknown;
   children: ReactNode;
 };
 
 /** The page of every entry form: it saves, deletes, and decides where to go afterwards. */
 export function EntryFormScreen(props: EntryFormScreenProps): ReactElement {
-  const { source, timing } = props;
+  const { source, timing, content } = props;
   const navigation = useNavigation<NativeStackNavigationProp<StackParams>>();
   const profile = useCurrentProfile();
   const { saveRecord } = useRecordWriter();
   const { logEntry, logEntryWithUndo } = useEntryLogger();
   const deleteEntries = useDeleteEntries();
   const { leaveScreen } = useUnsavedChangesGuard(props.isDirty || timing.isDirty);
-  const [hasFieldErrors, setHasFieldErrors] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const editedEntry = getEditedEntry(source);
+  const hasFieldErrors = isSubmitted && (content === null || timing.error !== undefined);
 
   async function submitEntry(saveEntry: (entry: FoodEntry) => Promise<void>): Promise<void> {
     // The screen stays mounted during its exit transition, where a second tap could still land.
     if (!navigation.isFocused()) return;
+    setIsSubmitted(true);
+    await props.onSubmit();
     const entryTiming = timing.resolveTiming();
-    const content = entryTiming && (await props.submitContent());
-    setHasFieldErrors(content === null);
-    if (entryTiming && content) await saveEntry({ ...content, ...entryTiming });
+    if (content && entryTiming) await saveEntry({ ...content, ...entryTiming });
   }
 
   async function saveAndLeave(entry: FoodEntry): Promise<void> {

@@ -47,6 +47,6 @@ export function NutrientGrid({ nutrients, source }: NutrientGridProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: 0, rowGap: SPACING.sm },
+  grid: { columnGap: 0, rowGap: SPACING.sm },
   cell: { paddingRight: SPACING.xxs },
 });

@@ -9,7 +9,7 @@ import { ApiError } from '../../api/ApiError';
 import type { ApiClient } from '../../api/apiTypes';
 import { unwrapResponse } from '../../api/unwrapResponse';
 
-export type BarcodeLookup =
+type BarcodeLookup =
   | { status: 'found'; food: FoodSnapshot }
   | { status: 'unknown' }
   /** The server could not be asked, so the code may or may not be in the catalog. */

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { createPortionContent, type EntryContent } from '../../../../domain/foods/createEntry.ts';
+import { createPortionContent } from '../../../../domain/foods/createEntry.ts';
 import type { ProfileFood } from '../../../../domain/foods/foodLibrary.ts';
 import { getDefaultPortion } from '../../../../domain/foods/measures.ts';
 import { AppText } from '../../../components/AppText';
@@ -45,9 +45,9 @@ export function PortionForm({ source, profileFood, children }: PortionFormProps)
   const isCountingChanged = isCounted !== profileFood.isCounted;
   const content = input.portion && createPortionContent(food, input.portion, isCounted);
 
-  async function submitContent(): Promise<EntryContent | null> {
-    if (input.submitPortion() && isCountingChanged) await updatePreference({ isCounted });
-    return content;
+  async function submitPortion(): Promise<void> {
+    const isValid = input.submitPortion() !== null && timing.error === undefined;
+    if (isValid && isCountingChanged) await updatePreference({ isCounted });
   }
 
   return (
@@ -64,7 +64,8 @@ export function PortionForm({ source, profileFood, children }: PortionFormProps)
       source={source}
       timing={timing}
       isDirty={input.isDirty || estimateChoice.isDirty || isCountingChanged}
-      submitContent={submitContent}
+      content={content}
+      onSubmit={submitPortion}
     >
       <FoodHeading food={food} />
       <AspartameWarning food={food} />

@@ -13,7 +13,7 @@ import { readNumberField } from '../../../components/forms/fieldSchemas';
 import { translate } from '../../../i18n/translate';
 import { formatPortion } from '../formatPortion';
 
-export type PortionReading = { portion: Portion; error?: never } | { portion: null; error: string };
+type PortionReading = { portion: Portion; error?: never } | { portion: null; error: string };
 
 export function readPortion(text: string, measure: Measure, details: FoodDetails): PortionReading {
   const { value, error = translate('logging.portion.amountMissing') } = readNumberField(text);

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import type { EntryContent } from '../../../../domain/foods/createEntry.ts';
 import { MAX_FOOD_NAME_LENGTH } from '../../../../domain/foods/food.ts';
 import { Card } from '../../../components/Card';
 import { TextField } from '../../../components/forms/TextField';
@@ -23,18 +22,14 @@ export function QuickAddForm({ source }: { source: EntrySource }): ReactElement 
   const [isSubmitted, setIsSubmitted] = useState(false);
   const draftEntry = input.content && { ...input.content, ...timing.value };
 
-  async function submitContent(): Promise<EntryContent | null> {
-    setIsSubmitted(true);
-    return input.content;
-  }
-
   return (
     <EntryFormScreen
       title={translate('logging.quickAdd.title')}
       source={source}
       timing={timing}
       isDirty={input.isDirty}
-      submitContent={submitContent}
+      content={input.content}
+      onSubmit={() => setIsSubmitted(true)}
     >
       <QuickAddAmountCard
         input={input}
