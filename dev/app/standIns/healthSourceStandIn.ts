@@ -2,7 +2,7 @@ import type { ActivityMetric } from '../../../domain/activity/dailyActivity.ts';
 import { listDates } from '../../../domain/dates/localDate.ts';
 import { showToast } from '../../../src/components/overlays/toastStore';
 import type { HealthSource } from '../../../src/platform/health/HealthSource';
-import { getSampleActivity } from '../../node/doubles/googleHealth/sampleActivity.ts';
+import { getSampleActivity } from '../sampleActivity/sampleActivity.ts';
 import { defineDevSwitch } from '../devPanel/devControls';
 
 const isAndroid = defineDevSwitch('Health store is Health Connect');

@@ -1,6 +1,9 @@
 import type { LocalDate } from '../../../../domain/dates/dateTypes.ts';
 import { addDays, listDates, toLocalDate } from '../../../../domain/dates/localDate.ts';
-import { getSampleActivity, type SampleActivity } from './sampleActivity.ts';
+import {
+  getSampleActivity,
+  type SampleActivity,
+} from '../../../app/sampleActivity/sampleActivity.ts';
 
 const HISTORY_DAY_COUNT = 100;
 

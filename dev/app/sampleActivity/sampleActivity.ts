@@ -1,6 +1,6 @@
-import type { ActivityMetric } from '../../../../domain/activity/dailyActivity.ts';
-import type { LocalDate } from '../../../../domain/dates/dateTypes.ts';
-import { countDaysBetween } from '../../../../domain/dates/localDate.ts';
+import type { ActivityMetric } from '../../../domain/activity/dailyActivity.ts';
+import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
+import { countDaysBetween } from '../../../domain/dates/localDate.ts';
 
 export type SampleActivity = Record<ActivityMetric, number>;
 
