@@ -14,6 +14,9 @@ type AppTextProps = TextProps & {
 
 const MUTED_VARIANTS: readonly TextVariant[] = ['lead', 'secondary', 'caption', 'cardLabel'];
 
+// Both systems scale large type less than body text, which keeps long words on one line.
+const LARGE_FONT_SIZE = 20;
+
 export function AppText({
   variant = 'body',
   color = MUTED_VARIANTS.includes(variant) ? 'secondaryText' : 'text',
@@ -24,7 +27,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={TYPOGRAPHY[variant].fontSize >= LARGE_FONT_SIZE ? 1.5 : 2}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },

@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 import type { PressHandler } from './usePressHandler';
 
 type BannerProps = {
@@ -29,6 +30,7 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactElement {
   const colors = useColors();
+  useAnnouncement(tone === 'error' ? message : undefined);
   const toneStyle = {
     backgroundColor: getTintColor(colors, tone, 0.1),
     borderColor: getTintColor(colors, tone, 0.35),

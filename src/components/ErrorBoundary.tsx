@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { translate } from '../i18n/translate';
 import { EmptyState } from './EmptyState';
@@ -12,6 +13,11 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  // An error in the first screen would otherwise leave the splash screen over the recovery screen.
+  override componentDidCatch(): void {
+    hideSplashScreen();
   }
 
   override render(): ReactNode {

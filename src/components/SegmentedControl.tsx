@@ -27,43 +27,46 @@ export function SegmentedControl<Value extends string | number>({
   const pairStyle = options.length === 2 && styles.half;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.target, pairStyle]}
-          >
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText
-                variant="secondaryStrong"
-                color={isSelected ? 'buttonText' : 'secondaryText'}
-                align="center"
-              >
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+      {/* Yoga resolves a percentage minWidth against the row's parent, so the row has no padding. */}
+      <View style={styles.row}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.target, pairStyle]}
+            >
+              <View style={[styles.segment, isSelected && styles.selected]}>
+                <AppText
+                  variant="secondaryStrong"
+                  color={isSelected ? 'buttonText' : 'secondaryText'}
+                  align="center"
+                >
+                  {option.label}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     paddingHorizontal: SPACING.xxs,
     borderRadius: SPACING.xl,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   target: {
+    justifyContent: 'center',
     flexGrow: 1,
     maxWidth: '100%',
     minWidth: SIZE.touchTarget,
@@ -72,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   half: { minWidth: '49%' },
   segment: {
-    flexGrow: 1,
+    minHeight: SIZE.touchTarget - 2 * SPACING.xxs,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
     borderRadius: SPACING.lg,

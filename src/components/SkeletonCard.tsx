@@ -11,7 +11,12 @@ import { Row } from './layout/Row';
 export function SkeletonCard({ rowCount = 3 }: { rowCount?: number }): ReactElement {
   const styles = useStyles();
   return (
-    <Card role="progressbar" aria-label={translate('common.loading')} style={styles.card}>
+    <Card
+      accessible
+      role="progressbar"
+      aria-label={translate('common.loading')}
+      style={styles.card}
+    >
       {Array.from({ length: rowCount }, (_, index) => (
         <Row key={index} gap="sm">
           <View style={styles.box} />

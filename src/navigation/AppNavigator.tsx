@@ -15,6 +15,9 @@ type AppNavigatorProps = { isSignedIn: boolean; profileId: string | null };
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 the back swipe starts anywhere by default, which would cancel a drag along a chart.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function selectScreens({ isSignedIn, profileId }: AppNavigatorProps): object {
   if (!isSignedIn) return SIGNED_OUT_SCREENS;
   return profileId === null ? ACCOUNT_SCREENS : { ...PROFILE_SCREENS, ...ACCOUNT_SCREENS };
@@ -42,7 +45,7 @@ export function AppNavigator(props: AppNavigatorProps): ReactElement {
       documentTitle={{ enabled: false }}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {screens.map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -1,10 +1,16 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AppNavigator } from '../navigation/AppNavigator';
+import { usePlatformServices } from '../platform/PlatformServices';
 import { useActiveProfile } from '../services/data/useActiveProfile';
 
 // A request fails at once when offline, so that its screen can say so and offer a retry.
-const QUERY_OPTIONS = { networkMode: 'always', retry: false, staleTime: 60_000 } as const;
+const QUERY_OPTIONS = {
+  networkMode: 'always',
+  retry: false,
+  staleTime: 60_000,
+  refetchOnReconnect: true,
+} as const;
 
 /** Mounted once per account, so that no cached response outlives a sign-out. */
 export function SignedInApp(): ReactElement {
@@ -12,6 +18,13 @@ export function SignedInApp(): ReactElement {
     () => new QueryClient({ defaultOptions: { queries: QUERY_OPTIONS } }),
   );
   const profileId = useActiveProfile()?.id ?? null;
+  const { connectivity } = usePlatformServices();
+
+  // By default TanStack Query listens to a browser's online events, which a phone never sends.
+  useEffect(
+    () => connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline)),
+    [connectivity],
+  );
 
   return (
     <QueryClientProvider client={queryClient}>

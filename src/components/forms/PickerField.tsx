@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { translate } from '../../i18n/translate';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -28,13 +28,20 @@ export function PickerField({
 }: PickerFieldProps): ReactElement {
   const styles = useInputStyles();
   const text = valueText ?? placeholder;
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Field {...fieldProps}>
       <Row gap="xxs">
         <View style={{ flex: 1 }}>
           <Touchable
-            onPress={onPress}
+            onPress={openPicker}
             aria-label={`${fieldProps.label}: ${text}`}
+            accessibilityHint={fieldProps.error}
             style={[styles.box, Boolean(fieldProps.error) && styles.invalid]}
           >
             <AppText

@@ -41,6 +41,7 @@ export function TextField({
         {icon && <Icon name={icon} color="secondaryText" />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? suffix}
           maxFontSizeMultiplier={2}
           keyboardAppearance={themeName}
           placeholderTextColor={colors.secondaryText}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, useColors } from '../../design/theme';
 import { SPACING } from '../../design/tokens';
 import { usePressHandler } from '../usePressHandler';
+import { FixedContent } from './FixedContent';
 
 type ScreenLayoutProps = {
   header?: ReactNode;
@@ -42,6 +43,8 @@ export function ScreenLayout({
           tabIndex={0}
           bottomOffset={footerHeight + SPACING.xxl}
           keyboardShouldPersistTaps="handled"
+          // The iOS number pad has no key that closes it.
+          keyboardDismissMode="interactive"
           contentContainerStyle={[styles.content, { paddingBottom: contentInset + SPACING.xl }]}
           refreshControl={
             onRefresh && (
@@ -56,9 +59,12 @@ export function ScreenLayout({
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={[styles.content, styles.fixedContent, { paddingBottom: contentInset }]}>
+        <FixedContent
+          bottomInset={bottomInset}
+          style={[styles.content, { paddingBottom: contentInset }]}
+        >
           {children}
-        </View>
+        </FixedContent>
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
@@ -78,7 +84,6 @@ const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   header: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm, gap: SPACING.sm },
   content: { flexGrow: 1, paddingHorizontal: SPACING.md, gap: SPACING.sm },
-  fixedContent: { flex: 1 },
   footer: {
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,

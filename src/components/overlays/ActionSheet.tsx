@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
@@ -24,6 +25,8 @@ type ActionSheetProps = {
 
 /** A menu that closes before it runs the chosen action. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Sheet {...sheetProps}>
       <ListCard>

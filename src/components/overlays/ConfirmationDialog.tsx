@@ -5,6 +5,7 @@ import { translate } from '../../i18n/translate';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { useAnnouncement } from '../useAnnouncement';
 import { Backdrop } from './Backdrop';
 import { answerConfirmation, type ConfirmationOptions } from './confirmationStore';
 
@@ -21,6 +22,8 @@ export function ConfirmationDialog({
   cancelLabel = translate('common.cancel'),
   isDestructive = false,
 }: ConfirmationOptions): ReactElement {
+  useAnnouncement(title);
+
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', cancelConfirmation);
@@ -30,7 +33,13 @@ export function ConfirmationDialog({
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <Backdrop onPress={cancelConfirmation} />
-      <Card role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+      <Card
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={cancelConfirmation}
+        style={styles.dialog}
+      >
         <ScrollView contentContainerStyle={styles.content}>
           <AppText variant="title" role="heading" aria-level={2}>
             {title}

@@ -9,7 +9,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const confirmation = useConfirmationStore((state) => state.confirmation);
   return (
     <Column fill>
-      <Column fill aria-hidden={confirmation !== null}>
+      {/* Were this view flattened, toggling aria-hidden would reparent the native navigator. */}
+      <Column fill collapsable={false} aria-hidden={confirmation !== null}>
         {children}
         <ToastHost />
       </Column>

@@ -37,18 +37,24 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
       <Backdrop onPress={onClose} />
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { marginTop: insets.top + SPACING.xl }]}
       >
         <Animated.View
           entering={FadeInDown.duration(180)}
+          onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }]}
         >
           <Row style={styles.gutter}>
             <Column fill>
-              <AppText variant="title" role="heading" aria-level={2}>
+              <AppText variant="title" role="heading" aria-level={2} maxFontSizeMultiplier={1.4}>
                 {title}
               </AppText>
-              {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+              {subtitle ? (
+                <AppText variant="secondary" maxFontSizeMultiplier={1.4}>
+                  {subtitle}
+                </AppText>
+              ) : null}
             </Column>
             <IconButton icon="close" label={translate('common.close')} onPress={onClose} />
           </Row>

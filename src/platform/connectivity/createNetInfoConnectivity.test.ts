@@ -14,6 +14,14 @@ it("checks reachability against the app's own server", () => {
   );
 });
 
+it('counts an error response as a connection', async () => {
+  createNetInfoConnectivity('https://api.invalid');
+
+  const [{ reachabilityTest }] = jest.mocked(NetInfo.configure).mock.lastCall;
+
+  expect(await reachabilityTest({ ok: false, status: 502 })).toBe(true);
+});
+
 it.each([
   [true, true, true],
   [true, null, true],

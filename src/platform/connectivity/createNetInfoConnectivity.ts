@@ -6,7 +6,8 @@ export function createNetInfoConnectivity(apiUrl: string): Connectivity {
   // The default reachability check would contact a third party.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async (response) => response.ok,
+    // Any response proves a connection: a failing server must not be reported as being offline.
+    reachabilityTest: async () => true,
   });
 
   return {

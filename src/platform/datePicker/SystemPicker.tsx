@@ -37,7 +37,10 @@ function AndroidPicker(props: SystemPickerProps): null {
   );
 
   // Opens once: reopening on a later render would reset the selection in the dialog.
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
 
   return null;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { LocalDate, LocalTime } from '../../../domain/dates/dateTypes.ts';
 import { toInstant, toLocalDate, toLocalTime } from '../../../domain/dates/localDate.ts';
-import type { DatePickerProps, PickerProps, Pickers } from './Pickers';
+import type { DateBounds, DatePickerProps, PickerProps, Pickers } from './Pickers';
 import { SystemPicker } from './SystemPicker';
 
 // A day without a daylight-saving change in any time zone, so that every time of day exists.
@@ -11,13 +11,19 @@ function createDate(date: LocalDate, time: LocalTime): Date {
   return new Date(toInstant(date, time));
 }
 
+/** The iOS control shows a bound in place of a value beyond it, but reports no change. */
+function clampDate(date: LocalDate, { minimumDate, maximumDate }: DateBounds): LocalDate {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  return maximumDate && date > maximumDate ? maximumDate : date;
+}
+
 function DatePicker(props: DatePickerProps): ReactElement {
   const { title, value, minimumDate, maximumDate, isBirthDate, onSelect, onClose } = props;
   return (
     <SystemPicker
       mode="date"
       title={title}
-      initialValue={createDate(value ?? toLocalDate(new Date()), '12:00')}
+      initialValue={createDate(clampDate(value ?? toLocalDate(new Date()), props), '12:00')}
       minimumDate={minimumDate ? createDate(minimumDate, '00:00') : undefined}
       maximumDate={maximumDate ? createDate(maximumDate, '23:59') : undefined}
       prefersSpinner={isBirthDate}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FormTextField, type FormBinding } from '../../components/forms/FormTextField';
-import { TYPOGRAPHY } from '../../design/tokens';
+import { FONT_FAMILY, TYPOGRAPHY } from '../../design/tokens';
 
 /** Takes an invite code or a password reset code. */
 export function FormCodeField<Values extends FieldValues, Output>(
@@ -22,5 +22,11 @@ export function FormCodeField<Values extends FieldValues, Output>(
 }
 
 const styles = StyleSheet.create({
-  code: { ...TYPOGRAPHY.largeNumber, letterSpacing: 4, textAlign: 'center' },
+  // No lineHeight: in a single-line iOS input it shifts the text off center.
+  code: {
+    fontFamily: FONT_FAMILY.bold,
+    fontSize: TYPOGRAPHY.largeNumber.fontSize,
+    letterSpacing: 4,
+    textAlign: 'center',
+  },
 });

@@ -12,6 +12,8 @@ export function FormEmailField<Values extends FieldValues, Output>(
       label={translate('auth.email')}
       inputMode="email"
       autoComplete="email"
+      // iOS saves and fills a password only beside a username field.
+      textContentType="username"
       autoCapitalize="none"
       autoCorrect={false}
       {...fieldProps}

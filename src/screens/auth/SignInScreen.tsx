@@ -54,6 +54,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
           control={control}
           name="email"
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => setFocus('password')}
         />
         <Column>

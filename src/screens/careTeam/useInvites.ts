@@ -21,7 +21,6 @@ export function useInvites(profileId: string, memberCount: number): Invites {
     queryFn: async () =>
       (await unwrapResponse(api.GET('/profiles/{profileId}/invites', { params }))).items,
     staleTime: 0,
-    refetchOnReconnect: true,
   });
 
   async function createInvite(role: InviteRole): Promise<void> {
