@@ -5,15 +5,17 @@ import { run as startWorker } from 'graphile-worker';
 import { OperatorError } from './cli/OperatorError.ts';
 import type { Dependencies } from './dependencies.ts';
 import { createApp } from './http/createApp.ts';
+import type { Route } from './http/defineRoute.ts';
 import { createWorkerOptions } from './jobs/workerOptions.ts';
+import { createRoutes } from './routes.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 // Longer than the 60 s idle timeout of common proxies, so that the proxy closes first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-async function startHttpServer(dependencies: Dependencies): Promise<Server> {
+async function startHttpServer(dependencies: Dependencies, routes: Route[]): Promise<Server> {
   const { HOST, PORT } = dependencies.config;
-  const server = createApp(dependencies).listen(PORT, HOST);
+  const server = createApp(dependencies, routes).listen(PORT, HOST);
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot listen on HOST ${HOST}, PORT ${PORT}: ${error.code}`);
@@ -30,6 +32,13 @@ async function stopHttpServer(server: Server): Promise<void> {
   clearTimeout(forceTimer);
 }
 
+/** A failure is only logged, because the route's first request fills the cache too. */
+async function warmUpRoutes({ logger }: Dependencies, routes: Route[]): Promise<void> {
+  await Promise.all(routes.map((route) => route.warmUp?.())).catch((error: unknown) =>
+    logger.warn({ err: error }, 'Route warm-up failed'),
+  );
+}
+
 function waitForTerminationSignal(): Promise<void> {
   return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 }
@@ -39,11 +48,12 @@ export async function serveUntilSignal(dependencies: Dependencies): Promise<void
   const terminationSignal = waitForTerminationSignal();
   const worker = await startWorker(createWorkerOptions(dependencies));
   try {
-    const server = await startHttpServer(dependencies);
+    const routes = createRoutes(dependencies);
+    const server = await startHttpServer(dependencies, routes);
     const { port } = server.address() as AddressInfo;
     dependencies.logger.info({ port }, 'Server is listening');
 
-    await terminationSignal;
+    await Promise.all([warmUpRoutes(dependencies, routes), terminationSignal]);
     dependencies.logger.info('Server is shutting down');
     await stopHttpServer(server);
   } finally {

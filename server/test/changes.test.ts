@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { COLLECTION_NAMES } from '../src/modules/records/collections.ts';
 import { rotateSyncEpoch } from '../src/modules/sync/epoch.repository.ts';
 import { changesPageSchema } from '../src/modules/sync/sync.schemas.ts';
 import { addMember, createProfile, type TestProfile } from './support/profiles.ts';
@@ -83,6 +84,15 @@ it('misses no record that is written while it pulls', async () => {
   await writers;
 
   expect(pulledIds.sort()).toEqual(writtenIds.sort());
+});
+
+it.each(COLLECTION_NAMES)('returns a record of %s as its write did', async (collection) => {
+  const profile = await createProfile(owner);
+  const { id, body: record } = await createRecord(profile, collection);
+
+  const { items } = await pull(profile);
+
+  expect(items).toEqual([{ collection, id, version: record.version, record }]);
 });
 
 it('starts over once after the epoch changes', async () => {

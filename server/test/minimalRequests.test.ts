@@ -61,6 +61,15 @@ it('keeps one record per natural key, whichever ids the requests name', async ()
   expect((await owner.api.get(path)).body.items).toMatchObject([{ id: body.id, steps: 9000 }]);
 });
 
+it("stores a custom food's UPC as 14 digits", async () => {
+  const path = `${(await createProfile(owner)).path}/custom-foods/${randomUUID()}`;
+  const fields = { ...MINIMAL_RECORDS['custom-foods'], barcode: '042563008123' };
+
+  const response = await owner.api.put(path).send(fields);
+
+  expect(response.body.barcode).toBe('00042563008123');
+});
+
 it('names the required fields when the body is absent', async () => {
   const response = await owner.api.delete('/account').expect(400);
 

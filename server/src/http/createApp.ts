@@ -8,6 +8,7 @@ import { createRequestLogger } from '../logging/requestLogger.ts';
 import { createRoutes } from '../routes.ts';
 import { authorizeRequest } from './authorize.ts';
 import { createBodyParser } from './bodyParser.ts';
+import type { Route } from './defineRoute.ts';
 import { sendErrorResponse } from './errorHandler.ts';
 import { HttpError } from './HttpError.ts';
 import { createInstanceRateLimiter } from './rateLimits.ts';
@@ -40,7 +41,10 @@ function createRequestLimiter(config: Config): RequestHandler {
   };
 }
 
-export function createApp(dependencies: Dependencies): Express {
+export function createApp(
+  dependencies: Dependencies,
+  routes: Route[] = createRoutes(dependencies),
+): Express {
   const { config, logger, pool } = dependencies;
   const app = express();
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
@@ -50,7 +54,7 @@ export function createApp(dependencies: Dependencies): Express {
   if (config.NODE_ENV !== 'production') app.use(createDevelopmentCors());
   app.use(createRequestLimiter(config), compression({ threshold: COMPRESSION_THRESHOLD_BYTES }));
 
-  for (const route of createRoutes(dependencies)) {
+  for (const route of routes) {
     const bodyParsers = route.body ? [createBodyParser(route.bodyType)] : [];
     app[route.method](route.path, ...bodyParsers, async (request, response) => {
       response.set('Cache-Control', 'no-store');

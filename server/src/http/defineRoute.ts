@@ -20,8 +20,9 @@ export type BodyType = 'application/json' | 'application/x-www-form-urlencoded';
 /** A schema for a JSON body, a content type for a file, or null for 204 No Content. */
 type ResponseDeclaration = z.ZodType | { contentType: string } | null;
 
+/** For a schema, a `Buffer` holds JSON that is already serialized. */
 type HandlerResult<Declaration> = Declaration extends z.ZodType
-  ? z.output<Declaration>
+  ? z.output<Declaration> | Buffer
   : Declaration extends null
     ? void
     : FileResult;
@@ -43,6 +44,8 @@ type RouteDeclaration<Level, Params, Query, Headers, Body, Declaration> = {
   response: Declaration;
   /** Defaults to 200, or to 204 when `response` is null. */
   status?: number;
+  /** Fills a cache once the server listens, so that the first request does not wait for it. */
+  warmUp?: () => Promise<unknown>;
 };
 
 type RouteInput<Level extends Access, Params, Query, Headers, Body> = {
@@ -88,6 +91,8 @@ function sendResult(response: Response, declaration: ResponseDeclaration, result
     if (location) response.location(location);
     if (fileName) response.attachment(fileName);
     response.type(declaration.contentType).send(content);
+  } else if (Buffer.isBuffer(result)) {
+    response.type('json').send(result);
   } else {
     response.json(result);
   }

@@ -3,8 +3,8 @@ import type { CatalogFood } from '../../../../domain/foods/food.ts';
 import { createNutrientAmounts } from '../../../../domain/foods/nutrientAmounts.ts';
 import { NUTRIENT_KEYS, type NutrientKey } from '../../../../domain/nutrition/nutrients.ts';
 import type { Queryable } from '../../db/pool.ts';
+import { readCursor } from '../../db/readCursor.ts';
 import { withTransaction } from '../../db/transaction.ts';
-import { readCursor } from './readCursor.ts';
 import type { SearchableFood } from './search/searchIndex.ts';
 
 export type FoodRow = Pick<

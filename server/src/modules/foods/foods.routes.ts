@@ -22,6 +22,7 @@ export function createFoodRoutes({ pool }: Dependencies): Route[] {
         access: 'user',
         query: searchQuerySchema,
         response: foodListSchema,
+        warmUp: () => searchFoods({ query: 'apple', limit: 1 }),
       },
       async ({ query: { q, nutrient, limit } }) => ({
         items: await searchFoods({ query: q, nutrient, limit }),

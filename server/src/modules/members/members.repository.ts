@@ -1,5 +1,6 @@
 import type { PoolClient } from 'pg';
 import type { MemberRole } from '../../../../domain/profiles/profile.ts';
+import { formatInstantSql } from '../../db/formatInstantSql.ts';
 import type { Queryable } from '../../db/pool.ts';
 import type { ProfileMember } from '../profiles/profileAccess.ts';
 import type { Member } from './members.schemas.ts';
@@ -8,7 +9,7 @@ import type { Member } from './members.schemas.ts';
 export const MEMBERS_SUBQUERY = `(
   SELECT coalesce(json_agg(json_build_object(
     'userId', user_id, 'name', display_name, 'role', role,
-    'addedAt', to_char(added_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    'addedAt', ${formatInstantSql('added_at')}
   ) ORDER BY role <> 'owner', added_at), '[]')
   FROM memberships JOIN users ON users.id = user_id WHERE profile_id = $1)`;
 

@@ -1,3 +1,4 @@
+import { formatInstantSql } from '../../db/formatInstantSql.ts';
 import { COLLECTIONS, mapCollections } from './collections.ts';
 
 function toSnakeCase(name: string): string {
@@ -6,10 +7,17 @@ function toSnakeCase(name: string): string {
 
 /** SQL identifiers. They derive from the schemas, never from a request. */
 export const COLLECTION_TABLES = mapCollections((collection) => {
-  const { schema, dateField } = COLLECTIONS[collection];
+  const { schema, dateField, instantFields = [] } = COLLECTIONS[collection];
+  const columns = Object.keys(schema.shape).map((field) => ({ field, column: toSnakeCase(field) }));
+  const selectedFields = columns.map(({ field, column }) => {
+    const isInstant = instantFields.some((name) => name === field);
+    return `${isInstant ? formatInstantSql(column) : column} AS "${field}"`;
+  });
   return {
     table: toSnakeCase(collection),
-    columns: Object.keys(schema.shape).map((field) => ({ field, column: toSnakeCase(field) })),
+    columns,
+    /** Selects the fields as the API states them, in rows and in JSON alike. */
+    selectList: selectedFields.join(', '),
     dateColumn: dateField && toSnakeCase(dateField),
   };
 });
@@ -18,4 +26,5 @@ export const COLLECTION_TABLES = mapCollections((collection) => {
 export const METADATA_COLUMNS = `
   record_versions.id, record_versions.profile_id AS "profileId", version,
   author_user_id AS "authorUserId", updated_by_user_id AS "updatedByUserId",
-  created_at AS "createdAt", updated_at AS "updatedAt"`;
+  ${formatInstantSql('created_at')} AS "createdAt",
+  ${formatInstantSql('updated_at')} AS "updatedAt"`;

@@ -21,12 +21,19 @@ type Collection<Fields> = {
   schema: z.ZodType<Fields> & { shape: z.ZodRawShape };
   /** The field that holds the record's calendar day, if it has one. */
   dateField?: keyof Fields & string;
+  /** The fields whose columns are `timestamptz`. */
+  instantFields?: (keyof Fields & string)[];
 };
 
 /** A collection's table has its name in snake case, and one column per field of its schema. */
 export const COLLECTIONS: { [Name in CollectionName]: Collection<CollectionFields[Name]> } = {
   'limit-sets': { typeName: 'LimitSet', schema: limitSetSchema, dateField: 'effectiveFrom' },
-  'food-entries': { typeName: 'FoodEntry', schema: foodEntrySchema, dateField: 'localDate' },
+  'food-entries': {
+    typeName: 'FoodEntry',
+    schema: foodEntrySchema,
+    dateField: 'localDate',
+    instantFields: ['loggedAt'],
+  },
   'custom-foods': { typeName: 'CustomFood', schema: customFoodSchema },
   'custom-recipes': { typeName: 'CustomRecipe', schema: customRecipeSchema },
   'food-preferences': { typeName: 'FoodPreference', schema: foodPreferenceSchema },
@@ -36,12 +43,22 @@ export const COLLECTIONS: { [Name in CollectionName]: Collection<CollectionField
     typeName: 'MoodSymptomEntry',
     schema: moodSymptomEntrySchema,
     dateField: 'localDate',
+    instantFields: ['at'],
   },
   medications: { typeName: 'Medication', schema: medicationSchema },
-  'dose-entries': { typeName: 'DoseEntry', schema: doseEntrySchema, dateField: 'localDate' },
+  'dose-entries': {
+    typeName: 'DoseEntry',
+    schema: doseEntrySchema,
+    dateField: 'localDate',
+    instantFields: ['at'],
+  },
   'lab-results': { typeName: 'LabResult', schema: labResultSchema, dateField: 'takenAt' },
   diagnoses: { typeName: 'Diagnosis', schema: diagnosisSchema },
-  'device-links': { typeName: 'DeviceLink', schema: deviceLinkSchema },
+  'device-links': {
+    typeName: 'DeviceLink',
+    schema: deviceLinkSchema,
+    instantFields: ['lastSyncAt'],
+  },
   'daily-activities': { typeName: 'DailyActivity', schema: dailyActivitySchema, dateField: 'date' },
 };
 

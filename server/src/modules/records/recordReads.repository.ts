@@ -1,7 +1,7 @@
 import type { DateRange } from '../../../../domain/dates/dateTypes.ts';
 import type { CollectionName, SyncedRecord } from '../../../../domain/records/collections.ts';
 import type { Queryable } from '../../db/pool.ts';
-import { mapCollections } from './collections.ts';
+import { readCursor } from '../../db/readCursor.ts';
 import { COLLECTION_TABLES, METADATA_COLUMNS } from './collectionTables.ts';
 
 export type RecordKey<Name extends CollectionName = CollectionName> = {
@@ -14,9 +14,9 @@ export type Tombstone = { id: string; version: number; deleted: true };
 
 /** The subquery's LIMIT makes it an index lookup, also when table statistics are stale. */
 function buildSelectStatement(collection: CollectionName, condition = 'true'): string {
-  const { table, columns } = COLLECTION_TABLES[collection];
+  const { table, selectList } = COLLECTION_TABLES[collection];
   return `
-    SELECT ${columns.map(({ field, column }) => `${column} AS "${field}"`).join(', ')}, metadata.*
+    SELECT ${selectList}, metadata.*
     FROM ${table} AS fields, LATERAL (
       SELECT ${METADATA_COLUMNS} FROM record_versions
       WHERE profile_id = fields.profile_id AND collection = '${collection}' AND id = fields.id
@@ -25,21 +25,16 @@ function buildSelectStatement(collection: CollectionName, condition = 'true'): s
     WHERE fields.profile_id = $1 AND ${condition}`;
 }
 
-const FIND_BY_IDS_STATEMENTS = mapCollections((collection) =>
-  buildSelectStatement(collection, 'fields.id = ANY($2)'),
-);
-
 export async function findRecordsByIds<Name extends CollectionName>(
   database: Queryable,
   profileId: string,
   collection: Name,
   ids: string[],
 ): Promise<SyncedRecord<Name>[]> {
-  const { rows } = await database.query<SyncedRecord<Name>>({
-    name: `findRecordsByIds:${collection}`,
-    text: FIND_BY_IDS_STATEMENTS[collection],
-    values: [profileId, ids],
-  });
+  const { rows } = await database.query<SyncedRecord<Name>>(
+    buildSelectStatement(collection, 'fields.id = ANY($2)'),
+    [profileId, ids],
+  );
   return rows;
 }
 
@@ -58,6 +53,21 @@ export async function listRecordPage<Name extends CollectionName>(
   return rows;
 }
 
+function buildDateOrderClause(collection: CollectionName): string {
+  const { dateColumn } = COLLECTION_TABLES[collection];
+  return dateColumn ? `ORDER BY ${dateColumn}, "createdAt"` : 'ORDER BY "createdAt"';
+}
+
+/** Yields every record in batches, oldest first. Needs an open transaction. */
+export function streamRecords<Name extends CollectionName>(
+  transaction: Queryable,
+  profileId: string,
+  collection: Name,
+): AsyncGenerator<SyncedRecord<Name>[]> {
+  const query = `${buildSelectStatement(collection)} ${buildDateOrderClause(collection)}`;
+  return readCursor(transaction, query, [profileId]);
+}
+
 /** Returns every record, oldest first. `range` applies if the collection has a `dateField`. */
 export async function listRecords<Name extends CollectionName>(
   database: Queryable,
@@ -68,9 +78,8 @@ export async function listRecords<Name extends CollectionName>(
   const { dateColumn } = COLLECTION_TABLES[collection];
   const dateBounds = dateColumn && range ? [range.from, range.to] : [];
   const condition = dateBounds.length > 0 ? `${dateColumn} BETWEEN $2 AND $3` : undefined;
-  const order = dateColumn ? `${dateColumn}, "createdAt"` : '"createdAt"';
   const { rows } = await database.query<SyncedRecord<Name>>(
-    `${buildSelectStatement(collection, condition)} ORDER BY ${order}`,
+    `${buildSelectStatement(collection, condition)} ${buildDateOrderClause(collection)}`,
     [profileId, ...dateBounds],
   );
   return rows;

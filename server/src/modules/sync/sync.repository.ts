@@ -1,20 +1,14 @@
-import type { CollectionName } from '../../../../domain/records/collections.ts';
 import type { Queryable } from '../../db/pool.ts';
 import { createNonMemberError, type MemberCaller } from '../../http/authorize.ts';
 import { MEMBERS_SUBQUERY } from '../members/members.repository.ts';
 import { PROFILE_COLUMNS, PROFILE_SOURCE } from '../profiles/profiles.repository.ts';
 import type { Profile } from '../profiles/profiles.schemas.ts';
+import { COLLECTION_NAMES } from '../records/collections.ts';
+import { COLLECTION_TABLES, METADATA_COLUMNS } from '../records/collectionTables.ts';
 import type { ChangesPage } from './sync.schemas.ts';
 
 type SyncState = Profile &
   Pick<ChangesPage, 'members' | 'authors'> & { epoch: string; changeCounter: number };
-
-export type RecordVersion = {
-  collection: CollectionName;
-  id: string;
-  version: number;
-  isDeleted: boolean;
-};
 
 const SYNC_STATE_STATEMENT = `
   SELECT ${PROFILE_COLUMNS},
@@ -40,15 +34,32 @@ export async function getSyncState(
   return rows[0];
 }
 
-export async function listRecordVersions(
+// Only the branch of a row's own collection runs. A tombstone has no row there, and gives null.
+const RECORD_BRANCHES = COLLECTION_NAMES.map((collection) => {
+  const { table, selectList } = COLLECTION_TABLES[collection];
+  return `WHEN '${collection}' THEN (
+    SELECT row_to_json(record) FROM (
+      SELECT ${selectList}, ${METADATA_COLUMNS} FROM ${table} AS fields
+      WHERE fields.profile_id = $1 AND fields.id = record_versions.id
+    ) AS record)`;
+});
+
+const LIST_CHANGES_STATEMENT = `
+  SELECT version, row_to_json(change)::text AS json FROM (
+    SELECT collection, id, version, CASE collection ${RECORD_BRANCHES.join(' ')} END AS record
+    FROM record_versions
+    WHERE profile_id = $1 AND version > $2 AND version <= $3 ORDER BY version LIMIT $4
+  ) AS change ORDER BY version`;
+
+/** Returns each `Change` as JSON text, which a response can hold without parsing it. */
+export async function listSerializedChanges(
   database: Queryable,
   profileId: string,
   page: { afterVersion: number; lastVersion: number; limit: number },
-): Promise<RecordVersion[]> {
-  const { rows } = await database.query<RecordVersion>({
-    name: 'listRecordVersions',
-    text: `SELECT collection, id, version, is_deleted AS "isDeleted" FROM record_versions
-           WHERE profile_id = $1 AND version > $2 AND version <= $3 ORDER BY version LIMIT $4`,
+): Promise<{ version: number; json: string }[]> {
+  const { rows } = await database.query<{ version: number; json: string }>({
+    name: 'listSerializedChanges',
+    text: LIST_CHANGES_STATEMENT,
     values: [profileId, page.afterVersion, page.lastVersion, page.limit],
   });
   return rows;

@@ -26,7 +26,7 @@ export const changesQuerySchema = z.object({
   limit: pageSizeSchema,
 });
 
-export type Change = {
+type Change = {
   collection: CollectionName;
   id: string;
   version: number;

@@ -1,5 +1,5 @@
 import { OperatorError } from '../../../cli/OperatorError.ts';
-import { readCursor } from '../readCursor.ts';
+import { readCursor } from '../../../db/readCursor.ts';
 import { splitIntoBatches } from './batches.ts';
 import { readCsvRows } from './csvRows.ts';
 import type { ReaderContext } from './sourceFood.ts';

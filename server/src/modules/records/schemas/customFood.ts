@@ -1,11 +1,15 @@
 import { z } from 'zod';
+import { normalizeBarcode } from '../../../../../domain/foods/barcode.ts';
 import { LABEL_BASES, type CustomFood } from '../../../../../domain/foods/customFood.ts';
 import { findNutrientIssues } from '../../../../../domain/foods/customFoodIssues.ts';
 import { BASE_UNITS, FOOD_GROUPS, MAX_FOOD_NAME_LENGTH } from '../../../../../domain/foods/food.ts';
 import { createNameSchema } from '../../../http/fieldSchemas.ts';
 import { foodTextSchema, nutrientAmountsSchema, portionGramsSchema } from './foodFields.ts';
 
-const barcodeSchema = z.string().regex(/^\d{14}$/, 'must be 14 digits, padded with leading zeros');
+const barcodeSchema = z
+  .string()
+  .overwrite((code) => normalizeBarcode(code) ?? code)
+  .regex(/^\d{14}$/, 'must be a UPC or EAN with a valid check digit');
 
 export const customFoodSchema = z
   .object({

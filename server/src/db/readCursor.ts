@@ -1,5 +1,5 @@
 import type { QueryResultRow } from 'pg';
-import type { Queryable } from '../../db/pool.ts';
+import type { Queryable } from './pool.ts';
 
 /** Small enough that processing one batch does not delay other requests. */
 const FETCH_ROW_COUNT = 500;
@@ -8,8 +8,9 @@ const FETCH_ROW_COUNT = 500;
 export async function* readCursor<Row extends QueryResultRow>(
   transaction: Queryable,
   query: string,
+  values: unknown[] = [],
 ): AsyncGenerator<Row[]> {
-  await transaction.query(`DECLARE row_cursor NO SCROLL CURSOR FOR ${query}`);
+  await transaction.query(`DECLARE row_cursor NO SCROLL CURSOR FOR ${query}`, values);
   for (;;) {
     const { rows } = await transaction.query<Row>(`FETCH ${FETCH_ROW_COUNT} FROM row_cursor`);
     if (rows.length === 0) break;
