@@ -4,6 +4,14 @@ import { version } from './package.json';
 const ICON_BACKGROUND_COLOR = '#0B0F0A';
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL || 'http://localhost:4000';
+
+// Expo sets NODE_ENV to production when it bundles a release, which sends health data.
+if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
+  throw new Error(
+    `EXPO_PUBLIC_API_URL must be an https:// URL in a release build, received ${apiUrl}`,
+  );
+}
 
 const config: ExpoConfig = {
   name: 'Plumtally',
@@ -104,8 +112,7 @@ const config: ExpoConfig = {
     [
       './src/platform/health/healthRationale.config.js',
       {
-        privacyUrl: new URL('/privacy', process.env.EXPO_PUBLIC_API_URL || 'http://localhost:4000')
-          .href,
+        privacyUrl: new URL('/privacy', apiUrl).href,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],

@@ -13,8 +13,11 @@ import { createNotifeeReminders } from './src/platform/reminders/notifeeReminder
 import { expoSecureStore } from './src/platform/secureStore/expoSecureStore';
 import { systemSharing } from './src/platform/sharing/systemSharing';
 import { registerApp } from './src/registerApp';
+import { syncNativeAppearance } from './src/shell/syncNativeAppearance';
 
 const apiUrl = readApiUrl(process.env.EXPO_PUBLIC_API_URL, !__DEV__);
+
+syncNativeAppearance();
 
 registerApp({
   apiUrl,

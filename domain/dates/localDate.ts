@@ -38,6 +38,11 @@ export function countDaysBetween(from: LocalDate, to: LocalDate): number {
   return (toUtcMilliseconds(to) - toUtcMilliseconds(from)) / MILLISECONDS_PER_DAY;
 }
 
+/** Orders dates, times or instants. Hermes's `localeCompare` would call the platform's collator. */
+export function compareDates(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
 export function listDates({ from, to }: DateRange): LocalDate[] {
   return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
 }

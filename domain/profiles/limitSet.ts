@@ -1,4 +1,5 @@
 import type { LocalDate } from '../dates/dateTypes.ts';
+import { compareDates } from '../dates/localDate.ts';
 import type { TrackedNutrientKey } from '../nutrition/nutrients.ts';
 
 /** In the nutrient's own unit. At least one bound is set. */
@@ -32,5 +33,5 @@ export function findLimitSetOnDate<Candidate extends LimitSet>(
 ): Candidate | undefined {
   return limitSets
     .filter((limitSet) => limitSet.effectiveFrom <= date)
-    .sort((first, second) => second.effectiveFrom.localeCompare(first.effectiveFrom))[0];
+    .sort((first, second) => compareDates(second.effectiveFrom, first.effectiveFrom))[0];
 }

@@ -2,7 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { Client, type QueryResultRow } from 'pg';
 
 const CLUSTER_URL =
-  process.env.TEST_DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
+  process.env.TEST_DATABASE_URL ??
+  process.env.DATABASE_URL ??
+  'postgres://postgres:postgres@127.0.0.1:5432/postgres';
 
 export type ThrowawayDatabase = { url: string; drop: () => Promise<void> };
 
