@@ -5,10 +5,16 @@ import { EmptyState } from './EmptyState';
 import { Column } from './layout/Column';
 import { ScreenLayout } from './layout/ScreenLayout';
 
+type ErrorBoundaryProps = {
+  /** Replaces the recovery screen, for a part that its screen can do without. */
+  fallback?: ReactNode;
+  children: ReactNode;
+};
+
 type ErrorBoundaryState = { hasError: boolean };
 
 /** Shows a recovery screen when a descendant throws, and remounts the descendants on request. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   override state: ErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
@@ -22,6 +28,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
 
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
+    if (this.props.fallback !== undefined) return this.props.fallback;
     return (
       <ScreenLayout>
         <Column fill style={{ justifyContent: 'center' }}>
