@@ -17,6 +17,7 @@ describe('listMeasures', () => {
   it.each([
     ['a food by weight', {}, ['g', 'oz', 'serving']],
     ['a food labelled per 100 ml', { baseUnit: 'ml' }, ['ml', 'serving']],
+    ['a Plumtally recipe', { origin: 'plumtallyRecipe' }, ['serving']],
     ['a partner recipe', { origin: 'partnerRecipe' }, ['serving']],
   ])('lists the units of %s', (_, details, expected) => {
     expect(listMeasures(buildDetails(details)).map(({ unit }) => unit)).toEqual(expected);

@@ -7,6 +7,7 @@ import {
   type FoodDetails,
   type FoodSnapshot,
 } from './food.ts';
+import { calculatePortionNutrients } from './portion.ts';
 
 export function createCatalogSnapshot(food: Omit<CatalogFood, 'ownerProfileId'>): FoodSnapshot {
   const { brand, baseUnit, servings, foodGroup, hasAspartame, servingG } = food;
@@ -74,8 +75,16 @@ export function createPartnerRecipeSnapshot(recipe: {
   };
 }
 
+/** A Plumtally recipe's weight is that of its raw ingredients, and not of the cooked dish. */
 export function hasKnownWeight({ origin }: FoodDetails): boolean {
-  return origin !== 'partnerRecipe';
+  return origin !== 'partnerRecipe' && origin !== 'plumtallyRecipe';
+}
+
+/** Returns the amounts that lists show: per 100 g, or per serving when the weight is not known. */
+export function getListedAmounts({ per100g, foodDetails }: FoodSnapshot): NutrientAmounts {
+  const [serving] = foodDetails.servings;
+  if (hasKnownWeight(foodDetails) || !serving) return per100g;
+  return calculatePortionNutrients(per100g, serving.grams);
 }
 
 export function isOwnFood({ foodDetails }: FoodSnapshot): boolean {

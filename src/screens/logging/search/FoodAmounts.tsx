@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { FoodSnapshot } from '../../../../domain/foods/food.ts';
 import { containsMedicalFormula } from '../../../../domain/foods/nutrientAmounts.ts';
+import { getListedAmounts } from '../../../../domain/foods/snapshots.ts';
 import type { TrackedNutrientKey } from '../../../../domain/nutrition/nutrients.ts';
 import { sumNutrient } from '../../../../domain/nutrition/nutrientTotal.ts';
 import { getPrimaryNutrient } from '../../../../domain/profiles/profile.ts';
@@ -10,15 +11,17 @@ import { Column } from '../../../components/layout/Column';
 import { formatNutrientTotal } from '../../../i18n/formatNutrient';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 
+type FoodAmountsProps = { food: FoodSnapshot; align: 'left' | 'right' };
+
 /** Returns protein, or energy where protein is the primary nutrient. */
 export function getSecondaryNutrient(primaryNutrient: TrackedNutrientKey): TrackedNutrientKey {
   return primaryNutrient === 'protein_g' ? 'kcal' : 'protein_g';
 }
 
-/** The profile's primary nutrient and the food's protein, per 100 g. */
-export function FoodAmounts({ food }: { food: FoodSnapshot }): ReactElement {
+/** The profile's primary nutrient and the food's protein. */
+export function FoodAmounts({ food, align }: FoodAmountsProps): ReactElement {
   const profile = useCurrentProfile();
-  const sources = [{ nutrients: food.per100g, estimates: food.estimates }];
+  const sources = [{ ...food, nutrients: getListedAmounts(food) }];
   const primaryNutrient = getPrimaryNutrient(profile);
   const primaryTotal = sumNutrient(sources, primaryNutrient);
   const secondaryNutrient = containsMedicalFormula(food.per100g)
@@ -27,15 +30,15 @@ export function FoodAmounts({ food }: { food: FoodSnapshot }): ReactElement {
   const secondaryTotal = sumNutrient(sources, secondaryNutrient);
 
   return (
-    <Column align="flex-end" style={styles.column}>
+    <Column style={styles.column}>
       <AppText
         variant="secondaryStrong"
-        align="right"
+        align={align}
         color={primaryTotal.isIncomplete ? 'secondaryText' : 'accent'}
       >
         {formatNutrientTotal(primaryTotal, primaryNutrient, profile.units)}
       </AppText>
-      <AppText variant="secondary" align="right">
+      <AppText variant="secondary" align={align}>
         {formatNutrientTotal(secondaryTotal, secondaryNutrient, profile.units)}
       </AppText>
     </Column>

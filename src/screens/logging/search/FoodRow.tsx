@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { ProfileFood } from '../../../../domain/foods/foodLibrary.ts';
 import { splitFoodName } from '../../../../domain/foods/foodName.ts';
 import { hasKnownWeight } from '../../../../domain/foods/snapshots.ts';
@@ -11,11 +12,15 @@ import { formatFoodDetail } from '../formatFoodDetail';
 import { formatPortion } from '../formatPortion';
 import { FoodAmounts } from './FoodAmounts';
 
+const MIN_TWO_COLUMN_WIDTH = 280;
+
 type FoodRowProps = { profileFood: ProfileFood; onPress: () => void; action?: ReactNode };
 
 export function FoodRow({ profileFood, onPress, action }: FoodRowProps): ReactElement {
   const { food, lastPortion, isFavorite, isCounted } = profileFood;
   const { foodDetails } = food;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_TWO_COLUMN_WIDTH;
   const tracksPhe = useCurrentProfile().trackedNutrients.includes('phe_mg');
 
   return (
@@ -29,6 +34,7 @@ export function FoodRow({ profileFood, onPress, action }: FoodRowProps): ReactEl
       )}
       badges={
         <>
+          {isNarrow && <FoodAmounts food={food} align="left" />}
           {isFavorite && (
             <Badge label={translate('logging.search.favorite')} tone="accent" icon="star" />
           )}
@@ -38,7 +44,7 @@ export function FoodRow({ profileFood, onPress, action }: FoodRowProps): ReactEl
           )}
         </>
       }
-      trailing={<FoodAmounts food={food} />}
+      trailing={!isNarrow && <FoodAmounts food={food} align="right" />}
       action={action}
       onPress={onPress}
     />
