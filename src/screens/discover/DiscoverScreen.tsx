@@ -1,12 +1,28 @@
-import type { ReactElement } from 'react';
-import { PageHeader } from '../../components/layout/PageHeader';
-import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { useState, type ReactElement } from 'react';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { translate } from '../../i18n/translate';
+import { NearbyPane } from './nearby/NearbyPane';
+import { usePlaceSearch } from './nearby/usePlaceSearch';
+import { RecipesPane } from './recipes/RecipesPane';
+
+const SECTIONS = ['nearby', 'recipes'] as const;
 
 export function DiscoverScreen(): ReactElement {
-  return (
-    <ScreenLayout header={<PageHeader title={translate('common.tabs.discover')} />}>
-      {null}
-    </ScreenLayout>
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('nearby');
+  // Held here so that the searched area survives a visit to the recipes.
+  const placeSearch = usePlaceSearch();
+
+  const sectionControl = (
+    <SegmentedControl
+      label={translate('discover.sections')}
+      options={SECTIONS.map((value) => ({ value, label: translate(`discover.${value}.title`) }))}
+      value={section}
+      onChange={setSection}
+    />
+  );
+  return section === 'nearby' ? (
+    <NearbyPane search={placeSearch} sectionControl={sectionControl} />
+  ) : (
+    <RecipesPane sectionControl={sectionControl} />
   );
 }

@@ -1,7 +1,8 @@
 import type { ScreenComponents } from '../../navigation/routeTypes';
+import { RecipeScreen } from './recipes/RecipeScreen';
 
 export type DiscoverParams = {
   Recipe: { recipeId: string };
 };
 
-export const discoverScreens: Partial<ScreenComponents<DiscoverParams>> = {};
+export const discoverScreens: ScreenComponents<DiscoverParams> = { Recipe: RecipeScreen };

@@ -36,7 +36,7 @@ async function resolveCity(
   country: string,
 ): Promise<Locality[]> {
   const cities = findCities(text).map((city) => ({
-    label: `${city.name}, ${formatRegion(city)}`,
+    label: `${city.name.replace(/,.*/, '')}, ${formatRegion(city)}`,
     lat: city.loc.coordinates[1],
     lng: city.loc.coordinates[0],
     weight: city.population * (city.country === country ? PREFERRED_COUNTRY_WEIGHT : 1),

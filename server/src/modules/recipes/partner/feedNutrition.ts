@@ -15,7 +15,7 @@ const QUANTITY_PATTERN = /^([\d.,]+) ?([a-z]*)$/;
 const UNIT_FACTORS: Record<NutrientUnit, Map<string, number>> = {
   kcal: new Map(Object.entries({ '': 1, kcal: 1, cal: 1, calories: 1, kj: 1 / 4.184 })),
   g: new Map(Object.entries({ '': 1, g: 1, gram: 1, grams: 1, mg: 0.001 })),
-  mg: new Map(Object.entries({ '': 1, mg: 1, g: 1000 })),
+  mg: new Map(Object.entries({ mg: 1, g: 1000 })),
 };
 
 /** Returns null for a missing, negative or ambiguous number, and for an unknown unit. */

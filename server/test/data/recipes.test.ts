@@ -1,0 +1,23 @@
+import { expect, it } from 'vitest';
+import { listBuiltInRecipes } from '../../src/modules/recipes/builtIn/listBuiltInRecipes.ts';
+import { runImport } from '../foods/sourceTables.ts';
+import { startTestServer } from '../support/testServer.ts';
+
+const { FOOD_DATA_DIRECTORY } = process.env;
+if (!FOOD_DATA_DIRECTORY) throw new Error('FOOD_DATA_DIRECTORY must be set');
+
+const server = await startTestServer({ FOOD_DATA_DIRECTORY });
+await runImport(server, ['usdaSrLegacy']);
+const recipes = await listBuiltInRecipes(server.pool);
+
+it('finds every ingredient of the built-in recipes in SR Legacy', () => {
+  expect(recipes.flatMap(({ perServing }) => Object.values(perServing))).not.toContain(null);
+});
+
+it('uses measured amino acids where every ingredient has them', () => {
+  const soup = recipes.find(({ id }) => id === 'plumtally-pepper-tomato-soup');
+
+  // Tomato 135, pepper 110, onion 27.5, garlic 11 and basil 6.5 mg, over 4 servings.
+  expect(soup?.perServing.phe_mg).toBe(72.5);
+  expect(soup?.food.estimates).toEqual({});
+});

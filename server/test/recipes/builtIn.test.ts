@@ -1,0 +1,53 @@
+import { describe, expect, it } from 'vitest';
+import { recipeListSchema } from '../../src/modules/recipes/recipes.schemas.ts';
+import { runImport } from '../foods/sourceTables.ts';
+import { startTestServer, type TestServer } from '../support/testServer.ts';
+import { createUser } from '../support/users.ts';
+
+async function getRecipes(server: TestServer) {
+  const { body } = await (await createUser(server)).api.get('/recipes').expect(200);
+  return recipeListSchema.parse(body);
+}
+
+const serverWithoutFoods = await startTestServer();
+const server = await startTestServer();
+await runImport(server, ['usdaSr28']);
+const { items, partner } = await getRecipes(server);
+
+describe('GET /recipes with no partner configured', () => {
+  it('serves at least 12 recipes of its own and names no partner', () => {
+    const ownRecipes = items.filter(({ food }) => food.foodDetails.origin === 'plumtallyRecipe');
+
+    expect(ownRecipes.length).toBeGreaterThanOrEqual(12);
+    expect(partner).toBeNull();
+  });
+
+  it('knows every amount, and has under 3.5 g of protein in each serving', () => {
+    expect(items.flatMap(({ perServing }) => Object.values(perServing))).not.toContain(null);
+    expect(Math.max(...items.map(({ perServing }) => Number(perServing.protein_g)))).toBeLessThan(
+      3.5,
+    );
+  });
+
+  it('labels the amino acids as estimates on the built-in catalog', () => {
+    for (const { food } of items) {
+      expect(food.estimates.phe_mg).toEqual({ factor: null, isUpperBound: false });
+    }
+  });
+
+  it('estimates each ingredient by its own food group, and water and oil as 0', () => {
+    const soup = items.find(({ id }) => id === 'plumtally-pepper-tomato-soup');
+
+    // 8.17 g of vegetable protein × 39 and 0.16 g from basil × 50, over 4 servings.
+    expect(soup?.perServing).toMatchObject({ protein_g: 2.1, phe_mg: 81.6 });
+  });
+
+  it('reports unknown amounts when the catalog lacks the ingredients', async () => {
+    const recipes = (await getRecipes(serverWithoutFoods)).items;
+
+    expect(recipes).toHaveLength(items.length);
+    expect(recipes.flatMap(({ perServing }) => Object.values(perServing))).not.toContainEqual(
+      expect.any(Number),
+    );
+  });
+});

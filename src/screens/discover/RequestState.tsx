@@ -1,0 +1,25 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { ApiError } from '../../api/ApiError';
+import { ErrorState } from '../../components/ErrorState';
+import { SkeletonCard } from '../../components/SkeletonCard';
+import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { describeError } from '../shared/describeError';
+import { NeedsConnection } from './NeedsConnection';
+
+type RequestStateProps = { query: UseQueryResult; offlineMessage: string };
+
+/** Shows why `query` has no data: the phone is offline, the request failed, or it is loading. */
+export function RequestState({ query, offlineMessage }: RequestStateProps): ReactElement {
+  const { isOnline } = useSyncStatus();
+  const { error, refetch } = query;
+  if (!isOnline) return <NeedsConnection message={offlineMessage} />;
+  if (!error) return <SkeletonCard rowCount={4} />;
+
+  const retry = () => refetch();
+  return error instanceof ApiError && error.status === 0 ? (
+    <NeedsConnection message={offlineMessage} onRetry={retry} />
+  ) : (
+    <ErrorState message={describeError(error)} onRetry={retry} />
+  );
+}
