@@ -88,9 +88,9 @@ for (const serverName of ['in-memory', 'real']) {
     });
 
     contractTest('answers a non-member with 403', async ({ caller, network }) => {
-      const stranger = await createCaller(network);
+      const nonMember = await createCaller(network);
 
-      const response = await stranger.send('PUT', caller.entryPath, { body: buildFoodEntry() });
+      const response = await nonMember.send('PUT', caller.entryPath, { body: buildFoodEntry() });
 
       expect(response).toMatchObject({ status: 403, body: { code: 'forbidden' } });
     });

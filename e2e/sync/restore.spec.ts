@@ -103,7 +103,7 @@ test('the latest lost edit or deletion wins when a phone with older copies syncs
   expect(await records.getRecord(profileId, 'food-entries', editedId)).toMatchObject({ grams: 2 });
 });
 
-test('the latest lost profile edit wins, and a lost consent stays off', async ({ server }) => {
+test('the latest lost profile edit wins, without its research consent', async ({ server }) => {
   const { user, profileId, phones } = await backUpSharedProfile(server);
   const [currentPhone, stalePhone] = phones;
   const saveName = (name) =>

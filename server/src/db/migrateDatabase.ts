@@ -3,7 +3,7 @@ import { runner as migrateSchema } from 'node-pg-migrate';
 import type { Pool } from 'pg';
 import { resolveServerPath } from '../config/serverPaths.ts';
 
-/** Applies the pending migrations and returns their count. Concurrent callers take turns. */
+/** Applies the pending migrations and returns their count. A lock serializes concurrent calls. */
 export async function migrateDatabase(pool: Pool): Promise<number> {
   await migrateJobQueue({ pgPool: pool });
   const client = await pool.connect();

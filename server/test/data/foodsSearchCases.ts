@@ -1,10 +1,20 @@
 /** A query, and the name that one of its first results must have with every table imported. */
 export const EXPECTED_SEARCH_RESULTS = {
   apple: /^Apples, raw/,
-  milk: /^Milk, whole/,
+  banana: /^Bananas, raw/,
+  strawberry: /^Strawberries, raw/,
+  brocoli: /^Broccoli, raw/,
+  cheddar: /^Cheese, cheddar/,
+  'breast chicken': /^Chicken.*breast/,
+  courgette: /^(Courgette|Squash, summer, zucchini)/,
+  jalapeño: /jalapeno/i,
+  cornstarch: /^Cornstarch/,
+  avoc: /^Avocados, raw/,
+  'olive oil': /^Oil, olive/,
+  milk: /^Milk, whole, 3.25%/,
   rice: /^Rice, white/,
   potato: /^Potatoes, (flesh and skin, raw|baked, flesh)/,
-  egg: /^Egg, whole/,
+  egg: /^Egg, whole, (raw|cooked)/,
   bread: /^Bread, white/,
   water: /^(Beverages, w|W)ater, (tap|bottled)/,
   butter: /^Butter, salted/,
@@ -18,7 +28,7 @@ export const EXPECTED_SEARCH_RESULTS = {
   'chicken breast': /^Chicken.*breast/,
   'french fries': /^(Potatoes|Fast foods, potato), french fried/,
   'orange juice': /^Orange juice/,
-  'sweet potato': /^Sweet potato, /,
+  'sweet potato': /^Sweet potato, .*(raw|baked|boiled)/,
   'pasta cooked': /^Pasta, cooked/,
   'low protein flour': /^Flour mix low protein/,
   'gluten free bread': /bread.*gluten-free/i,
@@ -36,4 +46,14 @@ export const EXPECTED_SEARCH_RESULTS = {
   spinnach: /^Spinach, raw/,
   cuc: /^Cucumber/,
   'peanut b': /^Peanut butter/,
+};
+
+/** A wide query, and the name that its first result must have. */
+export const EXPECTED_FIRST_RESULTS = {
+  flour: /^Wheat flour, white/,
+  coleslaw: /^(Fast foods, c|C)oleslaw/,
+  jam: /^Jams and preserves/,
+  berries: /^(Straw|Blue|Rasp|Black)berries, raw/,
+  mayonnaise: /^(Salad dressing, m|M)ayonnaise/,
+  'salad dressing': /^Salad dressing/,
 };

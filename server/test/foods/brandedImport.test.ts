@@ -120,3 +120,21 @@ it('changes nothing when the nutrient file lacks most products', async () => {
   await expect(importing).rejects.toThrow('1 of 2 foods have no protein value');
   expect(await countFoods(server)).toBe(0);
 });
+
+it('reads a file with mixed line ends and a blank line', async () => {
+  const files = buildBrandedFiles([{ fdcId: 1, name: 'Chips' }]);
+  const content = files['branded/food_nutrient.csv'].replace('\n', '\r\n  \n');
+
+  await importFiles(server, 'usdaBranded', { ...files, 'branded/food_nutrient.csv': content });
+
+  expect((await findFood(server, 'fdc-1'))?.per100g).toMatchObject({ kcal: 50, protein_g: 1 });
+});
+
+it('quotes the header of a file that is delimited by semicolons', async () => {
+  const importing = importFiles(server, 'usdaBranded', {
+    ...buildBrandedFiles([{ fdcId: 1, name: 'Chips' }]),
+    'branded/food_nutrient.csv': 'fdc_id;nutrient_id;amount\n1;1003;1,5\n',
+  });
+
+  await expect(importing).rejects.toThrow('"fdc_id;nutrient_id;amount"');
+});

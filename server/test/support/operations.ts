@@ -35,7 +35,7 @@ export const OPERATIONS = Object.entries(document.paths).flatMap(([path, operati
 
 export type Operation = (typeof OPERATIONS)[number];
 
-export type OperationInput = Record<'path' | 'query' | 'header', Record<string, unknown>> & {
+type OperationInput = Record<'path' | 'query' | 'header', Record<string, unknown>> & {
   body?: unknown;
 };
 
@@ -48,6 +48,8 @@ export function buildInput(operation: Operation, profileId: string, text = 'Samp
   }
   if ('profileId' in input.path) input.path.profileId = profileId;
   if ('idempotency-key' in input.header) input.header['idempotency-key'] = randomUUID();
+  // An increasing version, because the server skips a write with an older one.
+  if ('recovered-version' in input.header) input.header['recovered-version'] = Date.now();
 
   const [content] = Object.values(operation.requestBody?.content ?? {});
   const sampleRecords: Record<string, unknown> = buildSampleRecords({ text });

@@ -197,3 +197,14 @@ it('reports a consent withdrawal as pending until the server has it', async () =
   expect(getStatus().isConsentWithdrawalPending).toBe(false);
   expect(server.profiles.get(profileId).fields.researchOptIn).toBe(false);
 });
+
+it("sends a profile edit without the server's derived limits", async () => {
+  const { server, account, profileId } = await createTestPhone();
+  const [profile] = account.state.getState().profiles;
+
+  await account.profiles.saveProfile({ ...profile, name: 'Renamed' }, profileId);
+  await account.sync.syncNow();
+
+  const { body } = server.requests.filter(({ method }) => method === 'PUT').at(-1);
+  expect(body).toEqual(buildProfileFields({ name: 'Renamed' }));
+});

@@ -69,7 +69,7 @@ export async function logInUser(
 ): Promise<Session> {
   const login = await verifyCredentials(pool, credentials);
   return withTransaction(pool, async (client) => {
-    // A password change during the slow verification must not leave this session alive.
+    // A password change during the slow verification must not leave this session valid.
     const user = await lockUser(client, login.userId);
     const currentLogin = await findLogin(client, user.email);
     if (currentLogin?.passwordHash !== login.passwordHash) throw createCredentialsError();

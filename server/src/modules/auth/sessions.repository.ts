@@ -7,7 +7,7 @@ const REUSE_GRACE_SECONDS = 30;
 
 type TokenGrant = { sessionId: string; userId: string; generation: number; ttlSeconds: number };
 
-/** Creates the session or extends its life, and returns a new pair of tokens for it. */
+/** Creates the session or postpones its expiry, and returns a new pair of tokens for it. */
 export async function issueTokens(
   database: Queryable,
   { sessionId, userId, generation, ttlSeconds }: TokenGrant,
@@ -49,7 +49,7 @@ export async function lockRefreshToken(
   return rows[0];
 }
 
-/** Using a token proves that the client received it, so its predecessors and siblings retire. */
+/** Using a token proves its receipt, which supersedes the others up to its generation. */
 export async function supersedeEarlierTokens(
   client: PoolClient,
   refreshToken: string,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { CsvValue } from '../../csv/formatCsv.ts';
 
 /** The keys that lead to a value, such as `['nutrients', 'phe_mg']`. */
-export type ColumnPath = string[];
+type ColumnPath = string[];
 
 function unwrapSchema(schema: z.core.$ZodType): z.core.$ZodType {
   const isWrapper =

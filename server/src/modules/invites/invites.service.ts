@@ -73,7 +73,7 @@ export async function acceptInvite(pool: Pool, userId: string, code: string): Pr
 
   return withTransaction(pool, async (client) => {
     await lockUser(client, userId);
-    // Simultaneous accepts take turns here, and each then sees the earlier ones' results.
+    // The lock serializes concurrent accepts, so each sees the earlier ones' results.
     await lockProfile(client, invite.profileId);
     if (!(await closeInvite(client, invite, 'used'))) throw createInviteNotFoundError();
 

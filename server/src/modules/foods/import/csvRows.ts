@@ -5,9 +5,11 @@ import { OperatorError } from '../../../cli/OperatorError.ts';
 
 const AMOUNT_PATTERN = /^(\d+\.?\d*|\.\d+)(e[-+]?\d{1,2})?$/i;
 
+const CSV_FORMAT = { delimiter: ',', record_delimiter: ['\r\n', '\n', '\r'], trim: true };
+
 export async function* readDelimitedRecords(
   filePath: string,
-  options: Options = {},
+  options: Options & { delimiter: string },
 ): AsyncGenerator<string[]> {
   const parser = parse({ bom: true, skip_empty_lines: true, ...options });
   const fileStream = createReadStream(filePath).on('error', (error) => parser.destroy(error));
@@ -15,7 +17,9 @@ export async function* readDelimitedRecords(
     yield* fileStream.pipe(parser);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new OperatorError(`${path.basename(filePath)}: ${error.message}`);
+    throw new OperatorError(
+      `${path.basename(filePath)} must be a table delimited by "${options.delimiter}": ${error.message}`,
+    );
   } finally {
     fileStream.destroy();
   }
@@ -24,7 +28,9 @@ export async function* readDelimitedRecords(
 export function findColumnIndex(filePath: string, headers: string[], pattern: RegExp): number {
   const columnIndex = headers.findIndex((header) => pattern.test(header.trim()));
   if (columnIndex !== -1) return columnIndex;
-  throw new OperatorError(`${path.basename(filePath)}: no header in row 1 matches ${pattern}`);
+  throw new OperatorError(
+    `${path.basename(filePath)}: no header in row 1 matches ${pattern}; the first of its ${headers.length} cells is "${headers[0]}"`,
+  );
 }
 
 /** Streams the named `columns` of a CSV file that has a header row. */
@@ -33,7 +39,7 @@ export async function* readCsvRows<Column extends string>(
   columns: readonly Column[],
 ): AsyncGenerator<Record<Column, string>> {
   let columnIndexes: [Column, number][] | undefined;
-  for await (const record of readDelimitedRecords(filePath)) {
+  for await (const record of readDelimitedRecords(filePath, CSV_FORMAT)) {
     if (record.some((cell) => cell.includes('\0'))) {
       throw new OperatorError(`${path.basename(filePath)}: a cell contains a NUL character`);
     }

@@ -15,7 +15,7 @@ type FdcFile = {
 export type FdcRow<File extends FdcFile> = Record<File['columns'][number] | 'fdc_id', string>;
 
 /** The rows that each file has for one FDC id, in file order. */
-export type FdcGroup<Files extends Record<string, FdcFile>> = {
+type FdcGroup<Files extends Record<string, FdcFile>> = {
   [Name in keyof Files]: Files[Name] extends { coversEveryFood: true }
     ? [FdcRow<Files[Name]>, ...FdcRow<Files[Name]>[]]
     : FdcRow<Files[Name]>[];

@@ -19,7 +19,7 @@ import type { ReaderContext } from './sourceFood.ts';
 const MAX_SHARE_WITHOUT_PROTEIN = 1 / 3;
 const PROGRESS_INTERVAL_MS = 2000;
 
-export type ImportRequest = {
+type ImportRequest = {
   dataset: CatalogDataset;
   directory: string;
   minFoodCount: number;

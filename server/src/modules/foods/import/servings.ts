@@ -2,7 +2,7 @@ import { isValidPortionGrams, type Serving } from '../../../../../domain/foods/f
 import { parseNumberInput } from '../../../../../domain/numbers/parseNumberInput.ts';
 import { roundHalfUp } from '../../../../../domain/numbers/rounding.ts';
 
-const MAX_SERVING_COUNT = 8;
+const MAX_SERVING_COUNT = 12;
 const MAX_LABEL_LENGTH = 40;
 /** A larger measure, such as a cup of oil or a whole melon, is listed last. */
 const MAX_SINGLE_PORTION = { grams: 450, kcal: 450 };

@@ -2,6 +2,7 @@ import type { FoodGroup } from '../../../../../domain/foods/food.ts';
 import { weighSegmentWords } from './segmentWords.ts';
 import { createWords, type WeightedWord } from './weightedWord.ts';
 import {
+  COMPOUND_CATEGORY_PATTERN,
   DEFINING_CATEGORY_PATTERN,
   IMPLIED_CATEGORY_PATTERN,
   NOTE_PATTERN,
@@ -15,8 +16,11 @@ const DEFINING_CATEGORY_COST = 16;
 const CATEGORY_MATCH_CREDIT = 40;
 
 function weighCategoryWords(category: string, cost: number): WeightedWord[] {
-  return createWords(category, 0).map((word, index) =>
-    index === 0 ? { ...word, cost, credit: cost + CATEGORY_MATCH_CREDIT, isHeadNoun: true } : word,
+  const isCompound = COMPOUND_CATEGORY_PATTERN.test(category);
+  return createWords(category, isCompound ? WORD_COSTS.accompaniment : 0).map((word, index) =>
+    index === (isCompound ? 1 : 0)
+      ? { ...word, cost, credit: cost + CATEGORY_MATCH_CREDIT, isHeadNoun: true }
+      : word,
   );
 }
 

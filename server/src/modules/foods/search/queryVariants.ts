@@ -8,7 +8,7 @@ const RESPACING_PENALTY = 2;
 const OMISSION_PENALTY = 25;
 
 /** One reading of a query. A food must match all of its `words`. */
-export type QueryVariant = { words: string[]; penalty: number };
+type QueryVariant = { words: string[]; penalty: number };
 
 type WordTest = (word: string) => boolean;
 

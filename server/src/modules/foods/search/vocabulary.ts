@@ -20,7 +20,7 @@ type PostingList = {
 
 /** A stem, and the foods that contain it. */
 export type Term = { postingLists: PostingList[]; genericFoodCount: number };
-export type TermMatch = { term: Term; penalty: number };
+type TermMatch = { term: Term; penalty: number };
 
 type Entry = { word: string; letterBits: number; term: Term };
 

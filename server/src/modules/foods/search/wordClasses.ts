@@ -28,7 +28,7 @@ export const NEUTRAL_WORDS = createStemSet(`
   species class year round average mature fluid milkfat added vitamin d pasteurised
   drained solid includes flesh broiler fryer only separable trimmed grade composite retail cut tap
   table generic ready serve heat moist domesticated kernel granulated salted infusion brewed
-  unheated unfortified seedless equal volume popped`);
+  unheated unfortified seedless equal volume popped preserves`);
 
 /** Distinguish equally ordinary variants of a food. */
 export const VARIANT_WORDS = createStemSet(`
@@ -74,8 +74,11 @@ export const TRIMMING_PATTERN =
 
 /** USDA starts many names with a category that people do not say: "Nuts, almonds". */
 export const IMPLIED_CATEGORY_PATTERN =
-  /^(nuts|seeds|fish|crustaceans|mollusks|spices|melons|beverages(?!, carbonated)|snacks|sweeteners?|desserts|game meat|leavening agents|pork, cured),/i;
+  /^(nuts|seeds|fish|crustaceans|mollusks|spices|melons|beverages(?!, carbonated)|snacks|sweeteners?|desserts|game meat|pork, cured),/i;
 
 /** A category that can change the meaning of the word after it: "Cheese, cream". */
 export const DEFINING_CATEGORY_PATTERN =
-  /^(squash(, (summer|winter))?|cheese|(alcoholic|carbonated) beverages?|beverages, carbonated|cereals( ready-to-eat)?|candies|fast foods?|salad dressing),/i;
+  /^(squash(, (summer|winter))?|cheese|(alcoholic|carbonated) beverages?|beverages, carbonated|cereals( ready-to-eat)?|candies|fast foods?|salad dressing|leavening agents),/i;
+
+/** A category whose last word says what the food is: a salad dressing is not a salad. */
+export const COMPOUND_CATEGORY_PATTERN = /^salad dressing/i;

@@ -10,7 +10,7 @@ import {
 
 /** How far a word that the query lacks moves a food down the ranking. */
 export const WORD_COSTS = {
-  standard: -2,
+  standard: -3,
   neutral: 1,
   variant: 3,
   cooking: 4,
