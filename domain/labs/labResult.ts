@@ -1,5 +1,5 @@
 import type { DateRange, Instant, LocalDate } from '../dates/dateTypes.ts';
-import { addDays } from '../dates/localDate.ts';
+import { addDays, compareDates } from '../dates/localDate.ts';
 
 export const LAB_COMPARATORS = ['<', '>'] as const;
 export type LabComparator = (typeof LAB_COMPARATORS)[number];
@@ -34,10 +34,7 @@ export function sortByTakenAt<Result extends LabResult & { createdAt?: Instant }
   results: readonly Result[],
 ): Result[] {
   const getSortKey = (result: Result): string => `${result.takenAt} ${result.createdAt ?? ''}`;
-  return [...results].sort((first, second) => {
-    const [firstKey, secondKey] = [getSortKey(first), getSortKey(second)];
-    return Number(firstKey > secondKey) - Number(firstKey < secondKey);
-  });
+  return [...results].sort((first, second) => compareDates(getSortKey(first), getSortKey(second)));
 }
 
 /** Returns the days of diet against which a dietitian reads a sample taken on `takenAt`. */

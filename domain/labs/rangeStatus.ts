@@ -7,8 +7,6 @@ export type TargetRange = Pick<LabResult, 'rangeLow' | 'rangeHigh'>;
 
 type RangedValue = TargetRange & Pick<LabResult, 'value' | 'comparator'>;
 
-const UNIT_CHECK_RATIO = 20;
-
 /** A value on a bound is in range. An absent bound does not restrict the value. */
 export function getRangeStatus({
   value,
@@ -34,13 +32,6 @@ export function getRangeStatus({
 
 export function isOutOfRange(status: RangeStatus): status is 'high' | 'low' {
   return status === 'high' || status === 'low';
-}
-
-/** True when `value` is over 20 times above or below its range, which suggests a wrong unit. */
-export function isUnitSuspect(value: number, { rangeLow, rangeHigh }: TargetRange): boolean {
-  const isFarAbove = rangeHigh !== null && rangeHigh > 0 && value > rangeHigh * UNIT_CHECK_RATIO;
-  const isFarBelow = rangeLow !== null && value * UNIT_CHECK_RATIO < rangeLow;
-  return isFarAbove || isFarBelow;
 }
 
 /** `assessedCount` leaves out results that have no range or an undetermined status. */

@@ -1,5 +1,5 @@
 import type { LocalDate, LocalTime } from '../dates/dateTypes.ts';
-import { toInstant, toLocalDate } from '../dates/localDate.ts';
+import { compareDates, toInstant, toLocalDate } from '../dates/localDate.ts';
 import type { DoseEntry, DoseStatus } from './doseEntry.ts';
 import { listTimesOnDate } from './doseTiming.ts';
 import type { IdentifiedMedication } from './medication.ts';
@@ -66,7 +66,7 @@ function listRecordedDoses(entries: readonly DoseEntry[]): DueDose[] {
 
 function compareDoses(first: DueDose, second: DueDose): number {
   return (
-    first.scheduledTime.localeCompare(second.scheduledTime) ||
+    compareDates(first.scheduledTime, second.scheduledTime) ||
     first.medicationName.localeCompare(second.medicationName)
   );
 }

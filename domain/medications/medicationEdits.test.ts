@@ -1,6 +1,7 @@
 import { listDueDoses } from './dayDoses.ts';
 import {
   applyMedicationDraft,
+  exceedsRevisionLimit,
   setMedicationActive,
   wouldRepeatGivenDose,
 } from './medicationEdits.ts';
@@ -49,6 +50,15 @@ describe('applyMedicationDraft', () => {
     const edited = applyMedicationDraft(buildMedication(), draft, buildContext('2026-02-10'));
 
     expect(edited.revisions).toHaveLength(1);
+  });
+
+  it('records no stop for an edit of a course that has already ended', () => {
+    const ended = buildMedication({ stopDate: '2026-02-01' });
+    const draft = buildDraft({ active: false, stopDate: '2026-02-01', note: 'Caused a rash' });
+
+    const edited = applyMedicationDraft(ended, draft, buildContext('2026-02-10'));
+
+    expect(edited.revisions).toEqual(ended.revisions);
   });
 
   it('schedules no dose before the day on which a new medication is added', () => {
@@ -102,6 +112,21 @@ describe('setMedicationActive', () => {
     const restarted = setMedicationActive(stopped, true, buildContext('2026-02-10'));
 
     expect(listDoses(restarted, '2026-02-10')).toEqual(ORIGINAL_DOSES);
+  });
+});
+
+describe('exceedsRevisionLimit', () => {
+  const medication = buildMedication({ revisions: Array(499).fill(buildRevision()) });
+  const context = buildContext('2026-02-10');
+
+  it('refuses a new dose that would take the last revision', () => {
+    const edited = applyMedicationDraft(medication, buildDraft(NEW_REGIMEN), context);
+
+    expect(exceedsRevisionLimit(edited)).toBe(true);
+  });
+
+  it('allows a stop to take the last revision', () => {
+    expect(exceedsRevisionLimit(setMedicationActive(medication, false, context))).toBe(false);
   });
 });
 

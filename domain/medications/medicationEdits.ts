@@ -2,7 +2,12 @@ import type { Instant, LocalDate } from '../dates/dateTypes.ts';
 import { addDays } from '../dates/localDate.ts';
 import type { DoseEntry } from './doseEntry.ts';
 import { areTimingsEqual, listTimesOnDate } from './doseTiming.ts';
-import type { DoseTiming, Medication, MedicationRevision } from './medication.ts';
+import {
+  MEDICATION_LIMITS,
+  type DoseTiming,
+  type Medication,
+  type MedicationRevision,
+} from './medication.ts';
 import { findRevisionOnDate, getMedicationStatus } from './medicationStatus.ts';
 
 export type MedicationDraft = Omit<Medication, 'revisions'> & { timing: DoseTiming };
@@ -55,13 +60,17 @@ export function hasRegimenChanged({ revisions }: Medication, regimen: Regimen): 
 
 function listNewRevisions(
   medication: Medication,
-  revision: MedicationRevision,
-  today: LocalDate,
+  draft: MedicationDraft,
+  context: EditContext,
 ): MedicationRevision[] {
-  if (revision.active && getMedicationStatus(medication, today) === 'stopped') {
-    return [...listPauseRevisions(medication, revision), revision];
-  }
-  return hasRegimenChanged(medication, revision) ? [revision] : [];
+  const revision = createRevision(draft, context);
+  const wasStopped = getMedicationStatus(medication, context.today) === 'stopped';
+  if (wasStopped && draft.active) return [...listPauseRevisions(medication, revision), revision];
+
+  // A course that ended on its planned `stopDate` is still flagged active; an edit is not a stop.
+  const hasEnded = wasStopped && draft.stopDate !== null && draft.stopDate < context.today;
+  const active = hasEnded ? (medication.revisions.at(-1)?.active ?? false) : draft.active;
+  return hasRegimenChanged(medication, { ...draft, active }) ? [revision] : [];
 }
 
 /**
@@ -74,13 +83,17 @@ export function applyMedicationDraft(
   context: EditContext,
 ): Medication {
   const draft = normalizeDraft(rawDraft, context.today);
-  const revision = createRevision(draft, context);
   const revisions = medication
-    ? [...medication.revisions, ...listNewRevisions(medication, revision, context.today)]
-    : [revision];
+    ? [...medication.revisions, ...listNewRevisions(medication, draft, context)]
+    : [createRevision(draft, context)];
 
   const { timing, ...fields } = draft;
   return { ...fields, revisions };
+}
+
+/** The last revision is reserved, so that an active medication can always be stopped. */
+export function exceedsRevisionLimit({ revisions, active }: Medication): boolean {
+  return revisions.length + (active ? 1 : 0) > MEDICATION_LIMITS.revisionCount;
 }
 
 /**

@@ -1,6 +1,7 @@
 import type { Instant, LocalDate, LocalTime } from '../dates/dateTypes.ts';
 import {
   addDays,
+  compareDates,
   countDaysBetween,
   listDates,
   toInstant,
@@ -90,7 +91,7 @@ function listReminders(
 }
 
 function compareByFireTime(first: PlannedReminder, second: PlannedReminder): number {
-  return first.fireAt.localeCompare(second.fireAt);
+  return compareDates(first.fireAt, second.fireAt);
 }
 
 function selectReminders(series: readonly PlannedReminder[][]): PlannedReminder[] {

@@ -3,6 +3,7 @@ import { buildLabResult } from '../labs/testing/buildLabResult.ts';
 import { DEFAULT_PROFILE_UNITS } from '../profiles/profile.ts';
 import {
   calculateDailyAverage,
+  calculateWeeklyAverages,
   calculateMean,
   getDailyLabValues,
   getDailyMoods,
@@ -55,5 +56,22 @@ describe('calculateDailyAverage', () => {
 
   it('returns null when only today has a value', () => {
     expect(calculateDailyAverage(values.slice(-1), '2026-03-05', new Set())).toBeNull();
+  });
+});
+
+describe('calculateWeeklyAverages', () => {
+  it('averages each week without sick days or today, and leaves an empty week null', () => {
+    const values = [
+      { date: '2026-03-08', value: 2 },
+      { date: '2026-03-10', value: 100 },
+      { date: '2026-03-14', value: 4 },
+      { date: '2026-03-15', value: 100 },
+    ];
+    const range = { from: '2026-03-01', to: '2026-03-15' };
+
+    expect(calculateWeeklyAverages(values, range, new Set(['2026-03-10']))).toEqual([
+      { date: '2026-03-04', value: null },
+      { date: '2026-03-11', value: 3 },
+    ]);
   });
 });

@@ -1,4 +1,5 @@
-import type { LocalDate } from '../dates/dateTypes.ts';
+import type { DateRange, LocalDate } from '../dates/dateTypes.ts';
+import { addDays, compareDates, countDaysBetween, isDateInRange } from '../dates/localDate.ts';
 import type { LabSeries } from '../labs/labSeries.ts';
 import type { MoodSymptomEntry } from '../wellbeing/moodSymptomEntry.ts';
 
@@ -19,7 +20,7 @@ function averageByDate(observations: readonly DailyValue[]): DailyValue[] {
   }
   return [...totals]
     .map(([date, { sum, count }]) => ({ date, value: sum / count }))
-    .sort((first, second) => first.date.localeCompare(second.date));
+    .sort((first, second) => compareDates(first.date, second.date));
 }
 
 /** Returns each day's mean mood, oldest first. */
@@ -53,4 +54,25 @@ export function calculateDailyAverage(
   const averagedValues = values.filter(({ date }) => date < today && !sickDates.has(date));
   const mean = calculateMean(averagedValues.map(({ value }) => value));
   return mean === null ? null : { mean, dayCount: averagedValues.length };
+}
+
+const WEEK_DAY_COUNT = 7;
+
+/**
+ * Averages each whole week before `range.to`, which is today, without sick days. Returns them oldest
+ * first, each dated on its middle day, with a null value for a week without data.
+ */
+export function calculateWeeklyAverages(
+  values: readonly DailyValue[],
+  range: DateRange,
+  sickDates: ReadonlySet<LocalDate>,
+): { date: LocalDate; value: number | null }[] {
+  const weekCount = Math.floor(countDaysBetween(range.from, range.to) / WEEK_DAY_COUNT);
+  return Array.from({ length: weekCount }, (_, index) => {
+    const from = addDays(range.to, (index - weekCount) * WEEK_DAY_COUNT);
+    const week = { from, to: addDays(from, WEEK_DAY_COUNT - 1) };
+    const weekValues = values.filter(({ date }) => isDateInRange(date, week));
+    const average = calculateDailyAverage(weekValues, range.to, sickDates);
+    return { date: addDays(from, Math.floor(WEEK_DAY_COUNT / 2)), value: average?.mean ?? null };
+  });
 }

@@ -70,6 +70,25 @@ test('asks about the unit of an implausible value and still saves it', async ({
   await expect(page.getByRole('button', { name: /Low 4 µmol\/L/ })).toBeVisible();
 });
 
+test('changes a value typed in the wrong unit to mg/dL in one tap', async ({
+  user,
+  profile,
+  openPhone,
+}) => {
+  await putLabResult(user, profile.id, 10);
+  const { page } = await openPhone({ user, profile });
+  await openRecordsPane(page, 'Labs');
+  await page.getByRole('button', { name: 'Add a result for this test' }).click();
+  await pickDate(page, 'Sample taken', getDateDaysAgo(1));
+
+  await page.getByLabel('Value').fill('6');
+  await expect(page.getByText('says 6 mg/dL, that equals 363.2 µmol/L')).toBeVisible();
+  await page.getByRole('button', { name: 'Change to mg/dL' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: /High 363.2 µmol\/L/ })).toBeVisible();
+});
+
 test('converts the remembered range with the unit, and charts both units on one axis', async ({
   user,
   profile,

@@ -30,6 +30,20 @@ test('each kind of row names its author and opens its editor', async ({
   }
 });
 
+test('a replaced limit says so before it opens the current limits', async ({
+  user,
+  profile,
+  openPhone,
+}) => {
+  await putTimelineRecords(user, user, profile.id);
+  const { page } = await openPhone({ user, profile });
+  await openTimeline(page);
+
+  await getButton(page, /max 250 mg.*Limits set/).click();
+
+  await expect(page.getByRole('alertdialog')).toContainText(/were replaced on.*max 250 mg/);
+});
+
 test('filters show only the chosen kinds', async ({ user, profile, openPhone }) => {
   await putTimelineRecords(user, user, profile.id);
   const { page } = await openPhone({ user, profile });

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import type { Axis } from './chartAxes';
 import { ChartGrid } from './ChartGrid';
-import { CHART_HEIGHT, createPlot, type ChartReading, type Plot } from './chartLayout';
+import { createPlot, type ChartReading, type Plot } from './chartLayout';
 import { ChartTouchLayer } from './ChartTouchLayer';
+import { useChartTextScale } from './useChartTextScale';
 
 type ChartFrameProps = {
   /** What the chart shows, in words, for screen readers. */
@@ -29,13 +30,16 @@ export function ChartFrame({
   renderMarks,
 }: ChartFrameProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const plot = createPlot(width, xAxis, yAxis);
+  const plot = createPlot(width, xAxis, yAxis, useChartTextScale());
 
   return (
-    <View style={styles.frame} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      style={[styles.frame, { height: plot.height }]}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill}>
         {width > 0 && (
-          <Svg width={width} height={CHART_HEIGHT}>
+          <Svg width={width} height={plot.height}>
             {renderBackground?.(plot)}
             <ChartGrid plot={plot} xAxis={xAxis} yAxis={yAxis} />
             {renderMarks(plot)}
@@ -55,5 +59,5 @@ export function ChartFrame({
 
 const styles = StyleSheet.create({
   // A tooltip in large text extends over the content below the chart.
-  frame: { height: CHART_HEIGHT, zIndex: 1 },
+  frame: { zIndex: 1 },
 });

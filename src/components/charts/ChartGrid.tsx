@@ -1,17 +1,14 @@
 import { Fragment, type ReactElement } from 'react';
-import { Line } from 'react-native-svg';
+import { Line, Path } from 'react-native-svg';
 import { useColors } from '../../design/theme';
 import type { Axis } from './chartAxes';
 import { ChartLabel } from './ChartLabel';
-import { AXIS_LABEL_GAP, estimateLabelWidth, type Plot } from './chartLayout';
+import { AXIS_LABEL_GAP, positionAxisLabels, type Plot } from './chartLayout';
 
 type ChartGridProps = { plot: Plot; xAxis: Axis; yAxis: Axis };
 
-/** Centers a label on `x`, shifting it where it would leave the plot. */
-function clampLabelCenter(x: number, label: string, plot: Plot): number {
-  const halfWidth = estimateLabelWidth(label) / 2;
-  return Math.min(Math.max(x, plot.left + halfWidth - AXIS_LABEL_GAP), plot.right - halfWidth);
-}
+const TICK_LENGTH = 5;
+const LABEL_OFFSET = 17;
 
 export function ChartGrid({ plot, xAxis, yAxis }: ChartGridProps): ReactElement {
   const colors = useColors();
@@ -27,26 +24,21 @@ export function ChartGrid({ plot, xAxis, yAxis }: ChartGridProps): ReactElement 
           </Fragment>
         );
       })}
-      {xAxis.ticks.map(({ value, label }) => {
-        const x = plot.scaleX(value);
-        return (
-          <Fragment key={value}>
-            <Line
-              x1={x}
-              x2={x}
-              y1={plot.bottom}
-              y2={plot.bottom + 5}
-              stroke={colors.inputOutline}
-            />
-            <ChartLabel
-              text={label}
-              x={clampLabelCenter(x, label, plot)}
-              y={plot.bottom + 17}
-              anchor="middle"
-            />
-          </Fragment>
-        );
-      })}
+      <Path
+        d={xAxis.ticks
+          .map(({ value }) => `M${plot.scaleX(value)} ${plot.bottom}v${TICK_LENGTH}`)
+          .join('')}
+        stroke={colors.inputOutline}
+      />
+      {positionAxisLabels(xAxis, plot).map(({ label, center }) => (
+        <ChartLabel
+          key={center}
+          text={label}
+          x={center}
+          y={plot.bottom + LABEL_OFFSET * plot.textScale}
+          anchor="middle"
+        />
+      ))}
     </>
   );
 }

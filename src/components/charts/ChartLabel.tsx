@@ -3,6 +3,7 @@ import { Text } from 'react-native-svg';
 import { useColors } from '../../design/theme';
 import { TYPOGRAPHY } from '../../design/tokens';
 import type { TextColor } from '../AppText';
+import { useChartTextScale } from './useChartTextScale';
 
 type ChartLabelProps = {
   text: string;
@@ -15,8 +16,6 @@ type ChartLabelProps = {
   hasOutline?: boolean;
 };
 
-const { fontFamily, fontSize } = TYPOGRAPHY.caption;
-
 export function ChartLabel({
   text,
   x,
@@ -26,6 +25,8 @@ export function ChartLabel({
   hasOutline = false,
 }: ChartLabelProps): ReactElement {
   const colors = useColors();
+  const { fontFamily } = TYPOGRAPHY.caption;
+  const fontSize = TYPOGRAPHY.caption.fontSize * useChartTextScale();
   const textProps = { x, y: y + fontSize / 3, textAnchor: anchor, fontFamily, fontSize };
 
   return (

@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 import { SPACING } from '../../design/tokens';
 import { AppText } from '../AppText';
 import { Row } from '../layout/Row';
-import { ChartMarker, type MarkerStyle } from './ChartMarker';
+import { ChartMarkers, type MarkerStyle } from './ChartMarkers';
 
 export type LegendItem = MarkerStyle & { label: string };
 
@@ -16,14 +16,10 @@ export function ChartLegend({ items }: { items: readonly LegendItem[] }): ReactE
   return (
     <Row wrap style={styles.legend}>
       {items.map(({ label, shape, tone }) => (
-        <Row key={label} gap="xxs">
+        <Row key={label} gap="xxs" style={styles.item}>
           <Svg width={SWATCH_SIZE} height={SWATCH_SIZE} aria-hidden>
-            <ChartMarker
-              shape={shape}
-              tone={tone}
-              x={SWATCH_SIZE / 2}
-              y={SWATCH_SIZE / 2}
-              size={7}
+            <ChartMarkers
+              markers={[{ shape, tone, x: SWATCH_SIZE / 2, y: SWATCH_SIZE / 2, radius: 3.5 }]}
             />
           </Svg>
           <AppText variant="caption">{label}</AppText>
@@ -35,4 +31,5 @@ export function ChartLegend({ items }: { items: readonly LegendItem[] }): ReactE
 
 const styles = StyleSheet.create({
   legend: { rowGap: SPACING.xxs, columnGap: SPACING.sm },
+  item: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { createThemedStyles } from '../../design/theme';
 import { SPACING } from '../../design/tokens';
 import { AppText } from '../AppText';
 import type { ChartReading, Plot } from './chartLayout';
+import { MAX_CHART_TEXT_SCALE } from './useChartTextScale';
 
 type ChartTooltipProps = { reading: ChartReading; plot: Plot };
 
@@ -18,10 +19,10 @@ export function ChartTooltip({ reading, plot }: ChartTooltipProps): ReactElement
 
   return (
     <View role="status" aria-live="polite" style={[styles.tooltip, position]}>
-      <AppText variant="secondaryStrong" maxFontSizeMultiplier={1.4}>
+      <AppText variant="secondaryStrong" maxFontSizeMultiplier={MAX_CHART_TEXT_SCALE}>
         {reading.title}
       </AppText>
-      <AppText variant="caption" maxFontSizeMultiplier={1.4}>
+      <AppText variant="caption" maxFontSizeMultiplier={MAX_CHART_TEXT_SCALE}>
         {reading.detail}
       </AppText>
     </View>

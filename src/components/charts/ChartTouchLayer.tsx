@@ -13,8 +13,12 @@ type ChartTouchLayerProps = {
 // On a date axis the vertical distance only separates values of the same day.
 const DATE_AXIS_VERTICAL_WEIGHT = 0.001;
 const RING_SIZE = 16;
+const DRAG_THRESHOLD = 10;
 
-/** A touch or drag selects the nearest reading; a second touch on it, or a scroll, clears it. */
+/**
+ * A tap or a horizontal drag selects the nearest reading, and a second tap clears it. The layer
+ * does not block the native responder, so a vertical drag scrolls the page and selects nothing.
+ */
 export function ChartTouchLayer({
   plot,
   readings,
@@ -22,7 +26,7 @@ export function ChartTouchLayer({
 }: ChartTouchLayerProps): ReactElement {
   const styles = useStyles();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const touchedIndexRef = useRef<number | null>(null);
+  const gestureRef = useRef({ startX: 0, isDragging: false });
   const reading = selectedIndex === null ? undefined : readings[selectedIndex];
 
   function findTouchedIndex({ nativeEvent }: GestureResponderEvent): number {
@@ -35,17 +39,20 @@ export function ChartTouchLayer({
     );
   }
 
-  function toggleSelection(event: GestureResponderEvent): void {
-    const touchedIndex = findTouchedIndex(event);
-    touchedIndexRef.current = touchedIndex;
-    setSelectedIndex(touchedIndex === selectedIndex ? null : touchedIndex);
+  function startGesture({ nativeEvent }: GestureResponderEvent): void {
+    gestureRef.current = { startX: nativeEvent.pageX, isDragging: false };
   }
 
   function moveSelection(event: GestureResponderEvent): void {
+    const gesture = gestureRef.current;
+    gesture.isDragging ||= Math.abs(event.nativeEvent.pageX - gesture.startX) > DRAG_THRESHOLD;
+    if (gesture.isDragging) setSelectedIndex(findTouchedIndex(event));
+  }
+
+  function toggleSelection(event: GestureResponderEvent): void {
+    if (gestureRef.current.isDragging) return;
     const touchedIndex = findTouchedIndex(event);
-    // A tap also emits small moves, which must not undo a deselection.
-    if (touchedIndex !== touchedIndexRef.current) setSelectedIndex(touchedIndex);
-    touchedIndexRef.current = touchedIndex;
+    setSelectedIndex(touchedIndex === selectedIndex ? null : touchedIndex);
   }
 
   return (
@@ -65,8 +72,9 @@ export function ChartTouchLayer({
         aria-hidden
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
-        onResponderGrant={toggleSelection}
+        onResponderGrant={startGesture}
         onResponderMove={moveSelection}
+        onResponderRelease={toggleSelection}
         onResponderTerminate={() => setSelectedIndex(null)}
       />
     </>

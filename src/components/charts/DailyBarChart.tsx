@@ -1,19 +1,18 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { Rect } from 'react-native-svg';
+import type { ReactElement, ReactNode } from 'react';
 import type { DateRange } from '../../../domain/dates/dateTypes.ts';
 import type { Limit } from '../../../domain/profiles/limitSet.ts';
-import { getFillColor, type Tone } from '../../design/colors';
-import { useColors } from '../../design/theme';
 import { createDateAxis, createValueAxis } from './chartAxes';
+import { ChartBar } from './ChartBar';
 import { ChartFrame } from './ChartFrame';
-import type { Plot } from './chartLayout';
-import { ChartMarker, type MarkerStyle } from './ChartMarker';
+import { DENSE_VALUE_COUNT, type Plot } from './chartLayout';
+import { ChartMarkers, type MarkerStyle, type PositionedMarker } from './ChartMarkers';
 import { LimitLine } from './LimitLine';
+import { isHollowShape } from './markerShapes';
 
-export type DailyBar = {
+/** A hollow `shape` outlines the bar, and any other but `dot` is drawn above it. */
+export type DailyBar = MarkerStyle & {
   /** Null leaves a gap. */
   value: number | null;
-  tone: Tone;
   /** Stacked above the bar. */
   markers: MarkerStyle[];
   limit?: Limit | null;
@@ -28,62 +27,74 @@ type DailyBarChartProps = {
   bars: readonly DailyBar[];
 };
 
-const MAXIMUM_BAR_WIDTH = 22;
-const BAR_WIDTH_FRACTION = 0.68;
-// Distinguishes a measured 0 from a gap.
-const MINIMUM_BAR_HEIGHT = 2;
+const MARKER_RADIUS = 3;
+const DENSE_DOT_RADIUS = 1.75;
+const DENSE_PADDING_DAYS = 3;
+const MARKER_SPACING = 9;
 
+function positionMarkers(
+  bar: DailyBar,
+  dayIndex: number,
+  plot: Plot,
+  isDense: boolean,
+): PositionedMarker[] {
+  const { value, shape, tone, markers } = bar;
+  const x = plot.scaleX(dayIndex);
+  const y = plot.scaleY(value ?? 0);
+  const hasCap = !isDense && value !== null && shape !== 'dot' && !isHollowShape(shape);
+  const stackedMarkers = [...(hasCap ? [{ shape, tone }] : []), ...markers].map(
+    (marker, index) => ({
+      ...marker,
+      x,
+      y: y - MARKER_SPACING * (index + 0.8),
+      radius: MARKER_RADIUS,
+    }),
+  );
+  if (!isDense || value === null) return stackedMarkers;
+  return [
+    { shape, tone, x, y, radius: shape === 'dot' ? DENSE_DOT_RADIUS : MARKER_RADIUS },
+    ...stackedMarkers,
+  ];
+}
+
+/** A long range draws each day as its `shape` in place of a bar. */
 export function DailyBarChart({ summary, range, bars }: DailyBarChartProps): ReactElement {
-  const colors = useColors();
   const values = bars.flatMap(({ value, limit }) => [value ?? 0, limit?.max ?? limit?.min ?? 0]);
+  const isDense = bars.length > DENSE_VALUE_COUNT;
 
-  function renderBar({ value, tone, markers }: DailyBar, dayIndex: number, plot: Plot): ReactNode {
-    const dayWidth = plot.scaleX(1) - plot.scaleX(0);
-    const width = Math.min(dayWidth * BAR_WIDTH_FRACTION, MAXIMUM_BAR_WIDTH);
-    const height =
-      value === null ? 0 : Math.max(plot.bottom - plot.scaleY(value), MINIMUM_BAR_HEIGHT);
-    const x = plot.scaleX(dayIndex);
-    const top = plot.bottom - height;
-    const markerSize = Math.min(Math.max(width, 4), 6);
-
+  function renderMarks(plot: Plot): ReactNode {
     return (
-      <Fragment key={dayIndex}>
-        {value !== null && (
-          <Rect
-            x={x - width / 2}
-            y={top}
-            width={width}
-            height={height}
-            rx={Math.min(width / 2, 6)}
-            fill={getFillColor(colors, tone)}
-          />
-        )}
-        {markers.map((marker, index) => (
-          <ChartMarker
-            key={marker.shape}
-            {...marker}
-            x={x}
-            y={top - (markerSize + 4) * (index + 0.75)}
-            size={markerSize}
-          />
-        ))}
-      </Fragment>
+      <>
+        {!isDense &&
+          bars.map(
+            ({ value, shape, tone }, dayIndex) =>
+              value !== null && (
+                <ChartBar
+                  key={dayIndex}
+                  plot={plot}
+                  dayIndex={dayIndex}
+                  value={value}
+                  tone={tone}
+                  isHollow={isHollowShape(shape)}
+                />
+              ),
+          )}
+        <LimitLine plot={plot} values={bars.map(({ limit }) => limit?.max ?? null)} />
+        <LimitLine plot={plot} values={bars.map(({ limit }) => limit?.min ?? null)} />
+        <ChartMarkers
+          markers={bars.flatMap((bar, dayIndex) => positionMarkers(bar, dayIndex, plot, isDense))}
+        />
+      </>
     );
   }
 
   return (
     <ChartFrame
       summary={summary}
-      xAxis={createDateAxis(range)}
+      xAxis={createDateAxis(range, isDense ? DENSE_PADDING_DAYS : undefined)}
       yAxis={createValueAxis([0, ...values])}
       readings={bars.map(({ value, title, detail }, x) => ({ x, y: value ?? 0, title, detail }))}
-      renderMarks={(plot) => (
-        <>
-          {bars.map((bar, dayIndex) => renderBar(bar, dayIndex, plot))}
-          <LimitLine plot={plot} values={bars.map(({ limit }) => limit?.max ?? null)} />
-          <LimitLine plot={plot} values={bars.map(({ limit }) => limit?.min ?? null)} />
-        </>
-      )}
+      renderMarks={renderMarks}
     />
   );
 }

@@ -1,16 +1,14 @@
-import { line } from 'd3-shape';
 import type { ReactElement, ReactNode } from 'react';
-import { Path } from 'react-native-svg';
 import type { DateRange, LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { countDaysBetween } from '../../../domain/dates/localDate.ts';
 import type { TargetRange } from '../../../domain/labs/rangeStatus.ts';
 import type { Tone } from '../../design/colors';
-import { useColors } from '../../design/theme';
 import { createDateAxis, type Axis } from './chartAxes';
 import { ChartFrame } from './ChartFrame';
 import { ChartLabel } from './ChartLabel';
-import type { Plot } from './chartLayout';
-import { ChartMarker, type MarkerStyle } from './ChartMarker';
+import { DENSE_VALUE_COUNT, type Plot } from './chartLayout';
+import { ChartLine } from './ChartLine';
+import { ChartMarkers, type MarkerStyle } from './ChartMarkers';
 import { TargetBand } from './TargetBand';
 
 export type LinePoint = {
@@ -31,11 +29,16 @@ type DateLineChartProps = {
   range: DateRange;
   /** Oldest first. */
   points: readonly LinePoint[];
+  /** When given, the line joins these, and `points` are drawn faintly behind it. */
+  averages?: readonly Pick<LinePoint, 'date' | 'value'>[];
   yAxis: Axis;
   tone: Tone;
 };
 
-const DENSE_POINT_COUNT = 45;
+const DOT_RADIUS = 3.5;
+const DENSE_DOT_RADIUS = 1.75;
+const MARKER_RADIUS = 4.5;
+const FAINT_OPACITY = 0.4;
 const EDGE_PADDING_FRACTION = 0.03;
 const LABEL_OFFSET = 11;
 
@@ -43,52 +46,53 @@ export function DateLineChart({
   summary,
   range,
   points,
+  averages,
   yAxis,
   tone,
 }: DateLineChartProps): ReactElement {
-  const colors = useColors();
   const positionedPoints = points.map((point) => ({
     ...point,
     x: countDaysBetween(range.from, point.date),
     y: point.value ?? 0,
   }));
   const knownPoints = positionedPoints.filter(({ value }) => value !== null);
-  const isDense = knownPoints.length > DENSE_POINT_COUNT;
+  const dotRadius = knownPoints.length > DENSE_VALUE_COUNT ? DENSE_DOT_RADIUS : DOT_RADIUS;
+  const vertices = (averages ?? points).map(({ date, value }) => ({
+    x: countDaysBetween(range.from, date),
+    value,
+  }));
   const paddingDays = Math.max(countDaysBetween(range.from, range.to) * EDGE_PADDING_FRACTION, 0.5);
 
   function renderMarks(plot: Plot): ReactNode {
-    const path = line<(typeof positionedPoints)[number]>()
-      .defined(({ value }) => value !== null)
-      .x(({ x }) => plot.scaleX(x))
-      .y(({ y }) => plot.scaleY(y))(positionedPoints);
+    const scaledPoints = knownPoints.map((point) => ({
+      ...point,
+      x: plot.scaleX(point.x),
+      y: plot.scaleY(point.y),
+    }));
 
     return (
       <>
-        <Path
-          d={path ?? ''}
-          fill="none"
-          stroke={colors[tone]}
-          strokeWidth={isDense ? 1.25 : 2}
-          strokeLinejoin="round"
+        <ChartLine plot={plot} vertices={vertices} tone={tone} isSmooth={averages !== undefined} />
+        <ChartMarkers
+          opacity={averages && FAINT_OPACITY}
+          markers={scaledPoints.flatMap(({ x, y, marker }) =>
+            marker ? [] : { shape: 'dot', tone, x, y, radius: dotRadius },
+          )}
         />
-        {knownPoints.map(({ x, y, marker }, index) => (
-          <ChartMarker
-            key={index}
-            {...(marker ?? { shape: 'dot', tone })}
-            x={plot.scaleX(x)}
-            y={plot.scaleY(y)}
-            size={(isDense ? 3 : 6.5) + (marker ? 2.5 : 0)}
-          />
-        ))}
-        {knownPoints.map(({ x, y, marker, label }, index) => {
+        <ChartMarkers
+          markers={scaledPoints.flatMap(({ x, y, marker }) =>
+            marker ? { ...marker, x, y, radius: MARKER_RADIUS } : [],
+          )}
+        />
+        {scaledPoints.map(({ x, y, marker, label }, index) => {
           if (!label) return null;
-          const isInLeftHalf = plot.scaleX(x) < (plot.left + plot.right) / 2;
+          const isInLeftHalf = x < (plot.left + plot.right) / 2;
           return (
             <ChartLabel
               key={index}
               text={label}
-              x={plot.scaleX(x) + (isInLeftHalf ? LABEL_OFFSET : -LABEL_OFFSET)}
-              y={plot.scaleY(y)}
+              x={x + (isInLeftHalf ? LABEL_OFFSET : -LABEL_OFFSET)}
+              y={y}
               anchor={isInLeftHalf ? 'start' : 'end'}
               color={marker?.tone}
               hasOutline

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Line, Path } from 'react-native-svg';
+import { Line } from 'react-native-svg';
 import { fitLine } from '../../../domain/trends/pearson.ts';
 import { useColors } from '../../design/theme';
 import { createValueAxis, type Axis } from './chartAxes';
 import { ChartFrame } from './ChartFrame';
 import type { ChartReading, Plot } from './chartLayout';
+import { ChartMarkers } from './ChartMarkers';
 
 type ScatterChartProps = {
   summary: string;
@@ -15,6 +16,7 @@ type ScatterChartProps = {
 };
 
 const EDGE_PADDING_FRACTION = 0.03;
+const DOT_RADIUS = 3.5;
 
 function padAxis({ domain: [start, end], ticks }: Axis): Axis {
   const padding = (end - start) * EDGE_PADDING_FRACTION;
@@ -56,13 +58,14 @@ export function ScatterChart({
       renderMarks={(plot) => (
         <>
           {hasFittedLine && renderFittedLine(plot)}
-          {/* One path of round-capped strokes, since years of days would be thousands of elements. */}
-          <Path
-            d={points.map(({ x, y }) => `M${plot.scaleX(x)} ${plot.scaleY(y)}h0.01`).join('')}
-            stroke={colors.violet}
-            strokeOpacity={0.85}
-            strokeWidth={7}
-            strokeLinecap="round"
+          <ChartMarkers
+            markers={points.map(({ x, y }) => ({
+              shape: 'dot',
+              tone: 'violet',
+              x: plot.scaleX(x),
+              y: plot.scaleY(y),
+              radius: DOT_RADIUS,
+            }))}
           />
         </>
       )}

@@ -77,6 +77,8 @@ export const labs = {
   unitCheck: {
     title: 'Is the unit right?',
     message: 'This value is very far from its target. Check that %{unit} matches the lab’s report.',
+    alternative: 'If the lab’s report says %{reported}, that equals %{converted}.',
+    changeUnit: 'Change to %{unit}',
   },
   deletion: { label: 'Delete result', title: 'Delete this result?', done: 'Result deleted' },
 };

@@ -1,8 +1,8 @@
 export const medications = {
-  you: 'you',
-  formerMember: 'a former member',
   byAuthor: 'by %{author}',
   listPair: '%{first} and %{last}',
+  historyFull:
+    'Not saved: this medication’s history is full (%{count} changes). Stop it, then add it as a new medication.',
   schedule: {
     daily: 'Every day at %{times}',
     weekdays: '%{weekdays} at %{times}',
@@ -89,9 +89,9 @@ export const medications = {
     },
     weekdays: 'Days',
     weekdaysRequired: 'Choose at least one day',
-    intervalDays: 'Days between doses',
+    intervalDays: 'Every how many days?',
     intervalInvalid: 'Enter a whole number from 1 to %{maximum}',
-    firstDate: 'Counting from',
+    firstDate: 'First day it’s due',
     time: 'Time %{number}',
     addTime: 'Add a time',
     timeRequired: 'Choose a time',

@@ -9,9 +9,16 @@ export const timeline = {
     'limit-sets': 'Limits',
   },
   mood: 'Mood: %{mood}',
+  severeSymptom: 'Severe symptom',
   labResult: 'Result',
   limitsChanged: 'Limits changed',
   limitsSet: 'Limits set',
+  replacedLimits: {
+    title: 'These limits were replaced on %{date}',
+    message:
+      '%{limits}\n\nIf they were entered by mistake, you can delete them below the current limits.',
+    confirm: 'Open current limits',
+  },
   emptyTitle: 'Nothing logged yet',
   emptyMessage: 'Food, symptoms, doses, labs and limit changes appear here, day by day.',
   emptyAction: 'Add a food',

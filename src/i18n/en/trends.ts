@@ -4,6 +4,8 @@ export const trends = {
   periodLabel: 'Period',
   periods: { week: '7 days', month: '30 days', halfYear: '6 months' },
   changeChoice: '%{label}. Change',
+  duration: '%{hours} h %{minutes}',
+  weeklyAverage: 'Weekly average',
   noData: 'No data',
   chartOf: '%{name} chart, %{range}.',
   perDay: '%{unit} a day',
@@ -49,8 +51,12 @@ export const trends = {
     restingHr: 'Resting heart rate',
     steps: 'Steps',
   },
-  units: { mood: 'of 5', sleepMinutes: 'hours', restingHr: 'bpm', steps: 'steps' },
-  axisNames: { sleepMinutes: 'Hours of sleep', restingHr: 'Resting heart rate', steps: 'Steps' },
+  units: { mood: 'of 5', sleepMinutes: 'min', restingHr: 'bpm', steps: 'steps' },
+  axisNames: {
+    sleepMinutes: 'Hours of sleep',
+    restingHr: 'Resting heart rate (bpm)',
+    steps: 'Steps',
+  },
   mood: { empty: 'No moods logged in these days.', emptyAction: 'Log a mood' },
   activity: {
     title: 'Sleep, heart rate and steps',
@@ -64,7 +70,7 @@ export const trends = {
     factorLabel: 'Compare with',
     factors: { sleepMinutes: 'Sleep', steps: 'Steps', restingHr: 'Heart rate' },
     allHistory: 'Use all history',
-    allHistoryHint: 'Monthly labs need more than six months',
+    allHistoryHint: 'Look back beyond these days',
     notEnoughData: 'Not enough data',
     missingPairs: {
       one: '1 more day with both is needed. So far: %{pairCount} of %{minimumCount}.',
@@ -84,7 +90,6 @@ export const trends = {
     coefficient: 'r = %{r} across %{count} days',
     constantSeries: 'One of them never changed across %{count} days',
     caveat: 'This only shows whether the two tend to move together, not why.',
-    axes: 'Across: %{factor}. Up: %{outcome}.',
-    chartSummary: 'Scatter plot. %{axes} %{result}.',
+    chartSummary: 'Scatter plot. Across: %{xTitle}. Up: %{yTitle}. %{result}.',
   },
 };

@@ -1,14 +1,35 @@
 import type { ReactElement } from 'react';
+import { getUnitSymbol } from '../../../domain/labs/labUnits.ts';
+import { findAlternativeUnit, type CheckedResult } from '../../../domain/labs/unitCheck.ts';
 import { Banner } from '../../components/Banner';
+import { formatLabValue } from '../../i18n/formatLab';
 import { translate } from '../../i18n/translate';
 
-export function UnitCheckBanner({ unit }: { unit: string }): ReactElement {
+type UnitCheckBannerProps = { result: CheckedResult; onChangeUnit?: (unit: string) => void };
+
+export function UnitCheckBanner({ result, onChangeUnit }: UnitCheckBannerProps): ReactElement {
+  const alternative = findAlternativeUnit(result);
+  const message = alternative
+    ? translate('labs.unitCheck.alternative', {
+        reported: formatLabValue({ ...result, unit: alternative.unit }),
+        converted: formatLabValue({ ...result, value: alternative.convertedValue }),
+      })
+    : translate('labs.unitCheck.message', { unit: getUnitSymbol(result.unit) });
+  const action =
+    alternative && onChangeUnit
+      ? {
+          label: translate('labs.unitCheck.changeUnit', { unit: alternative.unit }),
+          onPress: () => onChangeUnit(alternative.unit),
+        }
+      : undefined;
+
   return (
     <Banner
       icon="help-circle-outline"
       tone="violet"
       title={translate('labs.unitCheck.title')}
-      message={translate('labs.unitCheck.message', { unit })}
+      message={message}
+      action={action}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { LabPoint } from '../../../domain/labs/labSeries.ts';
 import { isOutOfRange, type RangeStatus } from '../../../domain/labs/rangeStatus.ts';
-import type { MarkerStyle } from '../../components/charts/ChartMarker';
+import type { MarkerStyle } from '../../components/charts/ChartMarkers';
 import type { LinePoint } from '../../components/charts/DateLineChart';
 import { formatDate } from '../../i18n/formatDate';
 import { formatLabNumber, formatLabValue, formatTargetRange } from '../../i18n/formatLab';

@@ -3,16 +3,20 @@ import { useToday } from '../../services/diary/useToday';
 import { useDayDoses } from '../../services/medications/useDayDoses';
 import { QueryView } from '../shared/QueryView';
 import { TodayDosesCard } from './doses/TodayDosesCard';
+import { MedicationChangeNotices } from './MedicationChangeNotices';
 import { MedicationLists } from './MedicationLists';
+import { useSyncOnFocus } from './useSyncOnFocus';
 
 export function MedicationsPane(): ReactElement {
   const today = useToday();
   const query = useDayDoses(today);
+  useSyncOnFocus();
 
   return (
     <QueryView query={query}>
       {(day) => (
         <>
+          <MedicationChangeNotices />
           {day.scheduled.length + day.unscheduled.length > 0 && <TodayDosesCard day={day} />}
           <MedicationLists medications={day.medications} today={today} />
         </>

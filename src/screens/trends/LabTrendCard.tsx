@@ -30,6 +30,8 @@ export function LabTrendCard({ range, seriesList }: LabTrendCardProps): ReactEle
 
   return (
     <TrendCard
+      icon="flask-outline"
+      tone="blue"
       title={
         series
           ? translate('trends.labs.seriesTitle', { name: formatSeriesName(series) })

@@ -1,31 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { DateRange } from '../../../domain/dates/dateTypes.ts';
+import type { DateRange, LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { isDateInRange } from '../../../domain/dates/localDate.ts';
 import { EmptyState } from '../../components/EmptyState';
 import { translate } from '../../i18n/translate';
-import { useSickDates } from '../labs/useSickDates';
 import { EmptyChart } from './EmptyChart';
 import { MetricChart } from './MetricChart';
 import { TrendCard } from './TrendCard';
-import type { TrendMetric } from './trendMetrics';
+import { METRIC_STYLES, type TrendMetric } from './trendMetrics';
 import type { MetricValues } from './useMetricValues';
 
-type MetricCardsProps = { range: DateRange; metricValues: MetricValues };
+type MetricCardsProps = {
+  range: DateRange;
+  metricValues: MetricValues;
+  sickDates: ReadonlySet<LocalDate>;
+};
 
 const ACTIVITY_CARD_METRICS = ['sleepMinutes', 'restingHr', 'steps'] as const;
 
 /** The mood, sleep, resting heart rate and steps cards. */
-export function MetricCards({ range, metricValues }: MetricCardsProps): ReactElement {
+export function MetricCards({ range, metricValues, sickDates }: MetricCardsProps): ReactElement {
   const navigation = useNavigation();
-  const sickDates = useSickDates();
   const hasActivity = ACTIVITY_CARD_METRICS.some((metric) => metricValues[metric].length > 0);
 
   function renderCard(metric: TrendMetric): ReactElement {
     const values = metricValues[metric].filter(({ date }) => isDateInRange(date, range));
     const messageScope = metric === 'mood' ? 'trends.mood' : 'trends.activity';
     return (
-      <TrendCard key={metric} title={translate(`trends.metrics.${metric}`)}>
+      <TrendCard
+        key={metric}
+        {...METRIC_STYLES[metric]}
+        title={translate(`trends.metrics.${metric}`)}
+      >
         {values.length > 0 ? (
           <MetricChart metric={metric} range={range} values={values} sickDates={sickDates} />
         ) : (

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 import type { DateRange, LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { listDates } from '../../../domain/dates/localDate.ts';
-import { calculateDailyAverage, type DailyValue } from '../../../domain/trends/dailyValues.ts';
+import {
+  calculateDailyAverage,
+  calculateWeeklyAverages,
+  type DailyValue,
+} from '../../../domain/trends/dailyValues.ts';
 import { AppText } from '../../components/AppText';
 import { createValueAxis } from '../../components/charts/chartAxes';
-import { ChartLegend } from '../../components/charts/ChartLegend';
+import { DENSE_VALUE_COUNT } from '../../components/charts/chartLayout';
+import { ChartLegend, type LegendItem } from '../../components/charts/ChartLegend';
 import { DailyBarChart } from '../../components/charts/DailyBarChart';
 import { DateLineChart, type LinePoint } from '../../components/charts/DateLineChart';
 import { Statistic } from '../../components/charts/Statistic';
@@ -14,6 +19,7 @@ import { translate } from '../../i18n/translate';
 import {
   formatMetricNumber,
   formatMetricValue,
+  METRIC_STYLES,
   MOOD_AXIS,
   SICK_DAY_MARKER,
   toAxisValue,
@@ -28,13 +34,6 @@ type MetricChartProps = {
   values: readonly DailyValue[];
   sickDates: ReadonlySet<LocalDate>;
 };
-
-const METRIC_TONES = {
-  mood: 'teal',
-  sleepMinutes: 'violet',
-  restingHr: 'blue',
-  steps: 'blue',
-} as const;
 
 function listPoints({ metric, range, values, sickDates }: MetricChartProps): LinePoint[] {
   const valuesByDate = new Map(values.map(({ date, value }) => [date, value]));
@@ -54,10 +53,20 @@ function listPoints({ metric, range, values, sickDates }: MetricChartProps): Lin
   });
 }
 
+function listAverages({
+  metric,
+  range,
+  values,
+  sickDates,
+}: MetricChartProps): Pick<LinePoint, 'date' | 'value'>[] {
+  const axisValues = values.map(({ date, value }) => ({ date, value: toAxisValue(metric, value) }));
+  return calculateWeeklyAverages(axisValues, range, sickDates);
+}
+
 export function MetricChart(props: MetricChartProps): ReactElement {
   const { metric, range, values, sickDates } = props;
   const points = listPoints(props);
-  const tone = METRIC_TONES[metric];
+  const tone = METRIC_STYLES[metric].tone;
   const numbers = values.map(({ value }) => value);
   const average = calculateDailyAverage(values, range.to, sickDates);
   const spread = translate('trends.valueSpread', {
@@ -69,6 +78,12 @@ export function MetricChart(props: MetricChartProps): ReactElement {
     range: formatDateRange(range),
   });
   const chartProps = { summary: `${chartName} ${spread}`, range };
+  const averages = points.length > DENSE_VALUE_COUNT ? listAverages(props) : undefined;
+  const legendItems: LegendItem[] = [];
+  if (averages) legendItems.push({ shape: 'line', tone, label: translate('trends.weeklyAverage') });
+  if (points.some(({ marker }) => marker)) {
+    legendItems.push({ ...SICK_DAY_MARKER, label: translate('nutrition.dayStatuses.sick') });
+  }
 
   return (
     <>
@@ -78,29 +93,31 @@ export function MetricChart(props: MetricChartProps): ReactElement {
           description={translate('trends.onAverage', { unit: translate(`trends.units.${metric}`) })}
         />
       )}
-      {metric === 'mood' || metric === 'restingHr' ? (
+      {averages || metric === 'mood' || metric === 'restingHr' ? (
         <DateLineChart
           {...chartProps}
           points={points}
+          averages={averages}
           tone={tone}
-          yAxis={metric === 'mood' ? MOOD_AXIS : createValueAxis(numbers)}
+          yAxis={
+            metric === 'mood'
+              ? MOOD_AXIS
+              : createValueAxis(numbers.map((value) => toAxisValue(metric, value)))
+          }
         />
       ) : (
         <DailyBarChart
           {...chartProps}
           bars={points.map(({ marker, ...point }) => ({
             ...point,
+            shape: 'dot',
             tone,
             markers: marker ? [marker] : [],
           }))}
         />
       )}
-      {points.some(({ marker }) => marker) && (
-        <ChartLegend
-          items={[{ ...SICK_DAY_MARKER, label: translate('nutrition.dayStatuses.sick') }]}
-        />
-      )}
-      <AppText variant="secondary">
+      <ChartLegend items={legendItems} />
+      <AppText variant="caption">
         {average
           ? translate('trends.averageCoverage', { count: average.dayCount })
           : translate('trends.noAverage')}{' '}

@@ -2,21 +2,24 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { Icon, type IconName } from '../../components/Icon';
+import { Row } from '../../components/layout/Row';
 import { ActionSheet, type SheetAction } from '../../components/overlays/ActionSheet';
-import { SectionLabel } from '../../components/SectionLabel';
 import { Touchable } from '../../components/Touchable';
+import type { Tone } from '../../design/colors';
 import { SIZE, SPACING } from '../../design/tokens';
 import { translate } from '../../i18n/translate';
 
 type TrendCardProps = {
   title: string;
+  icon: IconName;
+  tone: Tone;
   /** With two or more actions, the title opens a sheet that changes what the card shows. */
   menu?: { title: string; actions: SheetAction[] };
   children: ReactNode;
 };
 
-export function TrendCard({ title, menu, children }: TrendCardProps): ReactElement {
+export function TrendCard({ title, icon, tone, menu, children }: TrendCardProps): ReactElement {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
@@ -27,11 +30,17 @@ export function TrendCard({ title, menu, children }: TrendCardProps): ReactEleme
           onPress={() => setIsMenuOpen(true)}
           style={styles.menuButton}
         >
+          <Icon name={icon} size={16} color={tone} />
           <AppText variant="cardLabel">{title}</AppText>
-          <Icon name="chevron-down" size={16} color="accent" />
+          <Icon name="chevron-down" size={16} color="secondaryText" />
         </Touchable>
       ) : (
-        <SectionLabel label={title} />
+        <Row>
+          <Icon name={icon} size={16} color={tone} />
+          <AppText variant="cardLabel" role="heading" aria-level={2}>
+            {title}
+          </AppText>
+        </Row>
       )}
       {children}
       {menu && isMenuOpen && <ActionSheet {...menu} onClose={() => setIsMenuOpen(false)} />}
@@ -46,6 +55,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xxs,
+    gap: SPACING.xs,
   },
 });

@@ -18,7 +18,7 @@ export const TrendCards = memo(function TrendCards({ range }: { range: DateRange
   const query = combineQueries({
     days: useDaySummaries(longestRange),
     labSeriesList: useLabSeries(),
-    metricValues: useMetricValues(),
+    metricValues: useMetricValues(longestRange),
   });
 
   return (
@@ -32,7 +32,13 @@ export const TrendCards = memo(function TrendCards({ range }: { range: DateRange
             labSeriesList={labSeriesList}
             metricValues={metricValues}
           />
-          <MetricCards range={range} metricValues={metricValues} />
+          <MetricCards
+            range={range}
+            metricValues={metricValues}
+            sickDates={
+              new Set(days.filter(({ dayStatus }) => dayStatus === 'sick').map(({ date }) => date))
+            }
+          />
         </>
       )}
     </QueryView>

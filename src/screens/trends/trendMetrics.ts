@@ -1,7 +1,7 @@
 import type { ActivityMetric } from '../../../domain/activity/dailyActivity.ts';
 import { MOOD_LEVELS } from '../../../domain/wellbeing/scales.ts';
 import type { Axis } from '../../components/charts/chartAxes';
-import type { MarkerStyle } from '../../components/charts/ChartMarker';
+import type { MarkerStyle } from '../../components/charts/ChartMarkers';
 import { formatMood } from '../../i18n/formatMood';
 import { formatNumber } from '../../i18n/formatNumber';
 import { translate } from '../../i18n/translate';
@@ -12,22 +12,35 @@ const MINUTES_PER_HOUR = 60;
 
 export const SICK_DAY_MARKER: MarkerStyle = { shape: 'cross', tone: 'error' };
 
+export const METRIC_STYLES = {
+  mood: { icon: 'happy-outline', tone: 'teal' },
+  sleepMinutes: { icon: 'moon-outline', tone: 'violet' },
+  restingHr: { icon: 'heart-outline', tone: 'teal' },
+  steps: { icon: 'footsteps-outline', tone: 'blue' },
+} as const;
+
 export const MOOD_AXIS: Axis = {
   domain: [0.7, 5],
   ticks: MOOD_LEVELS.map((value) => ({ value, label: formatMood(value) })),
 };
 
-/** Sleep is stored in minutes and displayed in hours. */
+/** Sleep is stored in minutes and plotted in hours. */
 export function toAxisValue(metric: TrendMetric, value: number): number {
   return metric === 'sleepMinutes' ? value / MINUTES_PER_HOUR : value;
 }
 
+/** Returns the number without its unit. A duration, "9 h 40", includes its own. */
 export function formatMetricNumber(metric: TrendMetric, value: number): string {
-  const isFractional = metric === 'mood' || metric === 'sleepMinutes';
-  return formatNumber(toAxisValue(metric, value), isFractional ? 1 : 0);
+  if (metric !== 'sleepMinutes') return formatNumber(value, metric === 'mood' ? 1 : 0);
+
+  const minuteCount = Math.round(value);
+  return translate('trends.duration', {
+    hours: Math.floor(minuteCount / MINUTES_PER_HOUR),
+    minutes: String(minuteCount % MINUTES_PER_HOUR).padStart(2, '0'),
+  });
 }
 
-/** Returns "9.5 hours", "8,210 steps" or "4 of 5". */
+/** Returns "9 h 40 min", "8,210 steps" or "4 of 5". */
 export function formatMetricValue(metric: TrendMetric, value: number): string {
   return `${formatMetricNumber(metric, value)} ${translate(`trends.units.${metric}`)}`;
 }

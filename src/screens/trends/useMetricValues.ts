@@ -3,6 +3,7 @@ import {
   getMetricValues,
   selectDailyMetrics,
 } from '../../../domain/activity/selectDailyMetrics.ts';
+import type { DateRange } from '../../../domain/dates/dateTypes.ts';
 import { getDailyMoods, type DailyValue } from '../../../domain/trends/dailyValues.ts';
 import { combineQueries, mapQuery, type LocalQuery } from '../../services/data/localQuery';
 import { useRecords } from '../../services/data/useRecords';
@@ -10,10 +11,10 @@ import type { TrendMetric } from './trendMetrics';
 
 export type MetricValues = Record<TrendMetric, DailyValue[]>;
 
-/** Reads daily mood and activity over all history, which the correlation card can use. */
-export function useMetricValues(): LocalQuery<MetricValues> {
-  const moodQuery = useRecords('mood-symptom-entries');
-  const activityQuery = useRecords('daily-activities');
+/** Reads daily mood and activity in `range`, or over all history without one. */
+export function useMetricValues(range?: DateRange): LocalQuery<MetricValues> {
+  const moodQuery = useRecords('mood-symptom-entries', range);
+  const activityQuery = useRecords('daily-activities', range);
 
   return useMemo(
     () =>

@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { runInThisContext } from 'node:vm';
 import { AppState } from 'react-native';
 import { addDays, toLocalDate } from '../../../domain/dates/localDate.ts';
 import {
@@ -15,6 +16,15 @@ import { useReminderStatusStore } from './reminderStatusStore';
 const FIRST_DATE = addDays(toLocalDate(new Date()), 2);
 const MEDICATION = buildMedication({ startDate: FIRST_DATE });
 const WAIT_OPTIONS = { timeout: 30_000 };
+
+// A test's `process.env` is a copy; only the outer one sets the time zone.
+const OUTER_ENVIRONMENT = runInThisContext('process.env');
+const ORIGINAL_TIME_ZONE = OUTER_ENVIRONMENT.TZ;
+
+afterEach(() => {
+  if (ORIGINAL_TIME_ZONE === undefined) delete OUTER_ENVIRONMENT.TZ;
+  else OUTER_ENVIRONMENT.TZ = ORIGINAL_TIME_ZONE;
+});
 
 function createFakeReminders() {
   const reminders = {
@@ -133,6 +143,21 @@ describe('createRescheduleTask', () => {
     await reschedule();
 
     expect(reminders.replaceSchedule).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the wall-clock time after a time zone change', async () => {
+    const { phone, reminders } = await createPhoneWithReminder();
+    const reschedule = createRescheduleTask(phone.client, reminders);
+    OUTER_ENVIRONMENT.TZ = 'UTC';
+    await reschedule();
+
+    OUTER_ENVIRONMENT.TZ = 'Asia/Kolkata';
+    await reschedule();
+
+    const firstFireTimes = reminders.replaceSchedule.mock.calls.map(
+      ([{ notifications }]) => notifications[0].fireAt,
+    );
+    expect(firstFireTimes).toEqual([`${FIRST_DATE}T08:30:00.000Z`, `${FIRST_DATE}T03:00:00.000Z`]);
   });
 
   it('reports a failure and schedules on the next run', async () => {

@@ -16,7 +16,7 @@ import { ComparatorChips } from './ComparatorChips';
 import type { LabFormValues, MeasurementValues } from './labForm';
 import { changeUnit, createMeasurementValues, type LabHistory } from './measurementValues';
 import { UnitField } from './UnitField';
-import { useUnitCheck } from './useUnitCheck';
+import { useSuspectResult } from './useSuspectResult';
 
 type MeasurementCardProps = {
   form: UseFormReturn<LabFormValues, unknown, LabResult[]>;
@@ -42,11 +42,15 @@ export function MeasurementCard({
   const [measurement, specimen] = useWatch({ control, name: [name, 'specimen'] });
   const { errors, isSubmitted } = useFormState({ control });
   const fieldErrors = errors.measurements?.[index];
-  const isUnitInDoubt = useUnitCheck(measurement);
+  const suspectResult = useSuspectResult(measurement, specimen);
   const { analyte, unit, value } = measurement;
 
   function setMeasurement(values: MeasurementValues): void {
     form.setValue(name, values, { shouldDirty: true, shouldValidate: isSubmitted });
+  }
+
+  function selectUnit(nextUnit: string): void {
+    setMeasurement(changeUnit(measurement, nextUnit, specimen));
   }
 
   function changeAnalyte(nextAnalyte: string): void {
@@ -76,11 +80,11 @@ export function MeasurementCard({
           value={unit}
           error={fieldErrors?.unit?.message}
           history={history}
-          onChange={(nextUnit) => setMeasurement(changeUnit(measurement, nextUnit, specimen))}
+          onChange={selectUnit}
           style={styles.unit}
         />
       </Row>
-      {isUnitInDoubt && <UnitCheckBanner unit={unit} />}
+      {suspectResult && <UnitCheckBanner result={suspectResult} onChangeUnit={selectUnit} />}
       {!isBodyMeasurement(analyte) && (
         <ComparatorChips
           valueText={value}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { buildLabSeries } from '../../../../domain/labs/labSeries.ts';
 import { areUnitsEqual, getUnitSymbol } from '../../../../domain/labs/labUnits.ts';
-import { getRangeStatus, isUnitSuspect } from '../../../../domain/labs/rangeStatus.ts';
+import { getRangeStatus } from '../../../../domain/labs/rangeStatus.ts';
+import { isUnitSuspect } from '../../../../domain/labs/unitCheck.ts';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Statistic } from '../../../components/charts/Statistic';
@@ -64,7 +65,7 @@ export function LabResultCard({ result }: { result: LocalRecord<'lab-results'> }
         {status === 'undetermined' && (
           <AppText variant="secondary">{translate('labs.result.undetermined')}</AppText>
         )}
-        {isUnitSuspect(result.value, result) && <UnitCheckBanner unit={unit} />}
+        {isUnitSuspect(result) && <UnitCheckBanner result={result} />}
         {result.note !== '' && (
           <>
             <Divider />

@@ -9,7 +9,7 @@ import { translate } from '../../../i18n/translate';
 import { useRecordWriter } from '../../../services/data/useRecordWriter';
 import { formatSchedule } from '../../../services/medications/formatSchedule';
 import type { StoredMedication } from '../../../services/medications/useDayDoses';
-import { useSaveMedication } from '../../../services/medications/useSaveMedication';
+import { useSaveMedication } from '../useSaveMedication';
 
 type MedicationActionsProps = { medication: StoredMedication; isStopped: boolean };
 
@@ -29,8 +29,11 @@ export function MedicationActions({ medication, isStopped }: MedicationActionsPr
       confirmLabel: translate(`medications.details.${action}Confirm`),
     });
     if (!isConfirmed) return;
-    await saveMedication((context) => setMedicationActive(medication, isStopped, context), id);
-    playSaveHaptic();
+    const savedId = await saveMedication(
+      (context) => setMedicationActive(medication, isStopped, context),
+      id,
+    );
+    if (savedId !== null) playSaveHaptic();
   }
 
   async function deleteMedication(): Promise<void> {

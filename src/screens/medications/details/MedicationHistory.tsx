@@ -12,7 +12,7 @@ import { formatDate } from '../../../i18n/formatDate';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
 import { formatChangedRegimen } from '../../../services/medications/formatSchedule';
-import { useMemberName } from '../../../services/medications/useMemberName';
+import { useMemberName } from '../../shared/useMemberName';
 
 const CHANGE_ICONS: Record<MedicationChange['kind'], IconName> = {
   added: 'add-circle-outline',

@@ -15,7 +15,7 @@ import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import { useRecordWriter } from '../../../services/data/useRecordWriter';
 import type { StoredDoseEntry } from '../../../services/medications/useDayDoses';
-import { useDescribeDoseEntry } from '../../../services/medications/useDescribeDoseEntry';
+import { useDescribeDoseEntry } from '../useDescribeDoseEntry';
 import { DoseDetailsCard } from './DoseDetailsCard';
 import {
   doseFormSchema,

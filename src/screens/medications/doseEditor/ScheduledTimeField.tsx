@@ -5,7 +5,7 @@ import { Banner } from '../../../components/Banner';
 import { formatLocalTime } from '../../../i18n/formatDate';
 import { translate } from '../../../i18n/translate';
 import type { StoredDoseEntry } from '../../../services/medications/useDayDoses';
-import { useDescribeDoseEntry } from '../../../services/medications/useDescribeDoseEntry';
+import { useDescribeDoseEntry } from '../useDescribeDoseEntry';
 import { RadioChipField } from '../RadioChipField';
 import type { DoseFormValues } from './doseFormSchema';
 

@@ -5,8 +5,8 @@ import { SyncBadge } from '../../../components/SyncBadge';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
 import type { StoredDoseEntry } from '../../../services/medications/useDayDoses';
-import { useDescribeDoseEntry } from '../../../services/medications/useDescribeDoseEntry';
-import { useMemberName } from '../../../services/medications/useMemberName';
+import { useDescribeDoseEntry } from '../useDescribeDoseEntry';
+import { useMemberName } from '../../shared/useMemberName';
 import { DoseStatusIcon } from './DoseStatusIcon';
 
 type DoseEntryRowProps = {

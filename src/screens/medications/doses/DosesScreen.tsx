@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { ScreenLayout } from '../../../components/layout/ScreenLayout';
 import { StackHeader } from '../../../components/layout/StackHeader';
@@ -11,6 +11,7 @@ import { useSyncStatus } from '../../../services/sync/useSyncStatus';
 import { QueryView } from '../../shared/QueryView';
 import { SyncBanner } from '../../shared/SyncBanner';
 import { MedicationChangeNotices } from '../MedicationChangeNotices';
+import { useSyncOnFocus } from '../useSyncOnFocus';
 import { DayDoseList } from './DayDoseList';
 import { DayStepper } from './DayStepper';
 import { DoseFreshness } from './DoseFreshness';
@@ -22,9 +23,7 @@ export function DosesScreen({ navigation, route }: StackScreenProps<'Doses'>): R
   const date = route.params?.date ?? today;
   const query = useDayDoses(date);
   const hasMedications = Boolean(query.data?.medications.length);
-
-  // Another member may have given a dose since the last periodic pull.
-  useEffect(() => void syncNow(), [syncNow]);
+  useSyncOnFocus();
 
   return (
     <ScreenLayout

@@ -7,7 +7,7 @@ import { SPACING } from '../../../design/tokens';
 import { formatLocalTime } from '../../../i18n/formatDate';
 import { translate } from '../../../i18n/translate';
 import type { StoredDoseEntry } from '../../../services/medications/useDayDoses';
-import { useDescribeDoseEntry } from '../../../services/medications/useDescribeDoseEntry';
+import { useDescribeDoseEntry } from '../useDescribeDoseEntry';
 import { DoseEntryRow } from './DoseEntryRow';
 import { DueDoseRow } from './DueDoseRow';
 

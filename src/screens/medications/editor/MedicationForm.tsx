@@ -11,7 +11,7 @@ import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import { useToday } from '../../../services/diary/useToday';
 import type { StoredMedication } from '../../../services/medications/useDayDoses';
-import { useSaveMedication } from '../../../services/medications/useSaveMedication';
+import { useSaveMedication } from '../useSaveMedication';
 import { useReminderSettings } from '../../../services/reminders/useReminderSettings';
 import { ReminderSwitch } from '../reminders/ReminderSwitch';
 import { ChangeStartCard } from './ChangeStartCard';
@@ -54,6 +54,7 @@ export function MedicationForm({ medication }: { medication?: StoredMedication }
       (context) => applyMedicationDraft(medication, draft, { ...context, startsTomorrow }),
       savedId,
     );
+    if (medicationId === null) return;
     setSavedId(medicationId);
     await setMedicationReminder(medicationId, hasTimes && output.hasReminder);
     playSaveHaptic();

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { getLimitChange } from '../../../../domain/diary/limitChanges.ts';
+import { requestConfirmation } from '../../../components/overlays/confirmationStore';
 import { describeLimitChange } from '../../../i18n/describeLimitChange';
+import { formatDate } from '../../../i18n/formatDate';
 import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import { useRecords } from '../../../services/data/useRecords';
+import { useToday } from '../../../services/diary/useToday';
 import type { LocalRecord } from '../../../storage/recordTypes';
 import { AuthoredRow } from './AuthoredRow';
 
@@ -13,7 +16,28 @@ type TimelineLimitRowProps = { limitSet: LocalRecord<'limit-sets'> };
 export function TimelineLimitRow({ limitSet }: TimelineLimitRowProps): ReactElement {
   const navigation = useNavigation();
   const profile = useCurrentProfile();
-  const change = getLimitChange(limitSet, useRecords('limit-sets').data ?? []);
+  const today = useToday();
+  const limitSets = useRecords('limit-sets').data ?? [];
+  const change = getLimitChange(limitSet, limitSets);
+  const replacement = limitSets.find(
+    ({ effectiveFrom }) => effectiveFrom > limitSet.effectiveFrom && effectiveFrom <= today,
+  );
+
+  /** The editor holds the current limits, which must not be mistaken for a replaced set. */
+  async function openEditor(): Promise<void> {
+    const isConfirmed =
+      !replacement ||
+      (await requestConfirmation({
+        title: translate('timeline.replacedLimits.title', {
+          date: formatDate(replacement.effectiveFrom),
+        }),
+        message: translate('timeline.replacedLimits.message', {
+          limits: describeLimitChange(getLimitChange(limitSet, []), profile),
+        }),
+        confirmLabel: translate('timeline.replacedLimits.confirm'),
+      }));
+    if (isConfirmed) navigation.navigate('LimitsAndUnits');
+  }
 
   return (
     <AuthoredRow
@@ -25,7 +49,7 @@ export function TimelineLimitRow({ limitSet }: TimelineLimitRowProps): ReactElem
       details={[
         translate(change.previousLimitSet ? 'timeline.limitsChanged' : 'timeline.limitsSet'),
       ]}
-      onPress={() => navigation.navigate('LimitsAndUnits')}
+      onPress={openEditor}
     />
   );
 }

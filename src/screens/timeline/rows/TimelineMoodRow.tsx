@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { hasSevereSymptom } from '../../../../domain/wellbeing/scales.ts';
+import { Badge } from '../../../components/Badge';
 import { IconBox } from '../../../components/IconBox';
 import { getTintColor } from '../../../design/colors';
 import { createThemedStyles } from '../../../design/theme';
@@ -38,6 +40,11 @@ export function TimelineMoodRow({ entry }: TimelineMoodRowProps): ReactElement {
       }
       title={summary || translate('common.note')}
       details={[formatTime(entry.at), note]}
+      badges={
+        hasSevereSymptom(symptoms) && (
+          <Badge label={translate('timeline.severeSymptom')} tone="error" icon="alert" />
+        )
+      }
       onPress={() => navigation.navigate('MoodEditor', { entryId: entry.id })}
     />
   );

@@ -1,23 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import type { ActivityMetric } from '../../../../domain/activity/dailyActivity.ts';
 import type { DateRange } from '../../../../domain/dates/dateTypes.ts';
-import { isDateInRange } from '../../../../domain/dates/localDate.ts';
 import type { LabSeries } from '../../../../domain/labs/labSeries.ts';
-import { pairByDate } from '../../../../domain/trends/correlation.ts';
-import { getDailyLabValues } from '../../../../domain/trends/dailyValues.ts';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { translate } from '../../../i18n/translate';
 import { listSeriesActions } from '../listSeriesActions';
 import { TrendCard } from '../TrendCard';
 import type { MetricValues } from '../useMetricValues';
+import { AllHistoryResult } from './AllHistoryResult';
 import { CorrelationResult } from './CorrelationResult';
 import { formatOutcomeName } from './describeCorrelation';
 
 type CorrelationCardProps = {
   range: DateRange;
   labSeriesList: readonly LabSeries[];
-  /** All history. */
+  /** Covers at least `range`. */
   metricValues: MetricValues;
 };
 
@@ -32,10 +30,7 @@ export function CorrelationCard({
   const [factor, setFactor] = useState<ActivityMetric>('sleepMinutes');
   const [isAllHistory, setIsAllHistory] = useState(false);
   const labSeries = labSeriesList.find(({ key }) => key === labSeriesKey);
-  const outcomeValues = labSeries ? getDailyLabValues(labSeries) : metricValues.mood;
-  const pairs = pairByDate(metricValues[factor], outcomeValues).filter(
-    ({ date }) => isAllHistory || isDateInRange(date, range),
-  );
+  const comparison = { labSeries, factor };
   const actions = [
     {
       label: translate('trends.metrics.mood'),
@@ -47,6 +42,8 @@ export function CorrelationCard({
 
   return (
     <TrendCard
+      icon="git-compare-outline"
+      tone="violet"
       title={translate('trends.correlation.outcomeAndFactor', {
         outcome: formatOutcomeName(labSeries),
         factor: translate(`trends.metrics.${factor}`).toLowerCase(),
@@ -62,7 +59,11 @@ export function CorrelationCard({
         value={factor}
         onChange={setFactor}
       />
-      <CorrelationResult comparison={{ labSeries, factor }} pairs={pairs} />
+      {isAllHistory ? (
+        <AllHistoryResult comparison={comparison} />
+      ) : (
+        <CorrelationResult comparison={comparison} metricValues={metricValues} range={range} />
+      )}
       <SwitchRow
         title={translate('trends.correlation.allHistory')}
         subtitle={translate('trends.correlation.allHistoryHint')}

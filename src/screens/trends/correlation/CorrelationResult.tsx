@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
+import type { DateRange } from '../../../../domain/dates/dateTypes.ts';
+import { isDateInRange } from '../../../../domain/dates/localDate.ts';
 import {
   assessCorrelation,
+  pairByDate,
   MINIMUM_PAIR_COUNT,
   type DayPair,
 } from '../../../../domain/trends/correlation.ts';
+import { getDailyLabValues } from '../../../../domain/trends/dailyValues.ts';
 import { AppText } from '../../../components/AppText';
 import { createValueAxis } from '../../../components/charts/chartAxes';
 import type { ChartReading } from '../../../components/charts/chartLayout';
@@ -15,9 +19,15 @@ import { formatLabValue } from '../../../i18n/formatLab';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
 import { formatMetricValue, MOOD_AXIS, toAxisValue } from '../trendMetrics';
+import type { MetricValues } from '../useMetricValues';
 import { describeCorrelation, formatOutcomeName, type Comparison } from './describeCorrelation';
 
-type CorrelationResultProps = { comparison: Comparison; pairs: readonly DayPair[] };
+type CorrelationResultProps = {
+  comparison: Comparison;
+  metricValues: MetricValues;
+  /** Omit to pair every day of `metricValues`. */
+  range?: DateRange;
+};
 
 function toReading({ date, x, y }: DayPair, { labSeries, factor }: Comparison): ChartReading {
   return {
@@ -30,14 +40,20 @@ function toReading({ date, x, y }: DayPair, { labSeries, factor }: Comparison): 
   };
 }
 
-export function CorrelationResult({ comparison, pairs }: CorrelationResultProps): ReactElement {
+export function CorrelationResult({
+  comparison,
+  metricValues,
+  range,
+}: CorrelationResultProps): ReactElement {
   const { labSeries, factor } = comparison;
+  const outcomeValues = labSeries ? getDailyLabValues(labSeries) : metricValues.mood;
+  const pairs = pairByDate(metricValues[factor], outcomeValues).filter(
+    ({ date }) => !range || isDateInRange(date, range),
+  );
   const correlation = assessCorrelation(pairs);
   const { headline, detail } = describeCorrelation(correlation, pairs.length, comparison);
-  const axes = translate('trends.correlation.axes', {
-    factor: translate(`trends.axisNames.${factor}`),
-    outcome: joinDetails(formatOutcomeName(labSeries), labSeries?.unit),
-  });
+  const xTitle = translate(`trends.axisNames.${factor}`);
+  const yTitle = joinDetails(formatOutcomeName(labSeries), labSeries?.unit);
 
   return (
     <>
@@ -49,18 +65,25 @@ export function CorrelationResult({ comparison, pairs }: CorrelationResultProps)
         <ProgressBar fraction={pairs.length / MINIMUM_PAIR_COUNT} tone="violet" />
       ) : (
         <>
-          <ScatterChart
-            summary={translate('trends.correlation.chartSummary', {
-              axes,
-              result: joinDetails(headline, detail),
-            })}
-            points={pairs.map((pair) => toReading(pair, comparison))}
-            yAxis={labSeries ? createValueAxis(pairs.map(({ y }) => y)) : MOOD_AXIS}
-            hasFittedLine={correlation.status === 'associated'}
-          />
-          <AppText variant="secondary">
-            {axes} {translate('trends.correlation.caveat')}
-          </AppText>
+          <Column>
+            <AppText variant="captionStrong" color="secondaryText">
+              {yTitle}
+            </AppText>
+            <ScatterChart
+              summary={translate('trends.correlation.chartSummary', {
+                xTitle,
+                yTitle,
+                result: joinDetails(headline, detail),
+              })}
+              points={pairs.map((pair) => toReading(pair, comparison))}
+              yAxis={labSeries ? createValueAxis(pairs.map(({ y }) => y)) : MOOD_AXIS}
+              hasFittedLine={correlation.status === 'associated'}
+            />
+            <AppText variant="captionStrong" color="secondaryText" align="right">
+              {xTitle}
+            </AppText>
+          </Column>
+          <AppText variant="caption">{translate('trends.correlation.caveat')}</AppText>
         </>
       )}
     </>

@@ -31,7 +31,12 @@ export function IntakeCard({ range, days }: IntakeCardProps): ReactElement {
   );
 
   return (
-    <TrendCard title={title} menu={{ title: translate('trends.intake.choose'), actions }}>
+    <TrendCard
+      icon="restaurant-outline"
+      tone="accent"
+      title={title}
+      menu={{ title: translate('trends.intake.choose'), actions }}
+    >
       {days.some(({ entries }) => entries.length > 0) ? (
         <IntakeChart
           title={title}

@@ -86,7 +86,7 @@ export function IntakeChart({
         bars={bars}
       />
       <ChartLegend items={[...assessmentItems, ...listMarkerItems(bars)]} />
-      <AppText variant="secondary">{notes.filter(Boolean).join(' ')}</AppText>
+      <AppText variant="caption">{notes.filter(Boolean).join(' ')}</AppText>
     </>
   );
 }

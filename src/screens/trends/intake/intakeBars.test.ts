@@ -40,6 +40,12 @@ describe('toIntakeBar', () => {
     expect(buildBar(amounts)).toMatchObject({ tone, detail: expect.stringContaining(text) });
   });
 
+  it('gives each assessment a shape of its own', () => {
+    const shapes = [[350], [300], [100], [200, null]].map((amounts) => buildBar(amounts).shape);
+
+    expect(new Set(shapes).size).toBe(4);
+  });
+
   it('marks a sick day', () => {
     expect(buildBar([100], { dayStatus: 'sick' }).markers).toMatchObject([{ label: 'Sick day' }]);
   });

@@ -6,8 +6,8 @@ import type { TrackedNutrientKey } from '../../../../domain/nutrition/nutrients.
 import { isTotalUnknown } from '../../../../domain/nutrition/nutrientTotal.ts';
 import type { ProfileUnits } from '../../../../domain/profiles/profile.ts';
 import type { LegendItem } from '../../../components/charts/ChartLegend';
+import type { MarkerStyle } from '../../../components/charts/ChartMarkers';
 import type { DailyBar } from '../../../components/charts/DailyBarChart';
-import type { Tone } from '../../../design/colors';
 import { formatDate } from '../../../i18n/formatDate';
 import { formatNutrientTotal } from '../../../i18n/formatNutrient';
 import { formatLimit, formatProteinBasis } from '../../../i18n/formatNutrientLimit';
@@ -15,19 +15,21 @@ import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
 import { SICK_DAY_MARKER } from '../trendMetrics';
 
-const ASSESSMENT_TONES: Record<DayAssessment, Tone> = {
-  within: 'accent',
-  over: 'overLimit',
-  belowMinimum: 'violet',
-  undetermined: 'neutral',
+const ASSESSMENT_STYLES: Record<DayAssessment, MarkerStyle> = {
+  within: { shape: 'dot', tone: 'accent' },
+  over: { shape: 'triangleUp', tone: 'overLimit' },
+  belowMinimum: { shape: 'triangleDown', tone: 'violet' },
+  undetermined: { shape: 'hollowSquare', tone: 'neutral' },
 };
+
+const NO_LIMIT_STYLE: MarkerStyle = { shape: 'dot', tone: 'blue' };
 
 const MARKERS = {
   incomplete: { shape: 'ring', tone: 'neutral', label: translate('trends.intake.incomplete') },
   estimate: { shape: 'diamond', tone: 'blue', label: translate('trends.intake.estimated') },
   sick: { ...SICK_DAY_MARKER, label: translate('nutrition.dayStatuses.sick') },
   notFullyLogged: {
-    shape: 'hollowSquare',
+    shape: 'hollowDiamond',
     tone: 'neutral',
     label: translate('nutrition.dayStatuses.notFullyLogged'),
   },
@@ -58,7 +60,7 @@ export function toIntakeBar(
   return {
     value: total && !isTotalUnknown(total) ? convertAmount(total.knownAmount) : null,
     limit: limit && { min: convertAmount(limit.min), max: convertAmount(limit.max) },
-    tone: assessment ? ASSESSMENT_TONES[assessment] : 'blue',
+    ...(assessment ? ASSESSMENT_STYLES[assessment] : NO_LIMIT_STYLE),
     assessment,
     markers,
     title: total
@@ -76,15 +78,15 @@ export function toIntakeBar(
   };
 }
 
-/** Returns the bar colors that occur, each with its number of days. */
+/** Returns the assessments that occur, each with its number of days. */
 export function listAssessmentItems(bars: readonly IntakeBar[]): LegendItem[] {
-  return (Object.keys(ASSESSMENT_TONES) as DayAssessment[]).flatMap((assessment) => {
+  return (Object.keys(ASSESSMENT_STYLES) as DayAssessment[]).flatMap((assessment) => {
     const count = bars.filter((bar) => bar.assessment === assessment).length;
     const label = translate('trends.intake.dayCount', {
       count,
       assessment: translate(`nutrition.assessments.${assessment}`),
     });
-    return count > 0 ? [{ shape: 'square', tone: ASSESSMENT_TONES[assessment], label }] : [];
+    return count > 0 ? [{ ...ASSESSMENT_STYLES[assessment], label }] : [];
   });
 }
 

@@ -1,0 +1,33 @@
+import { toLocalDate } from '../../../domain/dates/localDate.ts';
+import { MEDICATION_LIMITS, type Medication } from '../../../domain/medications/medication.ts';
+import {
+  exceedsRevisionLimit,
+  type EditContext,
+} from '../../../domain/medications/medicationEdits.ts';
+import { showToast } from '../../components/overlays/toastStore';
+import { translate } from '../../i18n/translate';
+import { useRecordWriter } from '../../services/data/useRecordWriter';
+import { useCurrentUser } from '../../services/session/useCurrentUser';
+
+type SaveMedication = (
+  buildMedication: (context: EditContext) => Medication,
+  medicationId?: string,
+) => Promise<string | null>;
+
+/** Saves an edit made now by the signed-in user. Resolves to the id, or to null when refused. */
+export function useSaveMedication(): SaveMedication {
+  const { saveRecord } = useRecordWriter();
+  const user = useCurrentUser();
+
+  return async function saveMedication(buildMedication, medicationId) {
+    const now = new Date();
+    const context = { today: toLocalDate(now), now: now.toISOString(), userId: user.id };
+    const medication = buildMedication(context);
+    if (!exceedsRevisionLimit(medication))
+      return saveRecord('medications', medication, medicationId);
+
+    const count = MEDICATION_LIMITS.revisionCount;
+    showToast({ message: translate('medications.historyFull', { count }), tone: 'error' });
+    return null;
+  };
+}
