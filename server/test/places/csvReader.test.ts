@@ -51,6 +51,15 @@ describe('readConfirmedPlaces', () => {
     expect(skipMessages).toEqual([expect.stringMatching(`^line 4: .*${expectedReason}`)]);
   });
 
+  it.each([
+    ['25/03/2025', '2025-02-01'],
+    ['03/25/2025', '2025-01-02'],
+  ])('reads 01/02/2025 in the order that %s in another row shows', (otherDate, expectedDate) => {
+    const text = `${CSV_HEADER}\nA,store,1,1,Visit,01/02/2025\nB,store,1,1,Visit,${otherDate}`;
+
+    expect(readConfirmedPlaces(text).places[0]?.evidence.date).toBe(expectedDate);
+  });
+
   it('reports the first line of a row that spans several', () => {
     const text = `${CSV_HEADER}\r\n"A\r\nB",store,1,1,,2025-03-25`;
 

@@ -70,6 +70,7 @@ describe('importPlaces', () => {
     ['lacks the column(s) source, date', 'name,type,lat,lng\nC,store,1,1'],
     ['repeats the column lat', `${CSV_HEADER},latitude`],
     ['Quote Not Closed', `${buildCsv('C')}\n"D,store`],
+    ['would delete the places of the skipped rows', `${buildCsv('C')}\nA,store,,1,Visit,`],
     ['no valid place', CSV_HEADER],
     ['not UTF-8', Buffer.from(buildCsv('Café'), 'latin1')],
   ])('changes nothing when one file is bad: %s', async (expectedMessage, content) => {

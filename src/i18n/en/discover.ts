@@ -13,7 +13,7 @@ export const discover = {
     alternatives: 'Or did you mean',
     types: { store: 'Stores', restaurant: 'Restaurants' },
     offline: 'Connect to the internet to find places nearby.',
-    mapUnavailable: 'The map isn’t available right now. The places are listed below.',
+    mapUnavailable: 'The map isn’t available right now, but you can still use the list.',
     prompts: {
       undetermined: {
         title: 'Find places near you',
@@ -94,7 +94,7 @@ export const discover = {
       unavailable: 'We can’t tell what fits today',
       loadingDay: 'Today’s diary is still loading.',
       active:
-        'One serving of each fits what’s left today. Recipes with unknown amounts are left out.',
+        'One serving of each fits what’s left today, going by the amounts shown, estimates included.',
     },
   },
   recipe: {

@@ -5,7 +5,7 @@ import { PLACE_TYPES } from '../../../../../domain/places/place.ts';
 import { createTextSchema, pastDateSchema } from '../../../http/fieldSchemas.ts';
 import { readCsvTable } from './csvTable.ts';
 import { normalizeWebsite, type PlaceFile, type SourcePlace } from './sourcePlace.ts';
-import { listDateReadings } from './spreadsheetDate.ts';
+import { createDateReader } from './spreadsheetDate.ts';
 
 const MAX_TEXT_LENGTH = 200;
 const MAX_NOTE_LENGTH = 500;
@@ -16,15 +16,16 @@ function createDegreesSchema(maxDegrees: number): z.ZodType<number> {
   const message = `must be decimal degrees in [-${maxDegrees}, ${maxDegrees}]`;
   return z
     .string()
-    .transform((text) => text.replace(',', '.').replace('−', '-').replace(/°$/, ''))
+    .transform((text) =>
+      text.normalize('NFKC').replace(',', '.').replace('−', '-').replace(/°$/, ''),
+    )
     .refine((text) => /^[-+]?\d*\.?\d+(e[-+]?\d+)?$/i.test(text), message)
     .transform(Number)
     .refine((degrees) => Math.abs(degrees) <= maxDegrees, message);
 }
 
 const dateSchema = z
-  .string()
-  .transform(listDateReadings)
+  .array(z.string())
   .refine((readings) => readings.length > 0, 'must be a date such as 2026-03-25')
   .refine((readings) => readings.length < 2, 'has an ambiguous day and month; use YYYY-MM-DD')
   .transform(([date = '']) => date)
@@ -32,7 +33,11 @@ const dateSchema = z
 
 const rowSchema = z.object({
   name: textSchema,
-  type: z.string().toLowerCase().pipe(z.enum(PLACE_TYPES, 'must be store or restaurant')),
+  type: z
+    .string()
+    .normalize('NFKC')
+    .toLowerCase()
+    .pipe(z.enum(PLACE_TYPES, 'must be store or restaurant')),
   lat: createDegreesSchema(MAX_LATITUDE),
   lng: createDegreesSchema(MAX_LONGITUDE),
   source: textSchema,
@@ -68,9 +73,11 @@ function describeIssues({ issues }: z.ZodError, cells: Record<string, string>): 
 export function readConfirmedPlaces(text: string): PlaceFile {
   const placesById = new Map<string, SourcePlace>();
   const skipMessages: string[] = [];
-  for (const { lineNumber, cells, hasExtraCells } of readCsvTable(text)) {
+  const rows = readCsvTable(text);
+  const readDates = createDateReader(rows.flatMap(({ cells }) => cells.date ?? []));
+  for (const { lineNumber, cells, hasExtraCells } of rows) {
     const skipRow = (reason: string) => skipMessages.push(`line ${lineNumber}: ${reason}`);
-    const result = rowSchema.safeParse(cells);
+    const result = rowSchema.safeParse({ ...cells, date: readDates(cells.date ?? '') });
     if (hasExtraCells) {
       skipRow('more cells than the header; quote any cell that contains the delimiter');
     } else if (!result.success) {

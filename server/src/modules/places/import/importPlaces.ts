@@ -51,16 +51,20 @@ async function readText(filePath: string): Promise<string> {
 
 async function readPlaces(
   filePath: string,
-  writeLine: ImportOptions['writeLine'],
+  { isReplacing, writeLine }: ImportOptions,
 ): Promise<SourcePlace[]> {
   const fileName = path.basename(filePath);
   try {
     const text = await readText(filePath);
-    const { places, skipMessages } = /^\s*\{/.test(text)
+    const isOverpassFile = /^\s*\{/.test(text);
+    const { places, skipMessages } = isOverpassFile
       ? readOverpassPlaces(text)
       : readConfirmedPlaces(text);
     for (const message of skipMessages) writeLine(`${fileName}: skipped ${message}`);
     if (places.length === 0) throw new OperatorError('no valid place');
+    if (isReplacing && !isOverpassFile && skipMessages.length > 0) {
+      throw new OperatorError('--replace would delete the places of the skipped rows');
+    }
     return places;
   } catch (error) {
     if (!(error instanceof OperatorError)) throw error;
@@ -71,13 +75,15 @@ async function readPlaces(
 /** Imports all files in one transaction. A bad file throws an `OperatorError`. */
 export async function importPlaces(
   { config, pool }: Pick<Dependencies, 'config' | 'pool'>,
-  { filePaths = [], isReplacing = false, writeLine }: ImportOptions,
+  options: ImportOptions,
 ): Promise<void> {
+  const { isReplacing, writeLine } = options;
+  const filePaths = options.filePaths?.length
+    ? options.filePaths
+    : await listPlaceFiles(config.PLACE_DATA_DIRECTORY);
   const placesById = new Map<string, SourcePlace>();
-  for (const filePath of filePaths.length > 0
-    ? filePaths
-    : await listPlaceFiles(config.PLACE_DATA_DIRECTORY)) {
-    for (const place of await readPlaces(filePath, writeLine)) placesById.set(place.id, place);
+  for (const filePath of filePaths) {
+    for (const place of await readPlaces(filePath, options)) placesById.set(place.id, place);
   }
 
   const places = [...placesById.values()];

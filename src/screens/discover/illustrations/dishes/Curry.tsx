@@ -13,8 +13,8 @@ export function Curry(): ReactElement {
     <>
       <Steam />
       <Bowl
-        color={DISH_COLORS.blue}
-        shadeColor={DISH_COLORS.darkBlue}
+        color={DISH_COLORS.red}
+        shadeColor={DISH_COLORS.darkRed}
         contentColor={DISH_COLORS.mango}
       >
         <Stroke d="M42 60c10 12 60 14 76-1" color={DISH_COLORS.cream} width={2} opacity={0.8} />

@@ -13,9 +13,9 @@ export function IcePops(): ReactElement {
       <Shadow width={80} />
       <Scatter
         positions={[
-          [50, 60, -17, 0.92],
-          [110, 60, 17, 0.92],
-          [80, 55, 0, 1.05],
+          [43, 58, -12, 0.86],
+          [117, 58, 12, 0.86],
+          [80, 56, 0, 1.1],
         ]}
       >
         <Rect x={-4} y={16} width={8} height={27} rx={4} fill={DISH_COLORS.wood} />
@@ -25,10 +25,10 @@ export function IcePops(): ReactElement {
         <Stroke d="M-5-4v19M5-6v21" color={DISH_COLORS.orange} width={3.2} opacity={0.7} />
         <Stroke d="M-11-18q0-10 7-13" color={DISH_COLORS.white} width={2.4} opacity={0.6} />
       </Scatter>
-      <Scatter positions={[[126, 98, 20, 0.85]]}>
+      <Scatter positions={[[132, 99, 20, 0.8]]}>
         <Strawberry />
       </Scatter>
-      <Scatter positions={[[34, 98, 0, 0.85]]}>
+      <Scatter positions={[[30, 99, 0, 0.8]]}>
         <Cube color={DISH_COLORS.mango} />
       </Scatter>
     </>

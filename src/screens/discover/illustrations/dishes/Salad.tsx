@@ -4,7 +4,7 @@ import { DISH_COLORS } from '../../../../design/illustrationColors';
 import { Bowl } from '../parts/Bowl';
 import { Cube } from '../parts/Cube';
 import { Leaf } from '../parts/Leaf';
-import { RoundSlice } from '../parts/RoundSlice';
+import { GourdSlice } from '../parts/GourdSlice';
 import { Scatter } from '../parts/Scatter';
 import { Stroke } from '../parts/Stroke';
 
@@ -30,11 +30,7 @@ export function Salad(): ReactElement {
             [104, 48, 20, 1.15],
           ]}
         >
-          <RoundSlice
-            skinColor={DISH_COLORS.darkGreen}
-            fleshColor={DISH_COLORS.paleGreen}
-            seedColor={DISH_COLORS.lime}
-          />
+          <GourdSlice />
         </Scatter>
         <Scatter
           positions={[
@@ -53,11 +49,7 @@ export function Salad(): ReactElement {
             [98, 68, 15, 1.1],
           ]}
         >
-          <RoundSlice
-            skinColor={DISH_COLORS.darkGreen}
-            fleshColor={DISH_COLORS.paleGreen}
-            seedColor={DISH_COLORS.lime}
-          />
+          <GourdSlice />
         </Scatter>
         <Scatter positions={[[80, 67, -5, 1.1]]}>
           <Cube color={DISH_COLORS.melon} />

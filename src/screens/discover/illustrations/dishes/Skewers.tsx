@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Rect } from 'react-native-svg';
 import { DISH_COLORS } from '../../../../design/illustrationColors';
 import { Leaf } from '../parts/Leaf';
-import { RoundSlice } from '../parts/RoundSlice';
+import { GourdSlice } from '../parts/GourdSlice';
 import { Scatter } from '../parts/Scatter';
 import { Shadow } from '../parts/Shadow';
 import { Stroke } from '../parts/Stroke';
@@ -45,11 +45,7 @@ export function Skewers(): ReactElement {
           <Stroke d="M-4-3 3-6M-4 4 4 0" color={DISH_COLORS.caramel} width={1.6} />
         </Scatter>
         <Scatter positions={[[-23, 0]]}>
-          <RoundSlice
-            skinColor={DISH_COLORS.darkGreen}
-            fleshColor={DISH_COLORS.paleGreen}
-            seedColor={DISH_COLORS.lime}
-          />
+          <GourdSlice />
         </Scatter>
         <Scatter
           positions={[

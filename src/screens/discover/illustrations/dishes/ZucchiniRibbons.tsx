@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Ellipse } from 'react-native-svg';
+import { Ellipse, Path } from 'react-native-svg';
 import { DISH_COLORS } from '../../../../design/illustrationColors';
 import { Leaf } from '../parts/Leaf';
 import { Plate } from '../parts/Plate';
@@ -7,37 +7,31 @@ import { RoundSlice } from '../parts/RoundSlice';
 import { Scatter } from '../parts/Scatter';
 import { Stroke } from '../parts/Stroke';
 
+const RIBBON_PATH = 'M-22-2C-12-16-2-8 4-5S16-4 22-11L23-1C16 6 10 8 4 5S-12-5-20 8Z';
+
 export function ZucchiniRibbons(): ReactElement {
   return (
     <>
       <Plate />
-      <Ellipse cx={80} cy={76} rx={38} ry={12} fill={DISH_COLORS.darkGreen} />
+      <Ellipse cx={80} cy={76} rx={40} ry={12} fill={DISH_COLORS.lime} />
       <Scatter
         positions={[
-          [80, 47, 5],
-          [62, 57, -20],
-          [99, 57, 20],
-          [80, 63, 170],
-          [54, 74, -5],
-          [106, 74, 10],
-          [80, 79, -5],
+          [78, 50, -12, 0.9],
+          [62, 62, -28],
+          [98, 61, 24],
+          [78, 68, 4],
+          [60, 77, 6, 0.9],
+          [99, 77, -10, 0.9],
         ]}
       >
-        <Stroke
-          d="M-16 5C-16-12 4-14 6-3S-6 8-4 0 14-8 17 4"
-          color={DISH_COLORS.darkGreen}
-          width={9}
+        <Path
+          d={RIBBON_PATH}
+          fill={DISH_COLORS.paleGreen}
+          stroke={DISH_COLORS.lime}
+          strokeWidth={1}
         />
-        <Stroke
-          d="M-16 5C-16-12 4-14 6-3S-6 8-4 0 14-8 17 4"
-          color={DISH_COLORS.lime}
-          width={6.4}
-        />
-        <Stroke
-          d="M-16 5C-16-12 4-14 6-3S-6 8-4 0 14-8 17 4"
-          color={DISH_COLORS.paleGreen}
-          width={3.6}
-        />
+        <Stroke d="M-22-2C-12-16-2-8 4-5S16-4 22-11" color={DISH_COLORS.darkGreen} width={2} />
+        <Stroke d="M-20 8C-12-5-2 2 4 5S16 6 23-1" color={DISH_COLORS.green} width={1.6} />
       </Scatter>
       <Scatter
         positions={[

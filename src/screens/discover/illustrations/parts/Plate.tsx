@@ -7,7 +7,7 @@ import { Shadow } from './Shadow';
 export function Plate(): ReactElement {
   return (
     <>
-      <Shadow width={104} />
+      <Shadow width={92} />
       <Ellipse cx={80} cy={82} rx={61} ry={23} fill={DISH_COLORS.chinaShade} />
       <Ellipse cx={80} cy={78} rx={62} ry={23} fill={DISH_COLORS.china} />
       <Ellipse

@@ -4,7 +4,7 @@ import { Scatter } from './Scatter';
 
 type RoundSliceProps = { skinColor: string; fleshColor: string; seedColor: string };
 
-/** A slice of cucumber, tomato or citrus fruit. */
+/** A slice of tomato or citrus fruit. */
 export function RoundSlice({ skinColor, fleshColor, seedColor }: RoundSliceProps): ReactElement {
   return (
     <>
