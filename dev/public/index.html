@@ -9,7 +9,7 @@
       html {
         height: 100%;
         overflow: hidden;
-        background: #3a3c41;
+        background: radial-gradient(circle at 50% 40%, #3a3c41, #1c1d20);
       }
       /* The body is the phone. Its transform confines sheets, which are fixed-position children. */
       body {
@@ -22,12 +22,34 @@
         display: flex;
         height: 100%;
       }
+      /* A phone's scroll indicators take no width. */
+      body * {
+        scrollbar-width: none;
+      }
       #dev-panel {
         position: fixed;
         top: 0;
         left: 0;
-        font: 14px system-ui;
+        font:
+          14px Exo_400Regular,
+          system-ui;
         color: #f4f5f6;
+        color-scheme: dark;
+      }
+      #dev-panel > header {
+        display: none;
+        width: 292px;
+      }
+      #dev-panel h1 {
+        margin: 0;
+        font:
+          24px Exo_600SemiBold,
+          system-ui;
+      }
+      #dev-panel p {
+        margin: 8px 0 16px;
+        line-height: 20px;
+        color: #c4c7cc;
       }
       #dev-panel > button {
         width: 64px;
@@ -41,7 +63,7 @@
       }
       #dev-panel > div {
         width: 260px;
-        max-height: 85vh;
+        max-height: calc(100vh - 260px);
         overflow: auto;
         padding: 12px 16px;
         border-radius: 12px;
@@ -55,8 +77,26 @@
         justify-content: space-between;
         margin: 10px 0;
       }
+      #dev-panel input {
+        flex-shrink: 0;
+        accent-color: #67e638;
+      }
+      #dev-panel input[type='text'],
+      #dev-panel div button {
+        padding: 6px 10px;
+        border: 1px solid #6b7078;
+        border-radius: 8px;
+        font: inherit;
+        color: inherit;
+        background: #131313;
+      }
       #dev-panel input[type='text'] {
-        width: 120px;
+        width: 110px;
+      }
+      @media (min-width: 1100px) {
+        #dev-panel > header {
+          display: block;
+        }
       }
       @media (min-width: 600px) {
         html {
@@ -71,8 +111,8 @@
           box-shadow: 0 0 0 8px #111214;
         }
         #dev-panel {
-          top: 16px;
-          left: 16px;
+          top: 32px;
+          left: 32px;
         }
         #dev-panel > button {
           width: auto;
@@ -80,6 +120,7 @@
           margin-bottom: 8px;
           padding: 8px 14px;
           border-radius: 999px;
+          border: 1px solid #6b7078;
           font: inherit;
           background: #1e1f22;
         }

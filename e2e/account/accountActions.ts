@@ -24,3 +24,8 @@ export async function saveLimitOffline({ page, goOffline }) {
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByText('Nothing logged today')).toBeVisible();
 }
+
+export async function refuseLimitSets(page) {
+  const refusal = { status: 400, json: { code: 'invalid_request', message: 'refused' } };
+  await page.route('**/limit-sets/*', (route) => route.fulfill(refusal));
+}

@@ -61,6 +61,29 @@ test('the owner revokes an open invite', async ({ user, profile, createUser, ope
   ).rejects.toThrow('404');
 });
 
+test('an owner under 18 is offered to invite a guardian', async ({ createUser, openPhone }) => {
+  const birthDate = getBirthDate(15);
+  const user = await createUser({ birthDate });
+  const { page } = await openPhone({ user, profile: await createProfile(user, { birthDate }) });
+  await openProfileRow(page, 'Care team');
+
+  await page.getByRole('button', { name: 'Invite a guardian' }).click();
+
+  await expect(page.getByTestId('invite-code')).toBeVisible();
+});
+
+test('invites become available when the phone reconnects', async ({ user, profile, openPhone }) => {
+  const { page, goOffline, goOnline } = await openPhone({ user, profile });
+  await expect(page.getByText('Nothing logged today')).toBeVisible();
+  await goOffline();
+  await openProfileRow(page, 'Care team');
+  await expect(page.getByText('You can invite people when you reconnect.')).toBeVisible();
+
+  await goOnline();
+
+  await expect(page.getByRole('button', { name: 'Invite a caregiver' })).toBeVisible();
+});
+
 test('a patient of 13 is invited with the role self', async ({ user, createUser, openPhone }) => {
   const birthDate = getBirthDate(13);
   const profile = await createProfile(user, { birthDate });

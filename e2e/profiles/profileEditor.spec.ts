@@ -92,6 +92,23 @@ test('switching to exchanges changes no stored limit', async ({ user, profile, o
   expect(await listLimitSets(user, profile)).toEqual([EARLIER_LIMIT_SET]);
 });
 
+test('a limit in exchanges can be typed only once their size is known', async ({
+  user,
+  profile,
+  openPhone,
+}) => {
+  const { page } = await openPhone({ user, profile });
+  const maximumField = page.getByRole('textbox', { name: 'Phenylalanine maximum' });
+  await openProfileRow(page, 'Limits and units');
+
+  await page.getByRole('radio', { name: 'Exchanges' }).click();
+  await expect(maximumField).toBeHidden();
+  await page.getByRole('textbox', { name: 'One exchange is' }).fill('50');
+  await maximumField.fill('6');
+
+  await expect(page.getByText('= 300 mg')).toBeVisible();
+});
+
 test('an added nutrient can become the primary one', async ({ user, profile, openPhone }) => {
   const { page } = await openPhone({ user, profile });
   await openProfileRow(page, 'Limits and units');

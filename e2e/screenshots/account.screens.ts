@@ -1,6 +1,11 @@
-import { addCaregiver } from '../../dev/node/api/profiles.ts';
-import { confirmDialog, openSettings, saveLimitOffline } from '../account/accountActions.ts';
-import { openProfileRow } from '../profiles/profileActions.ts';
+import { addCaregiver, createProfile } from '../../dev/node/api/profiles.ts';
+import {
+  confirmDialog,
+  openSettings,
+  refuseLimitSets,
+  saveLimitOffline,
+} from '../account/accountActions.ts';
+import { getBirthDate, openProfileRow } from '../profiles/profileActions.ts';
 import { expect, test } from '../support/test.ts';
 import { captureScreen } from './support/captureScreen.ts';
 
@@ -18,7 +23,7 @@ test('care team, research and settings', async ({ user, profile, createUser, ope
 
   await openProfileRow(page, 'Care team');
   await expect(page.getByText('Count together')).toBeVisible();
-  await captureScreen(page, 'account-care-team');
+  await captureScreen(page, 'account-care-team', { isFullHeight: true });
   await page.getByRole('button', { name: 'Invite a caregiver' }).click();
   await expect(page.getByTestId('invite-code')).toBeVisible();
   await captureScreen(page, 'account-care-team-invite');
@@ -40,6 +45,21 @@ test('care team, research and settings', async ({ user, profile, createUser, ope
   await captureSubscreen(page, 'Delete account', 'account-delete-account');
 });
 
+test('an owner under 18', async ({ createUser, openPhone }) => {
+  const birthDate = getBirthDate(15);
+  const user = await createUser({ name: 'Maya', birthDate });
+  const { page } = await openPhone({ user, profile: await createProfile(user, { birthDate }) });
+
+  await openProfileRow(page, 'Care team');
+  await expect(page.getByRole('button', { name: 'Invite a guardian' })).toBeVisible();
+  await captureScreen(page, 'account-care-team-under-18');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await openProfileRow(page, 'Research');
+  await expect(page.getByRole('switch')).toBeDisabled();
+  await captureScreen(page, 'account-research-under-18');
+});
+
 test('sync status', async ({ user, profile, openPhone }) => {
   const phone = await openPhone({ user, profile });
   const { page } = phone;
@@ -49,8 +69,7 @@ test('sync status', async ({ user, profile, openPhone }) => {
   await expect(page.getByText('Limits', { exact: true })).toBeVisible();
   await captureScreen(page, 'account-sync-pending');
 
-  const refusal = { status: 400, json: { code: 'invalid_request', message: 'refused' } };
-  await page.route('**/limit-sets/*', (route) => route.fulfill(refusal));
+  await refuseLimitSets(page);
   await phone.goOnline();
   await expect(page.getByRole('button', { name: 'Discard' })).toBeVisible();
   await captureScreen(page, 'account-sync-failed');

@@ -8,6 +8,7 @@ import { IconBox } from './IconBox';
 import { Column } from './layout/Column';
 import { Row } from './layout/Row';
 import { Touchable } from './Touchable';
+import { useIsLargeTextLayout } from './useIsLargeTextLayout';
 import type { PressHandler } from './usePressHandler';
 
 type ListRowProps = {
@@ -26,6 +27,8 @@ type ListRowProps = {
   action?: ReactNode;
   onPress?: PressHandler;
   hasChevron?: boolean;
+  /** Marks the current choice in a list of options. */
+  isSelected?: boolean;
 };
 
 export function ListRow({
@@ -39,11 +42,14 @@ export function ListRow({
   trailing,
   action,
   onPress,
+  isSelected,
   hasChevron = Boolean(onPress && !trailing && !action),
 }: ListRowProps): ReactElement {
+  // Large text gets the width of the decorative icon and of the trailing content.
+  const isLargeText = useIsLargeTextLayout();
   const content = (
     <>
-      {icon ? <IconBox icon={icon} tone={tone} /> : leading}
+      {icon ? !isLargeText && <IconBox icon={icon} tone={tone} /> : leading}
       <Column fill>
         <AppText variant="bodyStrong" color={titleColor}>
           {title}
@@ -52,8 +58,10 @@ export function ListRow({
           {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
           {badges}
         </Row>
+        {trailing && isLargeText ? <View style={styles.stacked}>{trailing}</View> : null}
       </Column>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing && !isLargeText ? <View style={styles.trailing}>{trailing}</View> : null}
+      {isSelected && <Icon name="checkmark-circle" color="accent" />}
       {hasChevron && <Icon name="chevron-forward" size={18} color="secondaryText" />}
     </>
   );
@@ -61,7 +69,11 @@ export function ListRow({
   return (
     <Row>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
+        <Touchable
+          onPress={onPress}
+          accessibilityState={{ selected: isSelected }}
+          style={styles.content}
+        >
           {content}
         </Touchable>
       ) : (
@@ -82,5 +94,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   details: { rowGap: SPACING.xxs },
+  stacked: { alignItems: 'flex-start', paddingTop: SPACING.xxs },
   trailing: { maxWidth: '50%', alignItems: 'flex-end' },
 });

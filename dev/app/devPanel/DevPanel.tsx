@@ -33,6 +33,13 @@ export function DevPanel(): ReactElement {
   const controls = useDevPanelStore((state) => state.controls);
   return (
     <>
+      <header>
+        <h1>Plumtally preview</h1>
+        <p>
+          The phone app, with stand-ins for the camera, maps and other native parts. Sign in with a
+          login that <code>npm run dev</code> printed.
+        </p>
+      </header>
       <button aria-expanded={isExpanded} onClick={() => setIsExpanded(!isExpanded)}>
         Dev panel
       </button>

@@ -37,7 +37,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
             titleColor={isDestructive ? 'error' : 'text'}
             subtitle={description}
             leading={icon && <Icon name={icon} color={isDestructive ? 'error' : 'secondaryText'} />}
-            trailing={isSelected && <Icon name="checkmark-circle" color="accent" />}
+            isSelected={isSelected}
             hasChevron={false}
             onPress={() => {
               sheetProps.onClose();

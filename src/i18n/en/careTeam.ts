@@ -5,10 +5,13 @@ export const careTeam = {
   you: '%{name} (you)',
   since: 'Since %{month}',
   notSynced: 'The care team appears once this profile has synced.',
-  ownerNote:
-    'Caregivers can see %{name}’s records and add or edit entries and limits. Only you can invite or remove people.',
-  memberNote:
-    'You can see %{name}’s records and add or edit entries and limits. Only the owner can invite or remove people.',
+  notes: {
+    owner:
+      'Caregivers can see %{name}’s records and add or edit entries and limits. Only you can invite or remove people.',
+    caregiver:
+      'You can see %{name}’s records and add or edit entries and limits. Only the owner can invite or remove people.',
+    self: 'Everyone here can see your records and add or edit entries and limits. Only the owner can invite or remove people.',
+  },
   guardian: {
     message:
       'Some things, like joining research, need an adult owner. Invite a parent or guardian, then make them the owner.',
@@ -28,6 +31,7 @@ export const careTeam = {
     revokeTitle: 'Revoke this code?',
     revokeMessage: '%{code} will stop working.',
     loadFailed: 'Invites couldn’t be fetched',
+    offline: 'You can invite people when you reconnect.',
     full: 'This care team is full. Remove someone to invite another person.',
   },
   options: 'Options for %{name}',

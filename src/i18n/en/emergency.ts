@@ -1,6 +1,15 @@
 export const emergency = {
   title: 'Emergency card',
   edit: 'Edit emergency card',
+  // Spelled out, because emergency staff may not know the abbreviations.
+  conditionNames: {
+    PKU: 'Phenylketonuria (PKU)',
+    MSUD: 'Maple syrup urine disease (MSUD)',
+    HCU: 'Classical homocystinuria (HCU)',
+    TYR: 'Tyrosinemia',
+    OA: 'Organic acidemia',
+    UCD: 'Urea cycle disorder',
+  },
   born: 'Born %{date}',
   sickDayPlan: 'Sick-day plan from the clinic',
   contacts: 'Contacts',

@@ -22,7 +22,7 @@ export const limits = {
   exchanges: 'Exchanges',
   exchangesSuffix: 'exch.',
   exchangeSize: 'One exchange is',
-  exchangeSizeHint: 'Clinics use different sizes, so use yours.',
+  exchangeSizeHint: 'Clinics use different sizes. Type yours, then set the limit.',
   proteinBasis: {
     question: 'Food only, or food plus formula?',
     foodOnly: 'Food only',
@@ -33,6 +33,8 @@ export const limits = {
   },
   effectiveFrom: 'Changed limits apply from',
   effectiveFromHint: 'Earlier days keep the limits they had.',
+  laterChange: 'Another change starts on %{date}, so these limits last only until then.',
+  scheduled: 'Saved. The new limits start on %{date}.',
   errors: {
     notPositive: 'Enter a number greater than 0',
     tooLarge: 'That number is too large',

@@ -50,6 +50,7 @@ export const settings = {
     headline: 'Delete your account?',
     warning:
       'This can’t be undone. What you logged in other people’s profiles stays, without your name.',
+    done: 'Your account was deleted',
     soleProfiles: 'Deleted with your account',
     soleProfileDetail: 'Every entry, record and report',
     sharedProfiles: 'Decide first',

@@ -30,7 +30,8 @@ export const sync = {
     discard: 'Discard',
     discardTitle: 'Discard this change?',
     discardMessage: 'It is only on this phone, so it will be gone for good.',
-    discardProfileMessage: 'A new profile is discarded together with everything logged in it.',
+    discardProfileMessage:
+      'This profile is only on this phone. It will be gone for good, with everything logged in it.',
     lostProfileUnsent: 'The items below were never sent, and can’t be now.',
     lostProfileErased: 'Its records have been erased from this phone.',
   },

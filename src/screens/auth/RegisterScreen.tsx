@@ -49,12 +49,20 @@ export function RegisterScreen(): ReactElement {
     <FormScreen
       title={translate('auth.register.title')}
       submitLabel={translate('auth.register.submit')}
+      hasFieldErrors={formState.errors.birthDate !== undefined}
       submitError={formState.errors.root?.message}
       onSubmit={createRequestSubmitter(form, register)}
     >
       <PageHeader
         title={translate('auth.register.headline')}
         subtitle={translate('auth.register.explanation')}
+      />
+      <FormDateField
+        control={control}
+        name="birthDate"
+        label={translate('auth.register.birthDate')}
+        maximumDate={today}
+        isBirthDate
       />
       <FormTextField
         control={control}
@@ -71,13 +79,6 @@ export function RegisterScreen(): ReactElement {
         label={translate('auth.password')}
         hint={PASSWORD_RULE}
         autoComplete="new-password"
-      />
-      <FormDateField
-        control={control}
-        name="birthDate"
-        label={translate('auth.register.birthDate')}
-        maximumDate={today}
-        isBirthDate
       />
       <Button
         variant="link"

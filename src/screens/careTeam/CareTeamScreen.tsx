@@ -52,11 +52,7 @@ export function CareTeamScreen(): ReactElement {
           <MemberRow key={member.userId} profile={profile} member={member} />
         ))}
       </ListCard>
-      <Banner
-        message={translate(isOwner ? 'careTeam.ownerNote' : 'careTeam.memberNote', {
-          name: profile.name,
-        })}
-      />
+      <Banner message={translate(`careTeam.notes.${profile.role}`, { name: profile.name })} />
       {!isOwner && (
         <Button
           variant="dangerLink"

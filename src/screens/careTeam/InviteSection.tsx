@@ -9,6 +9,7 @@ import { SkeletonCard } from '../../components/SkeletonCard';
 import { translate } from '../../i18n/translate';
 import { useToday } from '../../services/diary/useToday';
 import { useCurrentUser } from '../../services/session/useCurrentUser';
+import { useSyncStatus } from '../../services/sync/useSyncStatus';
 import type { LocalProfile, Member } from '../../storage/recordTypes';
 import { describeError, showErrorToast } from '../shared/describeError';
 import { InviteCard } from './InviteCard';
@@ -19,9 +20,19 @@ type InviteSectionProps = { profile: LocalProfile; members: Member[] };
 export function InviteSection({ profile, members }: InviteSectionProps): ReactElement {
   const today = useToday();
   const user = useCurrentUser();
+  const { isOnline } = useSyncStatus();
   const { query, createInvite, revokeInvite } = useInvites(profile.id, members.length);
   const { name } = profile;
 
+  if (!query.data && !isOnline) {
+    return (
+      <Banner
+        icon="cloud-offline-outline"
+        title={translate('sync.banner.offline')}
+        message={translate('careTeam.invite.offline')}
+      />
+    );
+  }
   if (query.isPending) return <SkeletonCard rowCount={2} />;
   if (!query.data) {
     return (
@@ -43,6 +54,11 @@ export function InviteSection({ profile, members }: InviteSectionProps): ReactEl
   function inviteAs(role: InviteRole): Promise<void> {
     return createInvite(role).catch(showErrorToast);
   }
+
+  const guardianAction = {
+    label: translate('careTeam.guardian.action'),
+    onPress: () => inviteAs('caregiver'),
+  };
 
   const inviteButtons = (
     <>
@@ -68,10 +84,7 @@ export function InviteSection({ profile, members }: InviteSectionProps): ReactEl
       {!isAdult(user.birthDate, today) && (
         <Banner
           message={translate('careTeam.guardian.message')}
-          action={{
-            label: translate('careTeam.guardian.action'),
-            onPress: () => inviteAs('caregiver'),
-          }}
+          action={isFull || invites.length > 0 ? undefined : guardianAction}
         />
       )}
       {invites.map((invite) => (

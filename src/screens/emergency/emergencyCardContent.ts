@@ -8,7 +8,7 @@ import {
 import type { EmergencyCard } from '../../../domain/profiles/emergencyCard.ts';
 import type { ProfileFields } from '../../../domain/profiles/profile.ts';
 import { formatDate } from '../../i18n/formatDate';
-import { formatAge, formatConditionName } from '../../i18n/formatProfile';
+import { formatAge } from '../../i18n/formatProfile';
 import { joinDetails } from '../../i18n/joinDetails';
 import { translate } from '../../i18n/translate';
 import { formatSchedule } from '../../services/medications/formatSchedule';
@@ -54,7 +54,7 @@ export function buildEmergencyCardContent(
   return {
     name: profile.name,
     summary: joinDetails(
-      formatConditionName(profile.condition),
+      translate(`emergency.conditionNames.${profile.condition}`),
       formatAge(profile.birthDate, today),
       translate('emergency.born', { date: formatDate(profile.birthDate, 'dayMonthYear') }),
     ),

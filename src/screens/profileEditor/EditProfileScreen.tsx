@@ -22,6 +22,7 @@ export function EditProfileScreen({
           title={title}
           profile={profile}
           limitSets={limitSets}
+          effectiveFrom={route.params?.effectiveFrom}
           hasIdentityFields={hasIdentityFields}
         />
       )}

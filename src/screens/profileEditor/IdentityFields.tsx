@@ -14,6 +14,7 @@ import { FormDateField } from '../../components/forms/FormDateField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Row } from '../../components/layout/Row';
 import { SectionLabel } from '../../components/SectionLabel';
+import { useIsLargeTextLayout } from '../../components/useIsLargeTextLayout';
 import { formatConditionName } from '../../i18n/formatProfile';
 import { translate } from '../../i18n/translate';
 import { useToday } from '../../services/diary/useToday';
@@ -22,6 +23,7 @@ import { useProfileField } from './useProfileField';
 
 export function IdentityFields({ profile }: { profile?: ProfileFields }): ReactElement {
   const today = useToday();
+  const isLargeText = useIsLargeTextLayout();
   const { control, setValue } = useFormContext<ProfileFormValues>();
   const condition = useProfileField('condition');
 
@@ -43,7 +45,7 @@ export function IdentityFields({ profile }: { profile?: ProfileFields }): ReactE
           name="name"
           label={translate('profiles.editor.name')}
           autoCapitalize="words"
-          style={styles.name}
+          style={[styles.name, isLargeText && styles.fullWidth]}
         />
         <FormDateField
           control={control}
@@ -68,7 +70,7 @@ export function IdentityFields({ profile }: { profile?: ProfileFields }): ReactE
             description={translate(`profiles.conditions.${option}.nutrients`)}
             isSelected={option === condition.value}
             onPress={() => selectCondition(option)}
-            style={styles.condition}
+            style={[styles.condition, isLargeText && styles.fullWidth]}
           />
         ))}
       </Row>
@@ -88,5 +90,6 @@ export function IdentityFields({ profile }: { profile?: ProfileFields }): ReactE
 const styles = StyleSheet.create({
   name: { flexGrow: 1, flexBasis: 130 },
   birthDate: { flexGrow: 1, flexBasis: 170 },
-  condition: { flexGrow: 1, minWidth: '45%', flexBasis: '45%' },
+  condition: { flexGrow: 1, flexBasis: '45%' },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -1,19 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
 import {
   TRACKED_NUTRIENT_KEYS,
   type TrackedNutrientKey,
 } from '../../../domain/nutrition/nutrients.ts';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { FormDateField } from '../../components/forms/FormDateField';
 import { ActionSheet, type SheetAction } from '../../components/overlays/ActionSheet';
 import { SectionLabel } from '../../components/SectionLabel';
 import { formatNutrientName } from '../../i18n/formatNutrient';
 import { translate } from '../../i18n/translate';
 import { describeNutrient } from './describeNutrient';
 import { NutrientLimitCard } from './NutrientLimitCard';
-import type { ProfileFormValues } from './profileFormValues';
 import { useProfileField } from './useProfileField';
 
 // Formula is the nutrient that families add most often.
@@ -26,12 +23,7 @@ const OFFERED_NUTRIENTS = [
   ]),
 ];
 
-export function LimitFields({
-  hasEffectiveDate,
-}: {
-  hasEffectiveDate: boolean;
-}): ReactElement | null {
-  const { control } = useFormContext<ProfileFormValues>();
+export function LimitFields(): ReactElement | null {
   const { value: trackedNutrients, setValue: setTrackedNutrients } =
     useProfileField('trackedNutrients');
   const [isAdding, setIsAdding] = useState(false);
@@ -79,14 +71,6 @@ export function LimitFields({
           label={translate('limits.addNutrient')}
           onPress={() => setIsAdding(true)}
           style={{ alignSelf: 'flex-start' }}
-        />
-      )}
-      {hasEffectiveDate && (
-        <FormDateField
-          control={control}
-          name="effectiveFrom"
-          label={translate('limits.effectiveFrom')}
-          hint={translate('limits.effectiveFromHint')}
         />
       )}
       {isAdding && (

@@ -1,24 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  getNutrientUnit,
-  isAminoAcid,
-  type TrackedNutrientKey,
-} from '../../../domain/nutrition/nutrients.ts';
+import { isAminoAcid, type TrackedNutrientKey } from '../../../domain/nutrition/nutrients.ts';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { TextField } from '../../components/forms/TextField';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout/Row';
 import { ActionSheet, type SheetAction } from '../../components/overlays/ActionSheet';
 import { SPACING } from '../../design/tokens';
-import { formatNumber } from '../../i18n/formatNumber';
 import { formatNutrientName } from '../../i18n/formatNutrient';
 import { translate } from '../../i18n/translate';
+import { BoundFields } from './BoundFields';
 import { describeNutrient } from './describeNutrient';
 import { ExchangeFields } from './ExchangeFields';
-import { changeBoundText, readExchangeSizeMg, readLimit, type BoundName } from './limitInput';
+import { isExchangeSizeMissing, readLimit } from './limitInput';
 import { findLimitErrors } from './profileFormSchema';
 import { ProteinBasisField } from './ProteinBasisField';
 import { useProfileField } from './useProfileField';
@@ -28,8 +23,6 @@ type NutrientLimitCardProps = {
   hasPrimaryBadge: boolean;
   menuActions: SheetAction[];
 };
-
-const BOUND_NAMES: readonly BoundName[] = ['min', 'max'];
 
 export function NutrientLimitCard({
   nutrient,
@@ -41,7 +34,6 @@ export function NutrientLimitCard({
   const name = formatNutrientName(nutrient);
   const description = nutrient === 'protein_g' ? undefined : describeNutrient(nutrient);
   const errors = error ? findLimitErrors(input) : {};
-  const isInExchanges = readExchangeSizeMg(input) !== null;
 
   return (
     <Card>
@@ -71,33 +63,10 @@ export function NutrientLimitCard({
           onChange={setInput}
         />
       )}
-      <Row align="flex-start" wrap>
-        {BOUND_NAMES.map((boundName) => {
-          const { text, amount } = input[boundName];
-          return (
-            <TextField
-              key={boundName}
-              label={translate(`limits.bounds.${boundName}`)}
-              aria-label={translate(`limits.boundLabels.${boundName}`, { nutrient: name })}
-              inputMode="decimal"
-              value={text}
-              onChangeText={(changedText) =>
-                setInput(changeBoundText(input, boundName, changedText))
-              }
-              suffix={
-                isInExchanges ? translate('limits.exchangesSuffix') : getNutrientUnit(nutrient)
-              }
-              hint={
-                isInExchanges && amount !== null
-                  ? translate('limits.boundInMg', { amount: formatNumber(amount) })
-                  : undefined
-              }
-              error={errors[boundName]}
-              style={styles.bound}
-            />
-          );
-        })}
-      </Row>
+      {/* Without a size, a number meant as exchanges would be stored as milligrams. */}
+      {!isExchangeSizeMissing(input) && (
+        <BoundFields nutrient={nutrient} input={input} errors={errors} onChange={setInput} />
+      )}
       {nutrient === 'protein_g' && readLimit(input) && <ProteinBasisField />}
       {isMenuOpen && (
         <ActionSheet title={name} actions={menuActions} onClose={() => setIsMenuOpen(false)} />
@@ -109,5 +78,4 @@ export function NutrientLimitCard({
 const styles = StyleSheet.create({
   title: { flex: 1 },
   menuButton: { margin: -SPACING.sm },
-  bound: { flexGrow: 1, flexBasis: 110 },
 });

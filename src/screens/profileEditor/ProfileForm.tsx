@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { findLimitSetOnDate } from '../../../domain/profiles/limitSet.ts';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
@@ -11,6 +12,7 @@ import { useProfileActions } from '../../services/data/useProfileActions';
 import { useToday } from '../../services/diary/useToday';
 import { useCurrentUser } from '../../services/session/useCurrentUser';
 import type { LocalProfile, LocalRecord } from '../../storage/recordTypes';
+import { EffectiveDateField } from './EffectiveDateField';
 import { IdentityFields } from './IdentityFields';
 import { LimitFields } from './LimitFields';
 import { LimitHistory } from './LimitHistory';
@@ -24,6 +26,8 @@ type ProfileFormProps = {
   /** Absent for a new profile. */
   profile?: LocalProfile;
   limitSets: LocalRecord<'limit-sets'>[];
+  /** Opens the limits in force on this date. The default is today. */
+  effectiveFrom?: LocalDate;
   hasIdentityFields: boolean;
 };
 
@@ -31,6 +35,7 @@ export function ProfileForm({
   title,
   profile,
   limitSets,
+  effectiveFrom,
   hasIdentityFields,
 }: ProfileFormProps): ReactElement {
   const navigation = useNavigation();
@@ -38,8 +43,9 @@ export function ProfileForm({
   const user = useCurrentUser();
   const { selectProfile } = useProfileActions();
   const saveProfileForm = useSaveProfileForm(profile?.id, limitSets);
+  const initialDate = effectiveFrom ?? today;
   const [initialValues] = useState(() =>
-    createProfileFormValues(profile, findLimitSetOnDate(limitSets, today), today),
+    createProfileFormValues(profile, findLimitSetOnDate(limitSets, initialDate), initialDate),
   );
   const isOwner = !profile || profile.role === 'owner';
   const form = useForm({
@@ -50,13 +56,13 @@ export function ProfileForm({
   const { leaveScreen } = useUnsavedChangesGuard(isDirty);
 
   function returnToToday(): void {
-    leaveScreen(() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Today' })));
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Today' }));
   }
 
   async function submitValues(values: ValidProfileFormValues): Promise<void> {
     const profileId = await saveProfileForm(values, initialValues);
     playSaveHaptic();
-    if (profile) returnToToday();
+    if (profile) leaveScreen(returnToToday);
     else await selectProfile(profileId);
   }
 
@@ -70,7 +76,8 @@ export function ProfileForm({
         onSubmit={form.handleSubmit(submitValues)}
       >
         {hasIdentityFields && <IdentityFields profile={profile} />}
-        <LimitFields hasEffectiveDate={profile !== undefined} />
+        <LimitFields />
+        {profile && <EffectiveDateField limitSets={limitSets} />}
         <UnitFields />
         {!hasIdentityFields && <LimitHistory limitSets={limitSets} onDeleted={returnToToday} />}
       </FormScreen>

@@ -23,9 +23,14 @@ export function readExchangeSizeMg({ usesExchanges, exchangeSizeText }: LimitInp
   return usesExchanges && value !== null && value > 0 && value <= MAX_LIMIT_BOUND ? value : null;
 }
 
+export function isExchangeSizeMissing(input: LimitInput): boolean {
+  return input.usesExchanges && readExchangeSizeMg(input) === null;
+}
+
 function createBoundInput(amount: number | null, exchangeSizeMg: number | null): BoundInput {
-  if (amount === null || exchangeSizeMg === null)
+  if (amount === null || exchangeSizeMg === null) {
     return { amount, text: formatNumberInput(amount) };
+  }
   return {
     amount,
     text: formatNumberInput(roundHalfUp(amount / exchangeSizeMg, DISPLAY_DECIMAL_PLACES)),

@@ -10,7 +10,7 @@ import {
   readNumberField,
 } from '../../components/forms/fieldSchemas';
 import { translate } from '../../i18n/translate';
-import { readExchangeSizeMg, readLimit, type BoundName, type LimitInput } from './limitInput';
+import { isExchangeSizeMissing, readLimit, type BoundName, type LimitInput } from './limitInput';
 import {
   readLimitSet,
   type ProfileFormValues,
@@ -28,12 +28,11 @@ function findBoundError({ text, amount }: LimitInput[BoundName]): string | undef
 export function findLimitErrors(input: LimitInput): LimitErrors {
   const limit = readLimit(input);
   const isUnordered = limit !== undefined && !areLimitBoundsOrdered(limit);
-  const lacksExchangeSize = input.usesExchanges && readExchangeSizeMg(input) === null;
   return {
     min:
       findBoundError(input.min) ?? (isUnordered ? translate('limits.errors.unordered') : undefined),
     max: findBoundError(input.max),
-    exchangeSize: lacksExchangeSize
+    exchangeSize: isExchangeSizeMissing(input)
       ? (readNumberField(input.exchangeSizeText).error ?? translate('limits.errors.exchangeSize'))
       : undefined,
   };
@@ -76,8 +75,9 @@ export function createProfileFormSchema(
     checkLimits(values, context);
     const identity = identitySchema.safeParse(values);
     if (identity.success) return { ...values, ...identity.data };
-    for (const { path, message } of identity.error.issues)
+    for (const { path, message } of identity.error.issues) {
       context.addIssue({ code: 'custom', path, message });
+    }
     return z.NEVER;
   });
 }

@@ -37,7 +37,7 @@ export type ValidProfileFormValues = ProfileFormValues & {
 export function createProfileFormValues(
   profile: ProfileFields | undefined,
   limitSet: LimitSet | undefined,
-  today: LocalDate,
+  effectiveFrom: LocalDate,
 ): ProfileFormValues {
   const units = profile?.units ?? DEFAULT_PROFILE_UNITS;
   const limitEntries = TRACKED_NUTRIENT_KEYS.map((nutrient) => [
@@ -53,7 +53,7 @@ export function createProfileFormValues(
     trackedNutrients: [...new Set([...(profile?.trackedNutrients ?? []), ...limitedNutrients])],
     limits: Object.fromEntries(limitEntries),
     proteinBasis: limitSet?.proteinBasis ?? null,
-    effectiveFrom: today,
+    effectiveFrom,
     weightUnit: units.weight,
     labUnit: units.lab,
     estimatePolicy: profile?.estimatePolicy ?? 'unset',

@@ -1,7 +1,11 @@
 import { useRef } from 'react';
 import { listChangedNutrients } from '../../../domain/diary/limitChanges.ts';
 import { findLimitSetOnDate, type LimitSet } from '../../../domain/profiles/limitSet.ts';
+import { showToast } from '../../components/overlays/toastStore';
+import { formatDate } from '../../i18n/formatDate';
+import { translate } from '../../i18n/translate';
 import { useProfileActions } from '../../services/data/useProfileActions';
+import { useToday } from '../../services/diary/useToday';
 import { useAccount } from '../../services/session/useAccount';
 import {
   readLimitSet,
@@ -33,6 +37,7 @@ export function useSaveProfileForm(
   profileId: string | undefined,
   limitSets: readonly LimitSet[],
 ): (values: ValidProfileFormValues, initialValues: ProfileFormValues) => Promise<string> {
+  const today = useToday();
   const { records } = useAccount();
   const { saveProfile } = useProfileActions();
   // Remembers a created profile, so that a retry after a failed limit write creates no second one.
@@ -50,6 +55,12 @@ export function useSaveProfileForm(
       await records.saveRecords(profileIdRef.current, [
         { collection: 'limit-sets', fields: limitSet },
       ]);
+      // Today keeps showing the current limits, which would look like a failed save.
+      if (limitSet.effectiveFrom > today) {
+        showToast({
+          message: translate('limits.scheduled', { date: formatDate(limitSet.effectiveFrom) }),
+        });
+      }
     }
     return profileIdRef.current;
   };

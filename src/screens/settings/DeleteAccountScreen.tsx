@@ -8,6 +8,7 @@ import { Banner } from '../../components/Banner';
 import { FormPasswordField } from '../../components/forms/FormPasswordField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { PageHeader } from '../../components/layout/PageHeader';
+import { showToast } from '../../components/overlays/toastStore';
 import { translate } from '../../i18n/translate';
 import { useApiClient } from '../../services/session/useApiClient';
 import { useSessionActions } from '../../services/session/useSessionActions';
@@ -38,6 +39,7 @@ export function DeleteAccountScreen(): ReactElement {
       api.DELETE('/account', { body: { password, confirmation: DELETION_CONFIRMATION } }),
     );
     await signOut();
+    showToast({ message: translate('settings.deleteAccount.done') });
   }
 
   return (

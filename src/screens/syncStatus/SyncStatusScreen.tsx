@@ -9,6 +9,7 @@ import { ListCardItem } from '../../components/ListCardItem';
 import { requestConfirmation } from '../../components/overlays/confirmationStore';
 import { SPACING } from '../../design/tokens';
 import { translate } from '../../i18n/translate';
+import { useProfiles } from '../../services/data/useProfiles';
 import { useSyncStatus } from '../../services/sync/useSyncStatus';
 import { useUnsentItems } from '../../services/sync/useUnsentItems';
 import type { LostProfile } from '../../storage/accountSnapshot';
@@ -32,12 +33,17 @@ function listFailedFirst(items: UnsentItem[]): UnsentItem[] {
 
 export function SyncStatusScreen(): ReactElement {
   const status = useSyncStatus();
+  const { profiles } = useProfiles();
   const unsentItems = useUnsentItems();
 
   async function discardItem(item: UnsentItem): Promise<void> {
-    const messageKey = item.collection === 'profiles' ? 'discardProfileMessage' : 'discardMessage';
-    if (await confirmDiscard(translate(`sync.status.${messageKey}`)))
-      await unsentItems.discardItem(item);
+    const isNewProfile =
+      item.collection === 'profiles' &&
+      profiles.some(({ id, version }) => id === item.id && version === 0);
+    const message = translate(
+      isNewProfile ? 'sync.status.discardProfileMessage' : 'sync.status.discardMessage',
+    );
+    if (await confirmDiscard(message)) await unsentItems.discardItem(item);
   }
 
   async function dismissLostProfile({ id, unsentCount }: LostProfile): Promise<void> {

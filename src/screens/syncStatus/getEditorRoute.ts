@@ -2,18 +2,18 @@ import type { NavigationRequest } from '../../state/navigationRequestStore';
 import type { UnsentItem } from '../../storage/unsentItems';
 
 /** Returns null for a deletion, and for a collection whose records have no editor. */
-export function getEditorRoute({
-  collection,
-  id,
-  operation,
-  profileId,
-}: UnsentItem): NavigationRequest | null {
+export function getEditorRoute(item: UnsentItem): NavigationRequest | null {
+  const { collection, id, operation, profileId, fields } = item;
   if (operation === 'delete') return null;
   switch (collection) {
     case 'profiles':
       return { profileId, name: 'ProfileEditor', params: undefined };
     case 'limit-sets':
-      return { profileId, name: 'LimitsAndUnits', params: undefined };
+      return {
+        profileId,
+        name: 'LimitsAndUnits',
+        params: fields ? { effectiveFrom: fields.effectiveFrom } : undefined,
+      };
     case 'emergency-cards':
       return { profileId, name: 'EmergencyCardEditor', params: undefined };
     case 'food-entries':
