@@ -3,21 +3,20 @@ import { countDosesInRange } from '../../../../../domain/medications/doseCounts.
 import type { IdentifiedMedication } from '../../../../../domain/medications/medication.ts';
 import { listRegimenPeriods } from '../../../../../domain/reports/regimenPeriods.ts';
 import { formatGivenDoses, formatRegimen } from '../format/formatRegimen.ts';
-import { formatCount, formatDate } from '../format/formatValues.ts';
-import { drawEmptySection, drawHeading, drawParagraph } from '../pdf/blocks.ts';
+import { formatDate } from '../format/formatValues.ts';
+import { drawEmptySection, drawHeading } from '../pdf/blocks.ts';
 import type { Pdf } from '../pdf/document.ts';
 import { drawTable, type Column } from '../pdf/table.ts';
 import type { Row } from '../pdf/tableRow.ts';
 import type { ReportData } from '../reportData.ts';
 
 const TITLE = 'Medications';
-const MAX_ROW_COUNT = 6;
 
 const COLUMNS: Column[] = [
-  { title: 'Medication', width: 104 },
+  { title: 'Medication', width: 124 },
   { title: 'Latest dose and schedule' },
   { title: 'Status', width: 122 },
-  { title: 'Marked as given', width: 84, align: 'right' },
+  { title: 'Marked as given', width: 78, align: 'right' },
 ];
 
 function describeStatus(range: DateRange, latest: DateRange, periodCount: number): string {
@@ -45,12 +44,13 @@ export function drawMedicationSummary(pdf: Pdf, data: ReportData): void {
     return drawEmptySection(pdf, TITLE, 'No medications were active in this period.');
   }
 
-  drawHeading(pdf, { title: TITLE, keptHeight: 55 });
-  const rows = medications.slice(0, MAX_ROW_COUNT).map((medication) => createRow(data, medication));
-  drawTable(pdf, TITLE, COLUMNS, rows);
-  const omittedCount = medications.length - MAX_ROW_COUNT;
-  if (omittedCount > 0) {
-    const count = formatCount(omittedCount, 'more medication');
-    drawParagraph(pdf, `See “Medication doses” for ${count}.`, 'strong');
-  }
+  // The count tells the reader of page one whether the table continues.
+  const title = `${TITLE} (${medications.length})`;
+  drawHeading(pdf, { title, keptHeight: 55 });
+  drawTable(
+    pdf,
+    TITLE,
+    COLUMNS,
+    medications.map((medication) => createRow(data, medication)),
+  );
 }

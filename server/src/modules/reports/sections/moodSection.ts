@@ -1,3 +1,4 @@
+import { compareDates } from '../../../../../domain/dates/localDate.ts';
 import { listSymptomFrequencies } from '../../../../../domain/reports/symptomFrequencies.ts';
 import { getDailyMoods } from '../../../../../domain/trends/dailyValues.ts';
 import {
@@ -86,7 +87,7 @@ export function drawMoodSection(pdf: Pdf, data: ReportData): void {
 
   const entryRows = moodEntries
     .filter(({ symptoms, note }) => symptoms.length > 0 || note !== '')
-    .sort((first, second) => second.at.localeCompare(first.at))
+    .sort((first, second) => compareDates(second.at, first.at))
     .map((entry) => createEntryRow(data, entry));
   if (entryRows.length > 0) {
     drawSubheading(pdf, { title: 'Entries with symptoms or notes', keptHeight: 70 });
