@@ -35,6 +35,7 @@ export async function connectFitbit(
   await popup
     .getByRole('button', { name: buttonName })
     .evaluate((button) => void setTimeout(() => button.click()));
+  await page.getByRole('button', { name: 'Continue' }).waitFor({ state: 'hidden' });
 }
 
 /** `DELETE` ends the grant as a user can at Google. Returns whether it is still active. */

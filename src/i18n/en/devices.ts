@@ -26,7 +26,7 @@ export const devices = {
   reconnect: 'Connect again',
   syncNow: 'Sync now',
   syncProvider: 'Sync now: %{provider}',
-  synced: '%{provider} is up to date',
+  synced: 'Synced with %{provider}',
   deferred: 'That couldn’t be read just now. Plumtally will try again.',
   note: 'Plumtally only reads, and syncs every day. When two devices cover the same day it uses one of them, so nothing is counted twice.',
   ownership: {
@@ -68,7 +68,8 @@ export const devices = {
   partial: 'No recent %{metrics} data. The device may not record it, or sharing may be off.',
   otherPhone: {
     connectedBy: 'Connected by %{name} on another phone. It syncs from there.',
-    revoked: 'This phone no longer shares its data. It can be connected again from there.',
+    connectedByYou: 'You connected this on another phone, or before you last signed out here.',
+    revoked: 'That phone no longer shares its data. It can be connected again from there.',
   },
   vendor: {
     notConfigured: 'Not set up on this server',

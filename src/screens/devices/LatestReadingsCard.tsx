@@ -5,12 +5,12 @@ import {
   selectDailyMetrics,
 } from '../../../domain/activity/selectDailyMetrics.ts';
 import { addDays } from '../../../domain/dates/localDate.ts';
-import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { formatRelativeDate } from '../../i18n/formatDate';
+import { joinDetails } from '../../i18n/joinDetails';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useRecords } from '../../services/data/useRecords';
@@ -49,17 +49,15 @@ export function LatestReadingsCard(): ReactElement {
                   <ListRow
                     key={metric}
                     {...iconProps}
-                    title={translate(`trends.metrics.${metric}`)}
-                    subtitle={
-                      latest ? formatRelativeDate(latest.date) : translate('devices.latest.noValue')
+                    title={
+                      latest
+                        ? formatMetricValue(metric, latest.value)
+                        : translate('devices.latest.noValue')
                     }
-                    trailing={
-                      latest && (
-                        <AppText variant="header">
-                          {formatMetricValue(metric, latest.value)}
-                        </AppText>
-                      )
-                    }
+                    subtitle={joinDetails(
+                      translate(`trends.metrics.${metric}`),
+                      latest && formatRelativeDate(latest.date),
+                    )}
                   />
                 );
               })}
