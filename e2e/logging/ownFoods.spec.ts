@@ -118,3 +118,16 @@ test('logs 150 g of a recipe that cooks down to 600 g as a quarter of it', async
     { kind: 'recipe', nutrients: { phe_mg: (750 + 12) / 4 } },
   ]);
 });
+
+test('deletes a custom food and restores it with Undo', async ({ user, profile, openPhone }) => {
+  await putRecord(user, profile.id, 'custom-foods', buildCustomFood({}, { name: 'Bun' }));
+  const { page } = await openPhone({ user, profile });
+  await openOwnFoods(page);
+  await getFoodRow(page, 'Bun').click();
+
+  await getButton(page, 'Delete food').click();
+  await expect(page.getByText('care team can see them')).toBeVisible();
+  await getButton(page, 'Undo').click();
+
+  await expect(getFoodRow(page, 'Bun')).toBeVisible();
+});
