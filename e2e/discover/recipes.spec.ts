@@ -1,4 +1,5 @@
 import { listRecords } from '../../dev/node/api/records.ts';
+import { getAddButton } from '../logging/loggingActions.ts';
 import { expect, test } from '../support/test.ts';
 import { getSummaryCard, putPheMaximum } from '../today/todayPage.ts';
 import {
@@ -36,7 +37,7 @@ test.describe('on the built-in catalog', () => {
     await expect(page.getByText('233 g', { exact: true })).toBeVisible();
 
     await page.getByRole('button', { name: 'Log', exact: true }).click();
-    await page.getByRole('button', { name: /^Add to / }).click();
+    await getAddButton(page).click();
     await expect(getSummaryCard(page)).toContainText('19.5');
     await expect
       .poll(() => listRecords(user, profile.id, 'food-entries'))
@@ -60,7 +61,7 @@ test('credits the partner, and logs servings of its recipe', async ({
   await expect(page.getByText('500 g carrots')).toBeVisible();
   await page.getByRole('button', { name: 'Log', exact: true }).click();
   await page.getByRole('textbox', { name: 'Amount' }).fill('1 1/2');
-  await page.getByRole('button', { name: /^Add to / }).click();
+  await getAddButton(page).click();
 
   await expect(getSummaryCard(page)).toContainText('57');
 });

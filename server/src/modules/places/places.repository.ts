@@ -1,21 +1,15 @@
-import { EARTH_RADIUS_KM, type Coordinates } from '../../../../domain/places/coordinates.ts';
+import type { Coordinates } from '../../../../domain/places/coordinates.ts';
 import type { Place, PlaceType } from '../../../../domain/places/place.ts';
 import type { Queryable } from '../../db/pool.ts';
 
-type NearestPlacesRequest = {
-  center: Coordinates;
-  type?: PlaceType;
-  radiusKm: number;
-  limit: number;
-};
+type NearestPlacesRequest = { center: Coordinates; types: readonly PlaceType[]; limit: number };
 
 export type PlaceCluster = Coordinates & { city: string | null; placeCount: number };
 
 function buildNearestQuery(condition: string): string {
   return `SELECT id, name, lat, lng, type, note, address, website, evidence FROM places
-          WHERE ${condition} AND type = coalesce($3, type)
-            AND position <@ cube_enlarge(to_unit_vector($1, $2), $4, 3)
-          ORDER BY position <-> to_unit_vector($1, $2) LIMIT $5`;
+          WHERE ${condition} AND type = ANY($3)
+          ORDER BY position <-> to_unit_vector($1, $2) LIMIT $4`;
 }
 
 // One JSON value parses faster than the same rows as separate fields.
@@ -25,16 +19,16 @@ const NEAREST_PLACES_QUERY = `SELECT json_agg(place) AS places FROM (
 
 /**
  * Returns up to `limit` confirmed places and up to `limit` others, each group nearest first.
- * The search covers a box around `radiusKm`, so some can be farther away.
+ * A condition on distance would make the planner sort the whole area, so callers filter instead.
  */
 export async function findNearestPlaces(
   database: Queryable,
-  { center, type, radiusKm, limit }: NearestPlacesRequest,
+  { center, types, limit }: NearestPlacesRequest,
 ): Promise<Place[]> {
   const { rows } = await database.query<{ places: Place[] | null }>({
     name: 'findNearestPlaces',
     text: NEAREST_PLACES_QUERY,
-    values: [center.lat, center.lng, type, radiusKm / EARTH_RADIUS_KM, limit],
+    values: [center.lat, center.lng, types, limit],
   });
   return rows[0]?.places ?? [];
 }

@@ -1,5 +1,5 @@
 import { calculateDistanceKm, type Coordinates } from '../../../../domain/places/coordinates.ts';
-import type { NearbyPlace, Place } from '../../../../domain/places/place.ts';
+import { PLACE_TYPES, type NearbyPlace, type Place } from '../../../../domain/places/place.ts';
 import type { Queryable } from '../../db/pool.ts';
 import { createValidationError } from '../../http/HttpError.ts';
 import { toCityKey } from './localities/localityKeys.ts';
@@ -25,8 +25,7 @@ async function listPlacesAround(
 ): Promise<Omit<PlaceList, 'localities'>> {
   const candidates = await findNearestPlaces(database, {
     center,
-    type,
-    radiusKm,
+    types: type ? [type] : PLACE_TYPES,
     limit: MAX_PLACE_COUNT + 1,
   });
   const places: NearbyPlace[] = candidates
