@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './colors';
 
-export type ThemeName = 'dark' | 'light';
+type ThemeName = 'dark' | 'light';
 
 export const THEME_COLORS: Record<ThemeName, ThemeColors> = {
   dark: DARK_COLORS,

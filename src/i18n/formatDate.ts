@@ -20,7 +20,7 @@ const DATE_FORMATTERS = {
 
 const TIME_FORMATTER = createFormatter({ hour: 'numeric', minute: '2-digit' });
 
-export type DateStyle = keyof typeof DATE_FORMATTERS;
+type DateStyle = keyof typeof DATE_FORMATTERS;
 
 /** The default style names the year only when it is not the current one. */
 export function formatDate(date: LocalDate, style?: DateStyle): string {
@@ -38,7 +38,9 @@ export function formatRelativeDate(date: LocalDate, style?: DateStyle): string {
 }
 
 export function formatDateRange({ from, to }: DateRange): string {
-  return from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`;
+  if (from === to) return formatDate(from);
+  const isSameYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${formatDate(from, isSameYear ? 'dayMonth' : undefined)} – ${formatDate(to)}`;
 }
 
 export function formatLocalTime(time: LocalTime): string {

@@ -6,7 +6,7 @@ import { usePlatformServices } from '../../platform/PlatformServices';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 
-export type TimeFieldProps = FieldProps & {
+type TimeFieldProps = FieldProps & {
   value: LocalTime | null;
   onChange: (time: LocalTime) => void;
   onClear?: () => void;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type Toast = {
+type Toast = {
   message: string;
   tone?: 'neutral' | 'error';
   action?: { label: string; onPress: () => unknown };

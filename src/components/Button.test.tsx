@@ -1,0 +1,45 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import '../testing/configureTestingLibrary';
+import { Button } from './Button';
+import { OverlayHost } from './overlays/OverlayHost';
+import { hideToast } from './overlays/toastStore';
+
+function renderButton(onPress) {
+  render(
+    <OverlayHost>
+      <Button label="Save" onPress={onPress} />
+    </OverlayHost>,
+  );
+  return screen.getByRole('button', { name: 'Save' });
+}
+
+beforeEach(() => {
+  hideToast();
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+});
+
+it('ignores a second press while the first is running', () => {
+  const onPress = jest.fn(() => new Promise(() => undefined));
+  const button = renderButton(onPress);
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('shows a failure', async () => {
+  fireEvent.press(renderButton(() => Promise.reject(new Error('disk full'))));
+
+  expect(await screen.findByText(/That didn’t work/)).toBeOnTheScreen();
+});
+
+it('accepts another press after a failure', async () => {
+  const onPress = jest.fn().mockRejectedValueOnce(new Error('disk full'));
+  const button = renderButton(onPress);
+  await act(async () => fireEvent.press(button));
+
+  fireEvent.press(button);
+
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
