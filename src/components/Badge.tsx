@@ -28,6 +28,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xxs,
     paddingHorizontal: SPACING.xs + 2,
     paddingVertical: 2,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.input,
   },
 });

@@ -11,7 +11,7 @@ import { formatDate } from '../../i18n/formatDate';
 import { formatAge } from '../../i18n/formatProfile';
 import { joinDetails } from '../../i18n/joinDetails';
 import { translate } from '../../i18n/translate';
-import { formatSchedule } from '../../services/medications/formatSchedule';
+import { formatTiming } from '../../services/medications/formatSchedule';
 
 type EmergencyRecords = { card?: EmergencyCard; medications: Medication[]; diagnoses: Diagnosis[] };
 
@@ -28,8 +28,10 @@ export type EmergencyCardContent = {
 };
 
 function describeMedication(medication: Medication, today: LocalDate): string {
-  const { dose } = findRevisionOnDate(medication, today) ?? medication;
-  return joinDetails(medication.name, dose, formatSchedule(medication));
+  const revision = findRevisionOnDate(medication, today);
+  return revision
+    ? joinDetails(medication.name, revision.dose, formatTiming(revision.timing))
+    : joinDetails(medication.name, medication.dose, medication.schedule);
 }
 
 export function buildEmergencyCardContent(

@@ -13,10 +13,10 @@ type ProfileRowProps = {
   profile: LocalProfile;
   onPress?: PressHandler;
   /** Replaces the role badge. */
-  action?: ReactNode;
+  trailing?: ReactNode;
 };
 
-export function ProfileRow({ profile, onPress, action }: ProfileRowProps): ReactElement {
+export function ProfileRow({ profile, onPress, trailing }: ProfileRowProps): ReactElement {
   const today = useToday();
   const roleTone = profile.role === 'owner' ? 'accent' : 'neutral';
   return (
@@ -28,8 +28,7 @@ export function ProfileRow({ profile, onPress, action }: ProfileRowProps): React
         formatAge(profile.birthDate, today),
       )}
       badges={<SyncBadge syncState={profile.syncState} />}
-      trailing={!action && <Badge label={formatRoleName(profile.role)} tone={roleTone} />}
-      action={action}
+      trailing={trailing ?? <Badge label={formatRoleName(profile.role)} tone={roleTone} />}
       hasChevron={onPress !== undefined}
       onPress={onPress}
     />

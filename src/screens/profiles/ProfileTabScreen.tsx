@@ -39,7 +39,7 @@ export function ProfileTabScreen(): ReactElement {
       <ListCard>
         <ProfileRow
           profile={profile}
-          action={
+          trailing={
             <Button
               variant="secondary"
               isCompact
