@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { DaySummary } from '../../../../domain/diary/daySummary.ts';
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { useIsLargeTextLayout } from '../../../components/useIsLargeTextLayout';
 import { SPACING } from '../../../design/tokens';
 import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
@@ -17,16 +18,12 @@ import { RecipeFilterBar } from './RecipeFilterBar';
 import { buildRecipeListItems, type RecipeListItem } from './recipeListItems';
 import type { RecipeList } from './useRecipes';
 
-/** The window width, in points of unscaled text, from which two cards fit side by side. */
-const MIN_TWO_COLUMN_WIDTH = 300;
-
 type RecipeBrowserProps = { list: RecipeList; day: DaySummary | null; onRetry: () => unknown };
 
 export function RecipeBrowser({ list, day, onRetry }: RecipeBrowserProps): ReactElement {
   const { trackedNutrients } = useCurrentProfile();
-  const { width, fontScale } = useWindowDimensions();
   const [filter, setFilter] = useState(EMPTY_RECIPE_FILTER);
-  const columnCount = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+  const columnCount = useIsLargeTextLayout() ? 1 : 2;
   const { recipes, fitNotice } = filterRecipes(list.items, filter, { day, trackedNutrients });
 
   function renderItem({ item }: { item: RecipeListItem }): ReactElement {
