@@ -25,11 +25,18 @@ export async function getCursor(
   return row?.cursor ?? undefined;
 }
 
-/** Stores a page and its cursor in one transaction, so an interrupted pull resumes exactly. */
-export function storeChangePage(database: LocalDatabase, page: ChangePage): Promise<void> {
+/**
+ * Stores a page and its cursor in one transaction, so an interrupted pull resumes exactly.
+ * Returns the page's collections, which the caller publishes.
+ */
+export async function storeChangePage(
+  database: LocalDatabase,
+  page: ChangePage,
+): Promise<StoredCollection[]> {
   const profileId = page.profile.id;
+  let collections: StoredCollection[] = [];
 
-  return database.write(async (transaction) => {
+  await database.write(async (transaction) => {
     const profileCopy = toProfileCopy(page.profile);
     if (page.isReset) {
       await transaction.query('UPDATE records SET is_unconfirmed = 1 WHERE profile_id = ?', [
@@ -38,7 +45,7 @@ export function storeChangePage(database: LocalDatabase, page: ChangePage): Prom
       await replaceServerCopy(transaction, profileId, profileCopy);
     }
     const copies = [profileCopy, ...page.items];
-    const collections = await mergeServerCopies(transaction, profileId, copies);
+    collections = await mergeServerCopies(transaction, profileId, copies);
     await transaction.query(
       `INSERT INTO profile_states (profile_id, cursor, members, authors, last_synced_at)
        VALUES (?, ?, ?, ?, ?)
@@ -53,8 +60,9 @@ export function storeChangePage(database: LocalDatabase, page: ChangePage): Prom
         page.hasMore ? null : new Date().toISOString(),
       ],
     );
-    return [{ profileId, collections }];
+    return [];
   });
+  return collections;
 }
 
 /**
