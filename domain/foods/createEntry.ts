@@ -1,7 +1,7 @@
 import type { FoodEntry } from '../diary/foodEntry.ts';
 import { roundHalfUp } from '../numbers/rounding.ts';
 import type { AminoAcidKey } from '../nutrition/nutrients.ts';
-import { estimateAminoAcids, LABEL_PROTEIN_ROUNDING_G } from './estimates.ts';
+import { estimateAminoAcids } from './estimates.ts';
 import {
   isValidPortionGrams,
   MAX_PORTION_GRAMS,
@@ -11,6 +11,7 @@ import {
 import { mapKnownAmounts, UNKNOWN_NUTRIENTS, type StoredNutrientKey } from './nutrientAmounts.ts';
 import { calculatePortionGrams, calculatePortionNutrients, type Portion } from './portion.ts';
 import { hasKnownWeight } from './snapshots.ts';
+import { LABEL_PROTEIN_ROUNDING_G } from './zeroProteinBound.ts';
 
 const RECIPE_ORIGINS: readonly FoodOrigin[] = ['customRecipe', 'plumtallyRecipe', 'partnerRecipe'];
 

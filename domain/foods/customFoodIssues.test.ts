@@ -25,6 +25,12 @@ describe('findNutrientIssues', () => {
     ['phenylalanine on a "0 g" label', { protein_g: 0, phe_mg: 12 }, {}],
     ['aspartame without protein', { protein_g: 0, phe_mg: 2000 }, { hasAspartame: true }],
     ['formula free of phenylalanine', { protein_g: 0, protein_equivalent_g: 60, phe_mg: 0 }, {}],
+    [
+      'formula with a trace of phenylalanine',
+      { protein_g: 0, protein_equivalent_g: 40, phe_mg: 30 },
+      {},
+    ],
+    ['a glycomacropeptide food entered as food', { protein_g: 20, phe_mg: 36 }, {}],
     ['oil with rounded label energy', { kcal: 929 }, { labelBasis: 'perServing', servingG: 14 }],
   ])('accepts %s', (_, per100g, fields) => {
     expect(findNutrientIssues(buildCustomFood(per100g, fields))).toEqual([]);

@@ -1,7 +1,7 @@
 import { AMINO_ACID_KEYS, type AminoAcidKey } from '../nutrition/nutrients.ts';
 import type { CustomFood } from './customFood.ts';
-import { LABEL_PROTEIN_ROUNDING_G } from './estimates.ts';
 import { containsMedicalFormula, type StoredNutrientKey } from './nutrientAmounts.ts';
+import { LABEL_PROTEIN_ROUNDING_G } from './zeroProteinBound.ts';
 
 export const PURE_FAT_KCAL_PER_100G = 902;
 /** A label rounds energy to the nearest 10 kcal a serving. */

@@ -55,6 +55,28 @@ describe('applyEstimates', () => {
     expect(entry.estimates.phe_mg.isUpperBound).toBe(true);
   });
 
+  it.each([
+    'Beverages, water, tap, drinking',
+    'Beverages, carbonated, cola, regular',
+    'Oil, canola',
+    'Sugars, granulated',
+  ])('bounds the analyzed 0 of %p by the precision of its table', (name) => {
+    const food = applyEstimates(buildSnapshot({ protein_g: 0 }, { name }));
+
+    expect(food.per100g.phe_mg).toBe(0.25);
+    expect(food.estimates.phe_mg.isUpperBound).toBe(true);
+  });
+
+  it.each([
+    ['Beverages, OVALTINE, Classic Malt powder', 'usdaSrLegacy'],
+    ['Cookies, gluten-free, lemon wafer', 'usdaSr28'],
+    ['Water, flavored', 'usdaBranded'],
+  ])('treats the 0 of %p in %s as a label value', (name, origin) => {
+    const food = applyEstimates(buildSnapshot({ protein_g: 0 }, { name, origin }));
+
+    expect(food.per100g.phe_mg).toBe(25);
+  });
+
   it('estimates 0 g per 100 g from 0.5 g per 100 g, whatever the serving', () => {
     const label = buildCustomFood({ protein_g: 0 }, { labelBasis: 'per100', servingG: 330 });
 

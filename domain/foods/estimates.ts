@@ -8,9 +8,7 @@ import { ESTIMATE_FACTORS } from './estimateFactors.ts';
 import type { FoodGroup, FoodSnapshot, NutrientEstimates } from './food.ts';
 import { containsMedicalFormula, createNutrientAmounts } from './nutrientAmounts.ts';
 import { mentionsArtificialSweetener } from './sweeteners.ts';
-
-/** A label prints less protein than this as 0 g. */
-export const LABEL_PROTEIN_ROUNDING_G = 0.5;
+import { getZeroProteinBoundG } from './zeroProteinBound.ts';
 
 type EstimateRequest = {
   amounts: NutrientAmounts;
@@ -64,12 +62,11 @@ function listEstimableAminoAcids(food: FoodSnapshot): AminoAcidKey[] {
 
 /** Fills every unknown amino acid that protein can estimate. Known amounts never change. */
 export function applyEstimates(food: FoodSnapshot): FoodSnapshot {
-  const { foodGroup, labelServingGrams = 100 } = food.foodDetails;
   const { amounts, estimates } = estimateAminoAcids({
     amounts: food.per100g,
     aminoAcids: listEstimableAminoAcids(food),
-    foodGroup,
-    zeroProteinBoundG: Math.min((LABEL_PROTEIN_ROUNDING_G * 100) / labelServingGrams, 100),
+    foodGroup: food.foodDetails.foodGroup,
+    zeroProteinBoundG: getZeroProteinBoundG(food),
   });
   return { ...food, per100g: amounts, estimates: { ...food.estimates, ...estimates } };
 }

@@ -46,7 +46,7 @@ export const DEFAULT_SERVING_LABEL = 'serving';
 type NutrientEstimate = {
   /** mg per g of protein. Null when no single factor applies, as in a recipe. */
   factor: number | null;
-  /** True when the source label rounds protein down to 0 g, so the amount reads "up to". */
+  /** True when the source rounds protein down to 0 g, so the amount reads "up to". */
   isUpperBound: boolean;
 };
 

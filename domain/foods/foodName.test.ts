@@ -10,6 +10,15 @@ describe('splitFoodName', () => {
     ['Pasta, gluten-free, corn, dry', 'Pasta, gluten-free, dry', 'corn'],
     ['Mixed fruit (peach, pear), sliced, sweet', 'Mixed fruit (peach, pear), sliced', 'sweet'],
     ['Jam, strawberry, reduced sugar', 'Jam, strawberry', 'reduced sugar'],
+    ['Beverages, carbonated, cola, regular', 'Cola, regular', 'Beverages, carbonated'],
+    ['Snacks, potato chips, plain, salted', 'Potato chips, plain', 'Snacks, salted'],
+    ['Snacks', 'Snacks', ''],
+    ['Babyfood, fruit, pears, junior', 'Babyfood, fruit, pears', 'junior'],
+    [
+      'Infant formula, MEAD JOHNSON, ENFAMIL, with iron, powder',
+      'Infant formula, ENFAMIL, powder',
+      'MEAD JOHNSON, with iron',
+    ],
   ])('splits %p', (name, title, detail) => {
     expect(splitFoodName(name)).toEqual({ title, detail });
   });

@@ -1,10 +1,14 @@
-const TITLE_SEGMENT_COUNT = 2;
 const SEGMENT_SEPARATOR_PATTERN = /, (?![^(]*\))/;
+
+/** USDA categories and formula manufacturers, which precede the segments that name the food. */
+const CATEGORY_SEGMENT_PATTERN =
+  /^(Beverages|carbonated|Snacks|Cereals ready-to-eat|ABBOTT NUTRITION|MEAD JOHNSON|PBM PRODUCTS)$/;
 
 // In order of precedence. Preparation can change the amino acids per 100 g several times over.
 const PREPARATION_PATTERNS = [
   /\b(raw|(un|pre)?cooked|boiled)\b/i,
   /\b(baked|fried|roasted|steamed|grilled|dry|dried|dehydrated|canned|(un)?prepared)\b/i,
+  /\b(powder|concentrate|ready.to.feed)\b/i,
 ];
 
 function findPreparationIndex(segments: string[]): number | undefined {
@@ -13,13 +17,22 @@ function findPreparationIndex(segments: string[]): number | undefined {
   ).find((index) => index !== -1);
 }
 
+function listNameIndexes(segments: string[]): number[] {
+  // The second segment of a baby food is a subcategory, as in "Babyfood, fruit, pears".
+  const segmentCount = segments[0] === 'Babyfood' ? 3 : 2;
+  const indexes = segments.flatMap((segment, index) =>
+    CATEGORY_SEGMENT_PATTERN.test(segment) && index < segments.length - 1 ? [] : index,
+  );
+  return indexes.slice(0, segmentCount);
+}
+
 /** Splits a catalog name for display. The title keeps the segment that says raw or cooked. */
 export function splitFoodName(name: string): { title: string; detail: string } {
   const segments = name.split(SEGMENT_SEPARATOR_PATTERN);
-  const preparationIndex = findPreparationIndex(segments);
-  const isInTitle = (index: number) => index < TITLE_SEGMENT_COUNT || index === preparationIndex;
+  const titleIndexes = [...listNameIndexes(segments), findPreparationIndex(segments)];
+  const title = segments.filter((_, index) => titleIndexes.includes(index)).join(', ');
   return {
-    title: segments.filter((_, index) => isInTitle(index)).join(', '),
-    detail: segments.filter((_, index) => !isInTitle(index)).join(', '),
+    title: titleIndexes.includes(0) ? title : title.charAt(0).toUpperCase() + title.slice(1),
+    detail: segments.filter((_, index) => !titleIndexes.includes(index)).join(', '),
   };
 }

@@ -19,14 +19,23 @@ describe('mentionsAspartame', () => {
 });
 
 describe('mentionsArtificialSweetener', () => {
-  it.each(['Cola with artificial sweeteners', 'Fruit gum sugar-free', 'WATER, SUCRALOSE'])(
-    'is true for "%s"',
-    (text) => {
-      expect(mentionsArtificialSweetener(text)).toBe(true);
-    },
-  );
+  it.each([
+    'Cola with artificial sweeteners',
+    'Fruit gum sugar-free',
+    'WATER, SUCRALOSE',
+    'Beverages, carbonated, reduced sugar, cola, contains caffeine and sweeteners',
+    'Beverages, Lemonade fruit juice drink light',
+    'Beverages, POWERADE, Zero, Mixed Berry',
+  ])('is true for "%s"', (text) => {
+    expect(mentionsArtificialSweetener(text)).toBe(true);
+  });
 
-  it.each(['Sweetener, syrup, agave', 'Applesauce, sweetened'])('is false for "%s"', (text) => {
+  it.each([
+    'Sweetener, syrup, agave',
+    'Applesauce, sweetened',
+    'Syrups, corn, light',
+    'Alcoholic beverage, beer, light',
+  ])('is false for "%s"', (text) => {
     expect(mentionsArtificialSweetener(text)).toBe(false);
   });
 });

@@ -35,6 +35,14 @@ describe('sumNutrient', () => {
     expect(sumNutrient(entries, 'protein_g').hasEstimates).toBe(false);
   });
 
+  it('is no upper bound when another estimate can be too low', () => {
+    const entries = [true, false].map((isUpperBound) =>
+      buildEntry({ phe_mg: 25 }, { estimates: { phe_mg: { factor: 50, isUpperBound } } }),
+    );
+
+    expect(sumNutrient(entries, 'phe_mg').hasUpperBound).toBe(false);
+  });
+
   it('flags a positive amount that was rounded to 0', () => {
     const entry = buildEntry({ protein_g: 0 }, { per100g: buildNutrients({ protein_g: 0.3 }) });
 

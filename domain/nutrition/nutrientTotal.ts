@@ -15,7 +15,7 @@ export type NutrientTotal = {
   /** True when at least one amount is unknown. */
   isIncomplete: boolean;
   hasEstimates: boolean;
-  /** True when an estimate is an upper bound, so that the total reads "up to". */
+  /** True when there are estimates and each is an upper bound, so that the total reads "up to". */
   hasUpperBound: boolean;
   /** True when a food contains the nutrient but its portion's amount was rounded to 0. */
   hasTraceAmount: boolean;
@@ -49,11 +49,12 @@ export function sumNutrient(
 ): NutrientTotal {
   const keys = listStoredKeys(nutrient);
   const readings = sources.flatMap((source) => keys.map((key) => readAmount(source, key)));
+  const estimates = readings.flatMap(({ estimate }) => estimate ?? []);
   return {
     knownAmount: sumAmounts(readings.flatMap(({ amount }) => amount ?? [])),
     isIncomplete: readings.some(({ amount }) => amount === null),
-    hasEstimates: readings.some(({ estimate }) => estimate !== undefined),
-    hasUpperBound: readings.some(({ estimate }) => estimate?.isUpperBound === true),
+    hasEstimates: estimates.length > 0,
+    hasUpperBound: estimates.length > 0 && estimates.every(({ isUpperBound }) => isUpperBound),
     hasTraceAmount: readings.some(({ isTrace }) => isTrace),
   };
 }

@@ -1,5 +1,5 @@
 import { putRecord } from '../../dev/node/api/records.ts';
-import { buildCustomFood } from '../../domain/foods/testing/foodFactories.ts';
+import { buildCustomFood, buildSnapshot } from '../../domain/foods/testing/foodFactories.ts';
 import { expect, test } from '../support/test.ts';
 import { getMealCard } from '../today/todayPage.ts';
 import {
@@ -117,6 +117,32 @@ test('logs 150 g of a recipe that cooks down to 600 g as a quarter of it', async
   await expectServerEntries(user, profile.id).toMatchObject([
     { kind: 'recipe', nutrients: { phe_mg: (750 + 12) / 4 } },
   ]);
+});
+
+test('asks for a missing cooked weight on Portion, and uses it once the recipe is edited', async ({
+  user,
+  profile,
+  openPhone,
+}) => {
+  await putRecord(user, profile.id, 'custom-recipes', {
+    name: 'Mash',
+    ingredients: [{ ...buildSnapshot({ phe_mg: 75 }), grams: 1000 }],
+    servingCount: 4,
+    finalAmount: null,
+    baseUnit: 'g',
+  });
+  const { page } = await openPhone({ user, profile });
+  await openPortion(page, { query: 'mash', name: 'Mash' });
+  await getOption(page, 'g').click();
+  await getField(page, 'Amount').fill('100');
+  await expect(page.getByTestId('effect-phe_mg')).toContainText('75 mg');
+
+  await getButton(page, 'Add the cooked weight').click();
+  await getField(page, 'Cooked weight (optional)').fill('500');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByTestId('effect-phe_mg')).toContainText('150 mg');
+  await expect(page.getByText('This recipe has no cooked weight.')).toBeHidden();
 });
 
 test('deletes a custom food and restores it with Undo', async ({ user, profile, openPhone }) => {

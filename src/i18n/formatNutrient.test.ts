@@ -15,8 +15,8 @@ describe('formatNutrientAmount', () => {
   });
 
   it.each([
-    [125, '2.5 × 50 mg'],
-    [2, '<0.1 × 50 mg'],
+    [125, '2.5 exch. of 50 mg'],
+    [2, '<0.1 exch. of 50 mg'],
   ])('formats %d mg in exchanges with their size', (amount, expectedText) => {
     expect(formatNutrientAmount(amount, 'phe_mg', EXCHANGE_UNITS)).toBe(expectedText);
   });
@@ -29,6 +29,7 @@ describe('formatNutrientTotal', () => {
     [{ knownAmount: 0, isIncomplete: true }, 'unknown'],
     [{ knownAmount: 80, hasEstimates: true }, '80 mg (est.)'],
     [{ knownAmount: 25, hasEstimates: true, hasUpperBound: true }, 'up to 25 mg (est.)'],
+    [{ knownAmount: 0, hasTraceAmount: true, hasUpperBound: true }, '<0.1 mg'],
     [{ knownAmount: 0, hasTraceAmount: true }, '<0.1 mg'],
   ])('formats %j as "%s"', (total, expectedText) => {
     expect(formatNutrientTotal(total, 'phe_mg', DEFAULT_PROFILE_UNITS)).toBe(expectedText);

@@ -21,7 +21,7 @@ export function formatMealName(meal: Meal): string {
   return translate(`nutrition.meals.${meal}`);
 }
 
-/** Returns "mg", "g", "g PE", "kcal" or, for exchanges, their size: "× 50 mg". */
+/** Returns "mg", "g", "g PE", "kcal" or, for exchanges, their size: "exch. of 50 mg". */
 export function formatNutrientUnit(nutrient: TrackedNutrientKey, units: ProfileUnits): string {
   const sizeMg = getExchangeSizeMg(nutrient, units);
   if (sizeMg !== null)
@@ -36,7 +36,7 @@ export function formatDisplayAmount(displayAmount: number): string {
   return isTrace ? TRACE_AMOUNT_TEXT : formatNumber(displayAmount);
 }
 
-/** Returns "187.5 mg", "3.8 × 50 mg", or "unknown" when `storedAmount` is null. */
+/** Returns "187.5 mg", "3.8 exch. of 50 mg", or "unknown" when `storedAmount` is null. */
 export function formatNutrientAmount(
   storedAmount: number | null,
   nutrient: TrackedNutrientKey,
@@ -54,9 +54,9 @@ export function joinAmountParts({ qualifier, number, unit }: AmountParts): strin
   return [qualifier, number, unit].filter(Boolean).join(' ');
 }
 
-function formatTotalQualifier(total: NutrientTotal): string | null {
+function formatTotalQualifier(total: NutrientTotal, number: string): string | null {
   if (total.isIncomplete) return translate('nutrition.atLeast');
-  return total.hasUpperBound ? translate('nutrition.upTo') : null;
+  return total.hasUpperBound && number !== TRACE_AMOUNT_TEXT ? translate('nutrition.upTo') : null;
 }
 
 /** The parts hold no estimate label, so the caller must display `total.hasEstimates`. */
@@ -70,9 +70,10 @@ export function formatTotalParts(
 
   const isTrace = total.knownAmount === 0 && total.hasTraceAmount;
   const displayAmount = toDisplayAmount(total.knownAmount, nutrient, units);
+  const number = isTrace ? TRACE_AMOUNT_TEXT : formatDisplayAmount(displayAmount);
   return {
-    qualifier: formatTotalQualifier(total),
-    number: isTrace ? TRACE_AMOUNT_TEXT : formatDisplayAmount(displayAmount),
+    qualifier: formatTotalQualifier(total, number),
+    number,
     unit: formatNutrientUnit(nutrient, units),
   };
 }

@@ -1,6 +1,6 @@
 import type { NutrientProgress } from '../../domain/diary/nutrientProgress.ts';
 import { roundDown } from '../../domain/numbers/rounding.ts';
-import { getExchangeSizeMg, toDisplayAmount } from '../../domain/nutrition/exchanges.ts';
+import { toDisplayAmount } from '../../domain/nutrition/exchanges.ts';
 import type { TrackedNutrientKey } from '../../domain/nutrition/nutrients.ts';
 import type { Limit, LimitSet } from '../../domain/profiles/limitSet.ts';
 import type { ProfileUnits } from '../../domain/profiles/profile.ts';
@@ -52,11 +52,8 @@ export function formatProgress(
   const parts = formatTotalParts(total, nutrient, units);
   if (!limit || !status) return joinAmountParts(parts);
 
-  const amounts = `${joinAmountParts({ ...parts, unit: null })} / ${formatBounds(limit, nutrient, units)}`;
-  const sizeMg = getExchangeSizeMg(nutrient, units);
-  if (sizeMg === null) return `${amounts} ${formatNutrientUnit(nutrient, units)}`;
-  // The usual exchange unit would make "1 / 7 × 50 mg", which reads as a fraction of 50 mg.
-  return translate('nutrition.exchangeProgress', { amounts, sizeMg: formatNumber(sizeMg, 2) });
+  const amount = joinAmountParts({ ...parts, unit: null });
+  return `${amount} / ${formatBounds(limit, nutrient, units)} ${formatNutrientUnit(nutrient, units)}`;
 }
 
 /**

@@ -1,6 +1,7 @@
 import { v5 as createUuidV5 } from 'uuid';
 import type { Condition } from '../../../domain/profiles/conditions.ts';
 import { CONDITIONS } from '../../../domain/profiles/conditions.ts';
+import type { ProfileFields } from '../../../domain/profiles/profile.ts';
 import { addCaregiver, createProfile, listProfiles, type ApiProfile } from '../api/profiles.ts';
 import { ApiStatusError } from '../api/sendRequest.ts';
 import { registerUser, signInUser, type ApiUser, type Registration } from '../api/users.ts';
@@ -23,8 +24,14 @@ export const DEMO_LOGINS = {
   },
 } satisfies Record<string, Registration>;
 
-const DEMO_PATIENTS: Record<Condition, { name: string; birthDate: string }> = {
-  PKU: { name: 'Maya', birthDate: '2018-06-14' },
+type DemoPatient = Pick<ProfileFields, 'name' | 'birthDate'> & Partial<ProfileFields>;
+
+const DEMO_PATIENTS: Record<Condition, DemoPatient> = {
+  PKU: {
+    name: 'Maya',
+    birthDate: '2018-06-14',
+    trackedNutrients: ['phe_mg', 'protein_equivalent_g'],
+  },
   MSUD: { name: 'Theo', birthDate: '2016-02-09' },
   HCU: { name: 'Priya', birthDate: '2011-10-21' },
   TYR: { name: 'Luca', birthDate: '2020-03-30' },

@@ -90,6 +90,10 @@ export const logging = {
     createCustomFood: 'Create custom food',
     editFood: 'Edit this food',
     editRecipe: 'Edit this recipe',
+    noCookedWeightTitle: 'This recipe has no cooked weight.',
+    noCookedWeightMessage:
+      'If it lost or gained water in cooking, an amount by weight will be off. Servings are right either way.',
+    addCookedWeight: 'Add the cooked weight',
     deleteEntry: 'Delete entry',
     aspartameTitle: 'Contains aspartame.',
     sweetenerTitle: 'May contain aspartame.',
@@ -112,7 +116,8 @@ export const logging = {
     switchTitle: 'Estimate from protein',
     factor: '%{nutrient} %{factor} mg',
     caution: '%{factors} per gram of protein. The real amount can be higher or lower.',
-    upperBound: '%{factors} per gram of protein. “0 g” can mean up to 0.5 g, so this counts 0.5 g.',
+    upperBound:
+      '%{factors} per gram of protein. “0 g” is rounded, so this counts the most it could be.',
     askTitle: 'We don’t know how much %{nutrients} is in this food.',
     askMessage:
       'We can estimate from its protein, and label it as an estimate. Always do that for %{name}?',

@@ -37,9 +37,8 @@ export const nutrition = {
     g: 'g',
     kcal: 'kcal',
     proteinEquivalent: 'g PE',
-    exchanges: '× %{sizeMg} mg',
+    exchanges: 'exch. of %{sizeMg} mg',
   },
-  exchangeProgress: '%{amounts} exch. of %{sizeMg} mg',
   proteinBases: { foodOnly: 'food only', foodPlusFormula: 'food plus formula' },
   assessments: {
     over: 'over limit',

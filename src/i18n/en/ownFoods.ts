@@ -21,7 +21,7 @@ export const ownFoods = {
     brand: 'Brand (optional)',
     isFormula: 'Medical formula',
     isFormulaHint:
-      'Its protein counts as protein equivalent. Leave this off for breast milk and ordinary infant formula.',
+      'Also for GMP products. Its protein counts as protein equivalent. Leave this off for breast milk and ordinary infant formula.',
     labelSection: 'From the label',
     basis: 'Values are given',
     bases: { g: 'Per 100 g', ml: 'Per 100 ml', serving: 'Per serving' },
@@ -58,8 +58,9 @@ export const ownFoods = {
       exceedsFoodWeight: '%{nutrient} can’t weigh more than the food itself.',
       exceedsProtein: '%{nutrient} is too high: the amino acids add up to more than the protein.',
       zeroWithProtein:
-        '%{nutrient} can’t be 0 in a food with protein. Leave it empty, or turn on Medical formula.',
-      tooLowForProtein: '%{nutrient} is too low for this much protein. Check that it’s mg, not g.',
+        '%{nutrient} can’t be 0 in a food with protein. Leave it empty, or turn on Medical formula if this is a formula or GMP product.',
+      tooLowForProtein:
+        '%{nutrient} is too low for this much protein. Check that it’s mg, not g, or turn on Medical formula if this is a formula or GMP product.',
       zeroWithAspartame: '%{nutrient} can’t be 0 in a food with aspartame.',
     },
   },

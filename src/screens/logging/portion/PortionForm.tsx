@@ -14,6 +14,7 @@ import { useComparableDay } from '../useComparableDay';
 import { useEntryTiming } from '../useEntryTiming';
 import { AmountCard } from './AmountCard';
 import { AspartameWarning } from './AspartameWarning';
+import { CookedWeightWarning } from './CookedWeightWarning';
 import { EstimateOffer } from './EstimateOffer';
 import { FoodHeading } from './FoodHeading';
 import { NutrientCard } from './NutrientCard';
@@ -70,6 +71,7 @@ export function PortionForm({ source, profileFood, children }: PortionFormProps)
       <FoodHeading food={food} />
       <AspartameWarning food={food} />
       <AmountCard food={food} input={input} autoFocus={!editedEntry} />
+      <CookedWeightWarning food={food} measure={input.measure} />
       <NutrientCard
         food={food}
         input={input}
