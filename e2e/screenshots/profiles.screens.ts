@@ -56,6 +56,7 @@ test('profile tab', async ({ demo, openPhone }) => {
   await page.getByRole('button', { name: demo.profiles.PKU.name }).click();
   await page.getByRole('tab', { name: 'Profile' }).click();
   await expect(page.getByRole('button', { name: 'Limits and units From' })).toBeVisible();
+  await expect(page.getByText('Still fetching')).toHaveCount(0, { timeout: 120_000 });
   await captureScreen(page, 'profiles-tab');
 
   await openProfileRow(page, 'Limits and units');

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { toLocalDate } from '../../../domain/dates/localDate.ts';
 import { Avatar } from '../../components/Avatar';
-import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { ActionSheet } from '../../components/overlays/ActionSheet';
@@ -10,9 +10,12 @@ import { formatRoleName } from '../../i18n/formatProfile';
 import { translate } from '../../i18n/translate';
 import { useCurrentUser } from '../../services/session/useCurrentUser';
 import type { LocalProfile, Member } from '../../storage/recordTypes';
+import { RoleBadge } from '../shared/RoleBadge';
 import { useMemberActions } from './useMemberActions';
 
 type MemberRowProps = { profile: LocalProfile; member: Member };
+
+const MIN_TRAILING_BADGE_WIDTH = 360;
 
 export function MemberRow({ profile, member }: MemberRowProps): ReactElement {
   const user = useCurrentUser();
@@ -21,6 +24,8 @@ export function MemberRow({ profile, member }: MemberRowProps): ReactElement {
   const { name, role } = member;
   const canManage = profile.role === 'owner' && role !== 'owner';
   const month = formatDate(toLocalDate(new Date(member.addedAt)), 'monthYear');
+  const isNarrow = useWindowDimensions().width < MIN_TRAILING_BADGE_WIDTH;
+  const roleBadge = <RoleBadge memberRole={role} />;
 
   return (
     <>
@@ -28,9 +33,8 @@ export function MemberRow({ profile, member }: MemberRowProps): ReactElement {
         leading={<Avatar name={name} />}
         title={member.userId === user.id ? translate('careTeam.you', { name }) : name}
         subtitle={translate('careTeam.since', { month })}
-        trailing={
-          <Badge label={formatRoleName(role)} tone={role === 'owner' ? 'accent' : 'neutral'} />
-        }
+        badges={isNarrow && roleBadge}
+        trailing={!isNarrow && roleBadge}
         action={
           canManage && (
             <IconButton

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Avatar } from '../../components/Avatar';
-import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { SyncBadge } from '../../components/SyncBadge';
 import type { PressHandler } from '../../components/usePressHandler';
-import { formatAge, formatConditionName, formatRoleName } from '../../i18n/formatProfile';
+import { formatAge, formatConditionName } from '../../i18n/formatProfile';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useToday } from '../../services/diary/useToday';
 import type { LocalProfile } from '../../storage/recordTypes';
+import { RoleBadge } from '../shared/RoleBadge';
 
 type ProfileRowProps = {
   profile: LocalProfile;
@@ -18,7 +18,6 @@ type ProfileRowProps = {
 
 export function ProfileRow({ profile, onPress, trailing }: ProfileRowProps): ReactElement {
   const today = useToday();
-  const roleTone = profile.role === 'owner' ? 'accent' : 'neutral';
   return (
     <ListRow
       leading={<Avatar name={profile.name} size={52} />}
@@ -28,7 +27,7 @@ export function ProfileRow({ profile, onPress, trailing }: ProfileRowProps): Rea
         formatAge(profile.birthDate, today),
       )}
       badges={<SyncBadge syncState={profile.syncState} />}
-      trailing={trailing ?? <Badge label={formatRoleName(profile.role)} tone={roleTone} />}
+      trailing={trailing ?? <RoleBadge memberRole={profile.role} />}
       hasChevron={onPress !== undefined}
       onPress={onPress}
     />

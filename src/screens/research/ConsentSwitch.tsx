@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { toLocalDate } from '../../../domain/dates/localDate.ts';
 import { isAdult } from '../../../domain/profiles/age.ts';
@@ -23,6 +24,7 @@ import { showErrorToast } from '../shared/describeError';
 import { useMemberName } from '../shared/useMemberName';
 
 export function ConsentSwitch({ profile }: { profile: LocalProfile }): ReactElement {
+  const navigation = useNavigation();
   const api = useApiClient();
   const today = useToday();
   const user = useCurrentUser();
@@ -52,6 +54,10 @@ export function ConsentSwitch({ profile }: { profile: LocalProfile }): ReactElem
     );
   }
 
+  const guardianAction = {
+    label: translate('careTeam.guardian.action'),
+    onPress: () => navigation.navigate('CareTeam'),
+  };
   const status =
     isOptedIn && researchOptInAt
       ? translate('research.consented', {
@@ -84,6 +90,7 @@ export function ConsentSwitch({ profile }: { profile: LocalProfile }): ReactElem
               ? 'research.patientCanWithdraw'
               : 'research.adultOwnerOnly',
           )}
+          action={role === 'owner' ? guardianAction : undefined}
         />
       )}
     </>
