@@ -7,6 +7,7 @@ import { TodayScreen } from '../screens/today/TodayScreen';
 import { TrendsScreen } from '../screens/trends/TrendsScreen';
 import type { TabParams } from './routeTypes';
 import { TabBar } from './TabBar';
+import { TabQueryScope } from './TabQueryScope';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -14,6 +15,9 @@ export function MainTabs(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <TabQueryScope name={route.name}>{children}</TabQueryScope>
+      )}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />

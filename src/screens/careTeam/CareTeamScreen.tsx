@@ -10,7 +10,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useMembers } from '../../services/data/useMembers';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useSyncNow } from '../../services/sync/useSyncNow';
 import { InviteSection } from './InviteSection';
 import { MemberRow } from './MemberRow';
 import { useMemberActions } from './useMemberActions';
@@ -18,7 +18,7 @@ import { useMemberActions } from './useMemberActions';
 export function CareTeamScreen(): ReactElement {
   const profile = useCurrentProfile();
   const members = useMembers();
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const { leaveProfile } = useMemberActions(profile);
   const isOwner = profile.role === 'owner';
   const header = <StackHeader title={translate('careTeam.title')} subtitle={profile.name} />;

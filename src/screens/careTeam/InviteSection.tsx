@@ -9,7 +9,7 @@ import { SkeletonCard } from '../../components/SkeletonCard';
 import { translate } from '../../i18n/translate';
 import { useToday } from '../../services/diary/useToday';
 import { useCurrentUser } from '../../services/session/useCurrentUser';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useIsOnline } from '../../services/sync/useIsOnline';
 import type { LocalProfile, Member } from '../../storage/recordTypes';
 import { describeError, showErrorToast } from '../shared/describeError';
 import { InviteCard } from './InviteCard';
@@ -20,7 +20,7 @@ type InviteSectionProps = { profile: LocalProfile; members: Member[] };
 export function InviteSection({ profile, members }: InviteSectionProps): ReactElement {
   const today = useToday();
   const user = useCurrentUser();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { query, createInvite, revokeInvite } = useInvites(profile.id, members.length);
   const { name } = profile;
 

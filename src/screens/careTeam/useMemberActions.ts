@@ -8,7 +8,7 @@ import { translate } from '../../i18n/translate';
 import { useProfileActions } from '../../services/data/useProfileActions';
 import { useApiClient } from '../../services/session/useApiClient';
 import { useCurrentUser } from '../../services/session/useCurrentUser';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useSyncNow } from '../../services/sync/useSyncNow';
 import type { Member } from '../../storage/recordTypes';
 import { showErrorToast } from '../shared/describeError';
 
@@ -30,7 +30,7 @@ export function useMemberActions(profile: { id: string; name: string }): MemberA
   const api = useApiClient();
   const user = useCurrentUser();
   const { eraseProfile } = useProfileActions();
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const profileId = profile.id;
 
   async function deleteMembership(userId: string): Promise<void> {

@@ -15,7 +15,7 @@ import { combineQueries } from '../../services/data/localQuery';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useRecords } from '../../services/data/useRecords';
 import { useToday } from '../../services/diary/useToday';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useHasCompletedFirstPull } from '../../services/sync/useHasCompletedFirstPull';
 import { QueryScreen } from '../shared/QueryScreen';
 import { SyncBanner } from '../shared/SyncBanner';
 import { buildEmergencyCardContent, formatEmergencyCardText } from './emergencyCardContent';
@@ -27,7 +27,7 @@ export function EmergencyCardScreen({
   const profile = useCurrentProfile();
   const today = useToday();
   const { sharing } = usePlatformServices();
-  const { hasCompletedFirstPull } = useSyncStatus();
+  const hasCompletedFirstPull = useHasCompletedFirstPull();
   const query = combineQueries({
     cards: useRecords('emergency-cards'),
     medications: useRecords('medications'),

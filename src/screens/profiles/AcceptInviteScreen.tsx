@@ -10,7 +10,7 @@ import { translate } from '../../i18n/translate';
 import type { StackScreenProps } from '../../navigation/routeTypes';
 import { useProfileActions } from '../../services/data/useProfileActions';
 import { useApiClient } from '../../services/session/useApiClient';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useSyncNow } from '../../services/sync/useSyncNow';
 import { oneTimeCodeSchema } from '../auth/credentialSchemas';
 import { FormCodeField } from '../auth/FormCodeField';
 import { describeError } from '../shared/describeError';
@@ -20,7 +20,7 @@ const inviteSchema = z.object({ code: oneTimeCodeSchema });
 export function AcceptInviteScreen({ navigation }: StackScreenProps<'AcceptInvite'>): ReactElement {
   const api = useApiClient();
   const { refreshProfiles } = useProfileActions();
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(inviteSchema),
     defaultValues: { code: '' },

@@ -14,7 +14,7 @@ import { useActiveProfile } from '../../services/data/useActiveProfile';
 import { useProfileActions } from '../../services/data/useProfileActions';
 import { useProfiles } from '../../services/data/useProfiles';
 import { useCurrentUser } from '../../services/session/useCurrentUser';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useSyncNow } from '../../services/sync/useSyncNow';
 import { SyncBanner } from '../shared/SyncBanner';
 import { ProfileRow } from './ProfileRow';
 
@@ -25,7 +25,7 @@ export function ProfilePickerScreen({
   const { profiles, status } = useProfiles();
   const activeProfile = useActiveProfile();
   const { selectProfile } = useProfileActions();
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const Header = activeProfile ? StackHeader : PageHeader;
 
   async function openProfile(profileId: string): Promise<void> {

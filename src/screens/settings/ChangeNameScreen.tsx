@@ -12,7 +12,7 @@ import { translate } from '../../i18n/translate';
 import { useApiClient } from '../../services/session/useApiClient';
 import { useCurrentUser } from '../../services/session/useCurrentUser';
 import { useSessionActions } from '../../services/session/useSessionActions';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useSyncNow } from '../../services/sync/useSyncNow';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 
 const nameSchema = z.object({
@@ -23,7 +23,7 @@ export function ChangeNameScreen(): ReactElement {
   const api = useApiClient();
   const user = useCurrentUser();
   const { updateSession } = useSessionActions();
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const form = useForm({
     resolver: zodResolver(nameSchema),
     defaultValues: { name: user.name ?? '' },

@@ -12,7 +12,7 @@ import { showToast } from '../../components/overlays/toastStore';
 import { translate } from '../../i18n/translate';
 import { useApiClient } from '../../services/session/useApiClient';
 import { useSessionActions } from '../../services/session/useSessionActions';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useSyncNow } from '../../services/sync/useSyncNow';
 import { currentPasswordSchema } from '../auth/credentialSchemas';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 import { deletionConfirmationSchema, FormDeletionField } from './FormDeletionField';
@@ -26,7 +26,7 @@ const accountDeletionSchema = z.object({
 export function DeleteAccountScreen(): ReactElement {
   const api = useApiClient();
   const { signOut } = useSessionActions();
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const form = useForm({
     resolver: zodResolver(accountDeletionSchema),
     defaultValues: { password: '', confirmation: '' },

@@ -12,7 +12,7 @@ import type { StackScreenProps } from '../../navigation/routeTypes';
 import { useActiveProfile } from '../../services/data/useActiveProfile';
 import { useProfileActions } from '../../services/data/useProfileActions';
 import { useApiClient } from '../../services/session/useApiClient';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useSyncNow } from '../../services/sync/useSyncNow';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 import { deletionConfirmationSchema, FormDeletionField } from './FormDeletionField';
 
@@ -26,7 +26,7 @@ export function DeleteProfileScreen({
   const api = useApiClient();
   const isActiveProfile = useActiveProfile()?.id === profileId;
   const { eraseProfile } = useProfileActions();
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const form = useForm({
     resolver: zodResolver(profileDeletionSchema),
     defaultValues: { confirmation: '' },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { LOADING_QUERY, type LocalQuery } from '../../services/data/localQuery';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useHasCompletedFirstPull } from '../../services/sync/useHasCompletedFirstPull';
 import { QueryView } from './QueryView';
 import { SyncBanner } from './SyncBanner';
 
@@ -22,7 +22,7 @@ export function QueryScreen<Data>({
   needsCompleteProfile = false,
   children,
 }: QueryScreenProps<Data>): ReactNode {
-  const { hasCompletedFirstPull } = useSyncStatus();
+  const hasCompletedFirstPull = useHasCompletedFirstPull();
   const isWaitingForPull = needsCompleteProfile && !hasCompletedFirstPull;
   if (query.status === 'ready' && !isWaitingForPull) return children(query.data);
   return (
