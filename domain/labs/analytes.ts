@@ -1,7 +1,7 @@
 import type { Condition } from '../profiles/conditions.ts';
 import { toComparisonKey } from '../text/toComparisonKey.ts';
 
-export type Analyte = {
+type Analyte = {
   /** English. */
   name: string;
   aliases: readonly string[];

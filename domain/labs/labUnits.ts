@@ -1,6 +1,6 @@
 import { toComparisonKey } from '../text/toComparisonKey.ts';
 
-export type UnitDimension = 'molarConcentration' | 'massConcentration' | 'mass' | 'length';
+type UnitDimension = 'molarConcentration' | 'massConcentration' | 'mass' | 'length';
 
 export type LabUnit = {
   symbol: string;

@@ -6,7 +6,7 @@ import type { TargetRange } from './rangeStatus.ts';
 export type CheckedResult = Omit<LabResult, 'takenAt' | 'note'>;
 
 /** If the typed number was reported in `unit`, it equals `convertedValue` in the typed unit. */
-export type AlternativeUnit = { unit: string; convertedValue: number };
+type AlternativeUnit = { unit: string; convertedValue: number };
 
 const IMPLAUSIBLE_RATIO = 20;
 const MIN_ALTERNATIVE_RATIO = 5;

@@ -43,7 +43,7 @@ export function getDailyLabValues(series: LabSeries): DailyValue[] {
   );
 }
 
-export type DailyAverage = { mean: number; dayCount: number };
+type DailyAverage = { mean: number; dayCount: number };
 
 /** Leaves out today, which is not over yet, and sick days. Returns null when no day remains. */
 export function calculateDailyAverage(

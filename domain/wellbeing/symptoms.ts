@@ -33,7 +33,7 @@ export const SYMPTOM_NAMES = {
   vomiting: 'Vomiting',
 };
 
-export type SymptomCode = keyof typeof SYMPTOM_NAMES;
+type SymptomCode = keyof typeof SYMPTOM_NAMES;
 
 export const SYMPTOM_CODES = Object.keys(SYMPTOM_NAMES) as SymptomCode[];
 

@@ -1,4 +1,5 @@
 import { logFood } from '../../dev/node/api/foodEntries.ts';
+import { createProfile } from '../../dev/node/api/profiles.ts';
 import { listRecords } from '../../dev/node/api/records.ts';
 import { pickDate } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
@@ -191,4 +192,54 @@ test('removing an analyte from the form keeps the values of the others', async (
   await expect
     .poll(() => listRecords(user, profile.id, 'lab-results'))
     .toMatchObject([{ analyte: 'tyrosine', value: 60 }]);
+});
+
+test('restores a target that was typed before its unit was chosen', async ({
+  user,
+  profile,
+  openPhone,
+}) => {
+  const { page } = await openPhone({ user, profile });
+  await openRecordsPane(page, 'Labs');
+  await page.getByRole('button', { name: 'Add lab result' }).click();
+  await page.getByLabel('Target up to').fill('6');
+  await chooseUnit(page, 'Phenylalanine', 'mg/dL');
+
+  await page.getByRole('button', { name: 'The target was already in mg/dL' }).click();
+
+  await expect(page.getByLabel('Target up to')).toHaveValue('6');
+});
+
+test("offers MSUD's analytes in order, each with its own last unit and range", async ({
+  user,
+  openPhone,
+}) => {
+  const profile = await createProfile(user, {
+    name: 'Noor',
+    condition: 'MSUD',
+    trackedNutrients: ['leu_mg'],
+  });
+  await putLabResult(user, profile.id, 30, { analyte: 'leucine', rangeLow: 75, rangeHigh: 300 });
+  await putLabResult(user, profile.id, 30, {
+    analyte: 'Ile',
+    value: 3,
+    unit: 'mg/dl',
+    rangeLow: 2.6,
+    rangeHigh: 5.2,
+  });
+  const { page } = await openPhone({ user, profile });
+  await openRecordsPane(page, 'Labs');
+  await page.getByRole('button', { name: 'Add a result for this test' }).click();
+
+  await pickDate(page, 'Sample taken', getDateDaysAgo(2));
+  await page.getByLabel('Value').fill(' 410 ');
+  await page.getByRole('button', { name: 'Add another test' }).click();
+  await getMeasurementCard(page, 'Isoleucine').getByLabel('Value').fill('1,9');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: /High 410 µmol\/L/ })).toBeVisible();
+  await page.getByRole('radio', { name: 'Isoleucine' }).click();
+  await expect(
+    page.getByRole('button', { name: /entered as 1.9 mg\/dL.*Low 144.9 µmol\/L/ }),
+  ).toBeVisible();
 });

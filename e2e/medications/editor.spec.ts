@@ -1,5 +1,7 @@
 import { addCaregiver } from '../../dev/node/api/profiles.ts';
 import { listRecords } from '../../dev/node/api/records.ts';
+import { MEDICATION_LIMITS } from '../../domain/medications/medication.ts';
+import { buildRevision } from '../../domain/medications/testing/medicationFactories.ts';
 import { pickTime } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
 import {
@@ -57,7 +59,9 @@ test('a new dose leaves yesterday unchanged and is announced to another member',
 
   const { page } = await openPhone({ user: caregiver, profile });
   await expect(page.getByText(/Dana changed Sapropterin.*200 mg \(was 100 mg\)/)).toBeVisible();
+  await openRecords(page);
   await getButton(page, 'Dismiss').click();
+  await page.getByRole('tab', { name: 'Today' }).click();
   await openDoses(page);
   await expect(page.getByText('200 mg', { exact: true })).toBeVisible();
   await getButton(page, 'Previous day').click();
@@ -100,4 +104,24 @@ test('stops, restarts and deletes a medication', async ({ user, profile, openPho
   await confirmDialog(page, 'Delete');
 
   await expect(page.getByText('No medications yet')).toBeVisible();
+});
+
+test('refuses a change past the revision limit and keeps the form', async ({
+  user,
+  profile,
+  openPhone,
+}) => {
+  const revisions = Array(MEDICATION_LIMITS.revisionCount - 1).fill(
+    buildRevision({ changedByUserId: null }),
+  );
+  await putMedication(user, profile.id, { revisions });
+  const { page } = await openPhone({ user, profile });
+  await openMedication(page);
+  await getButton(page, 'Edit medication').click();
+
+  await page.getByRole('textbox', { name: 'Dose' }).fill('200 mg');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText(/history is full/)).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Dose' })).toHaveValue('200 mg');
 });

@@ -17,6 +17,7 @@ test("the pane, a medication's page and its editor", async ({ demo, openPhone })
   const { page, setDevSwitch } = await openPhone({ user: demo.owner, profile: demo.profiles.PKU });
   await openMedication(page);
   await page.getByRole('switch', { name: /Remind me/ }).click();
+  await expect(page.getByRole('switch', { name: /Remind me/ })).toBeChecked();
   await expect(page.getByText('30 of 30 given')).toBeVisible();
   await captureScreen(page, 'medications-page', FULL_HEIGHT);
 
@@ -26,7 +27,7 @@ test("the pane, a medication's page and its editor", async ({ demo, openPhone })
   await pickTime(page, 'Time 1', '08:00');
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
-  await captureScreen(page, 'medications-pane');
+  await captureScreen(page, 'medications-pane', FULL_HEIGHT);
 
   await getButton(page, /Stopped medications/).click();
   await expect(getButton(page, /Amoxicillin/)).toBeVisible();

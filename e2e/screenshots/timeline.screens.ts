@@ -15,6 +15,11 @@ test('a shared Timeline', async ({ user, profile, createUser, openPhone }) => {
   await expect(page.getByText(/Still fetching/)).toHaveCount(0);
   await captureScreen(page, 'timeline');
 
+  await getButton(page, /Limits set/).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'timeline-replaced-limits');
+  await getButton(page, 'Cancel').click();
+
   await goOffline();
   await getButton(page, /Sapropterin/).click();
   await page.getByRole('radio', { name: 'Skipped' }).click();

@@ -38,10 +38,30 @@ test('a replaced limit says so before it opens the current limits', async ({
   await putTimelineRecords(user, user, profile.id);
   const { page } = await openPhone({ user, profile });
   await openTimeline(page);
+  await expect(getButton(page, /Limits changed/)).toBeVisible();
 
   await getButton(page, /max 250 mg.*Limits set/).click();
 
   await expect(page.getByRole('alertdialog')).toContainText(/were replaced on.*max 250 mg/);
+});
+
+test("a row names the member who edited another member's record", async ({
+  user,
+  profile,
+  createUser,
+  openPhone,
+}) => {
+  const caregiver = await createUser({ name: 'Sam' });
+  await addCaregiver(user, profile.id, caregiver);
+  await putDose(caregiver, await putMedication(user, profile.id));
+  const { page } = await openPhone({ user, profile });
+  await openTimeline(page);
+
+  await getButton(page, /Sapropterin.*by Sam/).click();
+  await page.getByRole('radio', { name: 'Skipped' }).click();
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, /by Sam · edited by you.*Skipped/)).toBeVisible();
 });
 
 test('filters show only the chosen kinds', async ({ user, profile, openPhone }) => {

@@ -43,7 +43,6 @@ export const medications = {
     skipLabel: 'Skip: %{name}, %{time}',
     marked: { given: '%{name} marked as given', skipped: '%{name} marked as skipped' },
     record: { given: 'given %{time} by %{author}', skipped: 'skipped %{time} by %{author}' },
-    editedBy: 'edited by %{editor}',
     duplicateTitle: 'Recorded more than once.',
     duplicateMessage: 'This dose was first %{record}. Every record is kept.',
     other: 'Other doses',

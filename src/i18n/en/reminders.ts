@@ -6,7 +6,7 @@ export const reminders = {
     last: 'This is the last reminder until you open Plumtally.',
   },
   toggle: 'Remind me on this phone',
-  toggleHint: 'The medication’s name never shows in a notification',
+  toggleHint: 'Never shows the medication’s name',
   deniedTitle: 'Notifications are off.',
   deniedMessage: 'Reminders can’t appear until you allow notifications for Plumtally.',
   inexactTitle: 'Reminders may come late.',

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { LimitSet } from '../../../domain/profiles/limitSet.ts';
 import { ListCardItem } from '../../components/ListCardItem';
 import { SectionLabel } from '../../components/SectionLabel';
 import { usePressHandler } from '../../components/usePressHandler';
@@ -12,9 +13,17 @@ import { SyncBanner } from '../shared/SyncBanner';
 import { TimelineRow } from './rows/TimelineRow';
 import { buildTimelineItems, type TimelineItem, type TimelineRecord } from './timelineItems';
 
-type TimelineListProps = { entries: TimelineRecord[]; onEndReached: () => void };
+type TimelineListProps = {
+  entries: TimelineRecord[];
+  limitSets: readonly LimitSet[];
+  onEndReached: () => void;
+};
 
-function renderItem({ item, index }: { item: TimelineItem; index: number }): ReactElement {
+function renderItem(
+  item: TimelineItem,
+  index: number,
+  limitSets: readonly LimitSet[],
+): ReactElement {
   if (item.type === 'day') {
     return (
       <View style={[styles.day, index > 0 && styles.laterDay]}>
@@ -27,12 +36,16 @@ function renderItem({ item, index }: { item: TimelineItem; index: number }): Rea
   }
   return (
     <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
-      <TimelineRow entry={item.entry} />
+      <TimelineRow entry={item.entry} limitSets={limitSets} />
     </ListCardItem>
   );
 }
 
-export function TimelineList({ entries, onEndReached }: TimelineListProps): ReactElement {
+export function TimelineList({
+  entries,
+  limitSets,
+  onEndReached,
+}: TimelineListProps): ReactElement {
   const { syncNow } = useSyncStatus();
   const refresh = usePressHandler(syncNow);
   const today = useToday();
@@ -43,7 +56,7 @@ export function TimelineList({ entries, onEndReached }: TimelineListProps): Reac
       data={items}
       extraData={today}
       ListHeaderComponent={SyncBanner}
-      renderItem={renderItem}
+      renderItem={({ item, index }) => renderItem(item, index, limitSets)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => (item.type === 'day' ? item.type : item.entry.collection)}
       onEndReached={onEndReached}

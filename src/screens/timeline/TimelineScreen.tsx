@@ -2,8 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { translate } from '../../i18n/translate';
+import { combineQueries } from '../../services/data/localQuery';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useRecordPages } from '../../services/data/useRecordPages';
+import { useRecords } from '../../services/data/useRecords';
 import { QueryView } from '../shared/QueryView';
 import { SyncBanner } from '../shared/SyncBanner';
 import { EmptyTimeline } from './EmptyTimeline';
@@ -17,6 +19,7 @@ export function TimelineScreen(): ReactElement {
   const { loadMore, ...pages } = useRecordPages(
     filters.length > 0 ? filters : TIMELINE_COLLECTIONS,
   );
+  const query = combineQueries({ pages, limitSets: useRecords('limit-sets') });
 
   return (
     <ScreenLayout
@@ -25,10 +28,15 @@ export function TimelineScreen(): ReactElement {
     >
       <TimelineFilters filters={filters} onChange={setFilters} />
       {!pages.data?.items.length && <SyncBanner />}
-      <QueryView query={pages}>
-        {({ items }) =>
+      <QueryView query={query}>
+        {({ pages: { items }, limitSets }) =>
           items.length > 0 ? (
-            <TimelineList key={filters.join()} entries={items} onEndReached={loadMore} />
+            <TimelineList
+              key={filters.join()}
+              entries={items}
+              limitSets={limitSets}
+              onEndReached={loadMore}
+            />
           ) : (
             <EmptyTimeline isFiltered={filters.length > 0} onClearFilters={() => setFilters([])} />
           )

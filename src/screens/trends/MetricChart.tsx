@@ -120,7 +120,8 @@ export function MetricChart(props: MetricChartProps): ReactElement {
       <AppText variant="caption">
         {average
           ? translate('trends.averageCoverage', { count: average.dayCount })
-          : translate('trends.noAverage')}{' '}
+          : translate('trends.noAverage')}
+        {'\n'}
         {spread}
       </AppText>
     </>

@@ -43,7 +43,7 @@ export function MeasurementCard({
   const { errors, isSubmitted } = useFormState({ control });
   const fieldErrors = errors.measurements?.[index];
   const suspectResult = useSuspectResult(measurement, specimen);
-  const { analyte, unit, value } = measurement;
+  const { analyte, unit, value, originalRange } = measurement;
 
   function setMeasurement(values: MeasurementValues): void {
     form.setValue(name, values, { shouldDirty: true, shouldValidate: isSubmitted });
@@ -105,6 +105,16 @@ export function MeasurementCard({
       <AppText variant="caption" aria-live="polite">
         {describeRange(measurement)}
       </AppText>
+      {originalRange && (
+        <Button
+          variant="link"
+          icon="arrow-undo-outline"
+          label={translate('labs.editor.restoreRange', { unit })}
+          onPress={() =>
+            setMeasurement({ ...measurement, ...originalRange, unit, originalRange: null })
+          }
+        />
+      )}
       {onRemove && (
         <Button
           variant="dangerLink"

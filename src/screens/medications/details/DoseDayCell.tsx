@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { LocalDate } from '../../../../domain/dates/dateTypes.ts';
 import type { DoseCounts } from '../../../../domain/medications/doseCounts.ts';
 import { AppText } from '../../../components/AppText';
@@ -14,6 +15,9 @@ import { formatDoseCounts } from './formatDoseCounts';
 
 type DoseDayCellProps = { date: LocalDate; counts: DoseCounts };
 
+/** Above this font scale, a row holds three cells in place of five. */
+const MAX_COMPACT_FONT_SCALE = 1.2;
+
 /** Returns "1/2", "+1" for an unscheduled dose, both, or a dash for a day without doses. */
 function formatCellCounts({ dueCount, givenCount, unscheduledCount }: DoseCounts): string {
   const scheduledText = dueCount > 0 ? `${givenCount}/${dueCount}` : '';
@@ -24,6 +28,7 @@ function formatCellCounts({ dueCount, givenCount, unscheduledCount }: DoseCounts
 export function DoseDayCell({ date, counts }: DoseDayCellProps): ReactElement {
   const navigation = useNavigation();
   const styles = useStyles();
+  const isWide = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
   const { dueCount, givenCount, duplicateCount, unscheduledCount } = counts;
   const isComplete = givenCount === dueCount && givenCount + unscheduledCount > 0;
 
@@ -31,7 +36,12 @@ export function DoseDayCell({ date, counts }: DoseDayCellProps): ReactElement {
     <Touchable
       aria-label={`${formatDate(date, 'weekdayDayMonth')}: ${formatDoseCounts(counts)}`}
       onPress={() => navigation.navigate('Doses', { date })}
-      style={[styles.cell, dueCount > 0 && styles.due, isComplete && styles.complete]}
+      style={[
+        styles.cell,
+        isWide && styles.wide,
+        dueCount > 0 && styles.due,
+        isComplete && styles.complete,
+      ]}
     >
       <AppText variant="caption" align="center">
         {formatDate(date, 'dayMonth')}
@@ -58,6 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  wide: { flexBasis: '30%' },
   due: { backgroundColor: colors.raised, borderColor: colors.inputOutline },
   complete: { backgroundColor: getTintColor(colors, 'accent'), borderColor: colors.card },
 }));

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { ListRow } from '../../../components/ListRow';
 import { SyncBadge } from '../../../components/SyncBadge';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { translate } from '../../../i18n/translate';
 import type { StoredDoseEntry } from '../../../services/medications/useDayDoses';
 import { useDescribeDoseEntry } from '../useDescribeDoseEntry';
-import { useMemberName } from '../../shared/useMemberName';
+import { useDescribeEditor } from '../../records/useDescribeEditor';
 import { DoseStatusIcon } from './DoseStatusIcon';
 
 type DoseEntryRowProps = {
@@ -18,8 +17,7 @@ type DoseEntryRowProps = {
 export function DoseEntryRow({ entry, timeText }: DoseEntryRowProps): ReactElement {
   const navigation = useNavigation();
   const describeDoseEntry = useDescribeDoseEntry();
-  const getMemberName = useMemberName();
-  const { updatedByUserId, authorUserId } = entry;
+  const describeEditor = useDescribeEditor();
 
   return (
     <ListRow
@@ -29,8 +27,7 @@ export function DoseEntryRow({ entry, timeText }: DoseEntryRowProps): ReactEleme
         timeText,
         entry.dose,
         describeDoseEntry(entry),
-        updatedByUserId !== authorUserId &&
-          translate('medications.doses.editedBy', { editor: getMemberName(updatedByUserId) }),
+        describeEditor(entry),
         entry.note,
       )}
       badges={<SyncBadge syncState={entry.syncState} />}

@@ -5,17 +5,18 @@ import { SyncBadge } from '../../../components/SyncBadge';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
 import type { SyncState } from '../../../storage/recordTypes';
+import { useDescribeEditor, type RecordAuthors } from '../../records/useDescribeEditor';
 import { useMemberName } from '../../shared/useMemberName';
 
 type AuthoredRowProps = Omit<ComponentProps<typeof ListRow>, 'subtitle'> & {
-  record: { authorUserId: string | null; syncState: SyncState };
+  record: RecordAuthors & { syncState: SyncState };
   details: Parameters<typeof joinDetails>;
 };
 
 /** Below this width, in points at the default font size, a value moves under the details. */
 const MIN_TRAILING_WIDTH = 340;
 
-/** A row that ends its details with the record's author and sync state. */
+/** A row that ends its details with the record's author, last editor and sync state. */
 export function AuthoredRow({
   record,
   details,
@@ -24,6 +25,7 @@ export function AuthoredRow({
   ...rowProps
 }: AuthoredRowProps): ReactElement {
   const getMemberName = useMemberName();
+  const describeEditor = useDescribeEditor();
   const author = getMemberName(record.authorUserId);
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_TRAILING_WIDTH;
@@ -31,7 +33,11 @@ export function AuthoredRow({
   return (
     <ListRow
       {...rowProps}
-      subtitle={joinDetails(...details, translate('medications.byAuthor', { author }))}
+      subtitle={joinDetails(
+        ...details,
+        translate('medications.byAuthor', { author }),
+        describeEditor(record),
+      )}
       badges={
         <>
           {isNarrow && trailing}

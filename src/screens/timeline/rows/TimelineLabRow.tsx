@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { getRangeStatus } from '../../../../domain/labs/rangeStatus.ts';
 import { AppText } from '../../../components/AppText';
-import { Column } from '../../../components/layout/Column';
+import { Row } from '../../../components/layout/Row';
+import { SPACING } from '../../../design/tokens';
 import { formatAnalyte, formatLabValue } from '../../../i18n/formatLab';
 import { translate } from '../../../i18n/translate';
 import type { LocalRecord } from '../../../storage/recordTypes';
@@ -20,14 +22,18 @@ export function TimelineLabRow({ result }: { result: LocalRecord<'lab-results'> 
       title={formatAnalyte(result.analyte)}
       details={[translate('timeline.labResult')]}
       trailing={
-        <Column gap="xxs" align="flex-end">
+        <Row wrap justify="flex-end" style={styles.value}>
           <AppText variant="bodyStrong" align="right">
             {formatLabValue(result)}
           </AppText>
           <RangeStatusBadge status={getRangeStatus(result)} />
-        </Column>
+        </Row>
       }
       onPress={() => navigation.navigate('LabEditor', { labResultId: result.id })}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  value: { flexShrink: 1, rowGap: SPACING.xxs },
+});

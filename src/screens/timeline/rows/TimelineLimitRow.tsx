@@ -1,23 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { getLimitChange } from '../../../../domain/diary/limitChanges.ts';
+import type { LimitSet } from '../../../../domain/profiles/limitSet.ts';
 import { requestConfirmation } from '../../../components/overlays/confirmationStore';
 import { describeLimitChange } from '../../../i18n/describeLimitChange';
 import { formatDate } from '../../../i18n/formatDate';
 import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
-import { useRecords } from '../../../services/data/useRecords';
 import { useToday } from '../../../services/diary/useToday';
 import type { LocalRecord } from '../../../storage/recordTypes';
 import { AuthoredRow } from './AuthoredRow';
 
-type TimelineLimitRowProps = { limitSet: LocalRecord<'limit-sets'> };
+type TimelineLimitRowProps = {
+  limitSet: LocalRecord<'limit-sets'>;
+  /** All of the profile's, oldest first. */
+  limitSets: readonly LimitSet[];
+};
 
-export function TimelineLimitRow({ limitSet }: TimelineLimitRowProps): ReactElement {
+export function TimelineLimitRow({ limitSet, limitSets }: TimelineLimitRowProps): ReactElement {
   const navigation = useNavigation();
   const profile = useCurrentProfile();
   const today = useToday();
-  const limitSets = useRecords('limit-sets').data ?? [];
   const change = getLimitChange(limitSet, limitSets);
   const replacement = limitSets.find(
     ({ effectiveFrom }) => effectiveFrom > limitSet.effectiveFrom && effectiveFrom <= today,
@@ -42,7 +45,7 @@ export function TimelineLimitRow({ limitSet }: TimelineLimitRowProps): ReactElem
   return (
     <AuthoredRow
       // The current limits are those of the last editor, who may not have created the record.
-      record={{ authorUserId: limitSet.updatedByUserId, syncState: limitSet.syncState }}
+      record={{ ...limitSet, authorUserId: limitSet.updatedByUserId }}
       icon="options-outline"
       tone="neutral"
       title={describeLimitChange(change, profile)}

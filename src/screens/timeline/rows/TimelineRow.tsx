@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { LimitSet } from '../../../../domain/profiles/limitSet.ts';
 import type { TimelineRecord } from '../timelineItems';
 import { TimelineDoseRow } from './TimelineDoseRow';
 import { TimelineFoodRow } from './TimelineFoodRow';
@@ -6,7 +7,9 @@ import { TimelineLabRow } from './TimelineLabRow';
 import { TimelineLimitRow } from './TimelineLimitRow';
 import { TimelineMoodRow } from './TimelineMoodRow';
 
-export function TimelineRow({ entry }: { entry: TimelineRecord }): ReactElement {
+type TimelineRowProps = { entry: TimelineRecord; limitSets: readonly LimitSet[] };
+
+export function TimelineRow({ entry, limitSets }: TimelineRowProps): ReactElement {
   switch (entry.collection) {
     case 'food-entries':
       return <TimelineFoodRow entry={entry.record} />;
@@ -17,6 +20,6 @@ export function TimelineRow({ entry }: { entry: TimelineRecord }): ReactElement 
     case 'lab-results':
       return <TimelineLabRow result={entry.record} />;
     case 'limit-sets':
-      return <TimelineLimitRow limitSet={entry.record} />;
+      return <TimelineLimitRow limitSet={entry.record} limitSets={limitSets} />;
   }
 }

@@ -42,7 +42,7 @@ export function CorrelationCard({
 
   return (
     <TrendCard
-      icon="git-compare-outline"
+      icon="analytics-outline"
       tone="violet"
       title={translate('trends.correlation.outcomeAndFactor', {
         outcome: formatOutcomeName(labSeries),

@@ -35,7 +35,7 @@ const MARKERS = {
   },
 } satisfies Record<string, LegendItem>;
 
-export type IntakeBar = DailyBar & { markers: LegendItem[]; assessment: DayAssessment | null };
+type IntakeBar = DailyBar & { markers: LegendItem[]; assessment: DayAssessment | null };
 
 function listMarkers({ total, dayStatus }: DailyIntake): LegendItem[] {
   return [
