@@ -10,8 +10,8 @@ describe('splitFoodName', () => {
     ['Pasta, gluten-free, corn, dry', 'Pasta, gluten-free, dry', 'corn'],
     ['Mixed fruit (peach, pear), sliced, sweet', 'Mixed fruit (peach, pear), sliced', 'sweet'],
     ['Jam, strawberry, reduced sugar', 'Jam, strawberry', 'reduced sugar'],
-    ['Beverages, carbonated, cola, regular', 'Cola, regular', 'Beverages, carbonated'],
-    ['Snacks, potato chips, plain, salted', 'Potato chips, plain', 'Snacks, salted'],
+    ['Beverages, carbonated, cola, regular', 'Cola, regular', 'carbonated'],
+    ['Snacks, potato chips, plain, salted', 'Potato chips, plain', 'salted'],
     ['Snacks', 'Snacks', ''],
     ['Babyfood, fruit, pears, junior', 'Babyfood, fruit, pears', 'junior'],
     [

@@ -1,8 +1,11 @@
 const SEGMENT_SEPARATOR_PATTERN = /, (?![^(]*\))/;
 
-/** USDA categories and formula manufacturers, which precede the segments that name the food. */
+/** USDA categories that add nothing to the rest of a name. */
+const REDUNDANT_PREFIX_PATTERN = /^(Beverages|Snacks), /;
+
+/** Other categories and formula manufacturers, which precede the segments that name the food. */
 const CATEGORY_SEGMENT_PATTERN =
-  /^(Beverages|carbonated|Snacks|Cereals ready-to-eat|ABBOTT NUTRITION|MEAD JOHNSON|PBM PRODUCTS)$/;
+  /^(carbonated|Cereals ready-to-eat|ABBOTT NUTRITION|MEAD JOHNSON|PBM PRODUCTS)$/;
 
 // In order of precedence. Preparation can change the amino acids per 100 g several times over.
 const PREPARATION_PATTERNS = [
@@ -28,11 +31,11 @@ function listNameIndexes(segments: string[]): number[] {
 
 /** Splits a catalog name for display. The title keeps the segment that says raw or cooked. */
 export function splitFoodName(name: string): { title: string; detail: string } {
-  const segments = name.split(SEGMENT_SEPARATOR_PATTERN);
+  const segments = name.replace(REDUNDANT_PREFIX_PATTERN, '').split(SEGMENT_SEPARATOR_PATTERN);
   const titleIndexes = [...listNameIndexes(segments), findPreparationIndex(segments)];
   const title = segments.filter((_, index) => titleIndexes.includes(index)).join(', ');
   return {
-    title: titleIndexes.includes(0) ? title : title.charAt(0).toUpperCase() + title.slice(1),
+    title: title.charAt(0).toUpperCase() + title.slice(1),
     detail: segments.filter((_, index) => !titleIndexes.includes(index)).join(', '),
   };
 }

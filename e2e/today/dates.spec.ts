@@ -49,6 +49,13 @@ test('keeps last month’s day over limit after the limit is raised today', asyn
   await expect(getSummaryCard(page)).toContainText('over limit');
 });
 
+test('shows all seven days in a 320 wide window', async ({ user, profile, openPhone }) => {
+  const { page } = await openPhone({ user, profile, viewport: { width: 320, height: 640 } });
+
+  await expect(getWeekDay(page, 6)).toBeInViewport({ ratio: 1 });
+  await expect(getWeekDay(page, 0)).toBeInViewport({ ratio: 1 });
+});
+
 test('shows only the last date after rapid date changes', async ({ user, profile, openPhone }) => {
   await logFood(user, profile.id, { query: 'banana', grams: 100, localDate: getDateDaysAgo(8) });
   await logFood(user, profile.id, {

@@ -30,6 +30,13 @@ export function formatNutrientUnit(nutrient: TrackedNutrientKey, units: ProfileU
   return translate(`nutrition.units.${getNutrientUnit(nutrient)}`);
 }
 
+/** Omits the exchange size, for an amount that is displayed beside one that states it. */
+export function formatShortNutrientUnit(nutrient: TrackedNutrientKey, units: ProfileUnits): string {
+  return getExchangeSizeMg(nutrient, units) === null
+    ? formatNutrientUnit(nutrient, units)
+    : translate('nutrition.units.shortExchanges');
+}
+
 /** Formats an amount that is already in display units. A positive amount never reads "0". */
 export function formatDisplayAmount(displayAmount: number): string {
   const isTrace = displayAmount > 0 && displayAmount < SMALLEST_DISPLAY_AMOUNT;

@@ -58,9 +58,9 @@ describe('listBalances', () => {
   });
 
   it.each([
-    [201, '1.9 exch. of 50 mg left'],
-    [299, '<0.1 exch. of 50 mg left'],
-    [301, '<0.1 exch. of 50 mg over'],
+    [201, '1.9 exch. left'],
+    [299, '<0.1 exch. left'],
+    [301, '<0.1 exch. over'],
   ])('rounds the exchanges at %d mg to "%s"', (amount, expectedText) => {
     expect(listBalances(buildProgress([amount]), EXCHANGE_UNITS).map(joinAmountParts)).toEqual([
       expectedText,

@@ -8,6 +8,7 @@ import { formatNumber } from './formatNumber';
 import {
   formatDisplayAmount,
   formatNutrientUnit,
+  formatShortNutrientUnit,
   formatTotalParts,
   joinAmountParts,
   type AmountParts,
@@ -76,7 +77,7 @@ export function listBalances(
       kind,
       qualifier: total.isIncomplete ? qualifier : null,
       number: formatDisplayAmount(roundedAmount || displayAmount),
-      unit: `${formatNutrientUnit(nutrient, units)} ${translate(`nutrition.balances.${kind}`)}`,
+      unit: `${formatShortNutrientUnit(nutrient, units)} ${translate(`nutrition.balances.${kind}`)}`,
     };
   });
 }

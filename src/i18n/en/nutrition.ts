@@ -38,6 +38,7 @@ export const nutrition = {
     kcal: 'kcal',
     proteinEquivalent: 'g PE',
     exchanges: 'exch. of %{sizeMg} mg',
+    shortExchanges: 'exch.',
   },
   proteinBases: { foodOnly: 'food only', foodPlusFormula: 'food plus formula' },
   assessments: {

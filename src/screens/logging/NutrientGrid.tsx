@@ -6,11 +6,16 @@ import { AppText } from '../../components/AppText';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { SPACING } from '../../design/tokens';
-import { formatNutrientShortName, formatNutrientTotal } from '../../i18n/formatNutrient';
+import {
+  formatNutrientShortName,
+  formatTotalParts,
+  joinAmountParts,
+} from '../../i18n/formatNutrient';
+import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 
 /** Of the window, at the default font size. Includes a share of the page and card padding. */
-const MIN_WIDTH_PER_COLUMN = 90;
+const MIN_WIDTH_PER_COLUMN = { short: 90, long: 125 };
 const MAX_COLUMN_COUNT = 4;
 
 type NutrientGridProps = {
@@ -22,7 +27,9 @@ type NutrientGridProps = {
 export function NutrientGrid({ nutrients, source }: NutrientGridProps): ReactElement {
   const { units } = useCurrentProfile();
   const { width, fontScale } = useWindowDimensions();
-  const fittingCount = Math.floor(width / fontScale / MIN_WIDTH_PER_COLUMN);
+  // An estimate adds "(est.)" to its label.
+  const labelLength = Object.keys(source?.estimates ?? {}).length > 0 ? 'long' : 'short';
+  const fittingCount = Math.floor(width / fontScale / MIN_WIDTH_PER_COLUMN[labelLength]);
   const columnCount = Math.max(Math.min(fittingCount, MAX_COLUMN_COUNT), 2);
   const cellWidth = `${Math.floor(100 / columnCount)}%` as const;
 
@@ -30,14 +37,19 @@ export function NutrientGrid({ nutrients, source }: NutrientGridProps): ReactEle
     <Row wrap align="flex-start" style={styles.grid}>
       {nutrients.map((nutrient) => {
         const total = source && sumNutrient([source], nutrient);
+        const name = formatNutrientShortName(nutrient);
         return (
           <Column key={nutrient} accessible style={[styles.cell, { width: cellWidth }]}>
-            <AppText variant="caption">{formatNutrientShortName(nutrient)}</AppText>
+            <AppText variant="caption">
+              {total?.hasEstimates
+                ? translate('nutrition.estimatedAmount', { amount: name })
+                : name}
+            </AppText>
             <AppText
               variant="secondaryStrong"
               color={total?.isIncomplete ? 'secondaryText' : 'text'}
             >
-              {total ? formatNutrientTotal(total, nutrient, units) : '–'}
+              {total ? joinAmountParts(formatTotalParts(total, nutrient, units)) : '–'}
             </AppText>
           </Column>
         );
@@ -48,5 +60,5 @@ export function NutrientGrid({ nutrients, source }: NutrientGridProps): ReactEle
 
 const styles = StyleSheet.create({
   grid: { columnGap: 0, rowGap: SPACING.sm },
-  cell: { paddingRight: SPACING.xxs },
+  cell: { paddingRight: SPACING.xs },
 });

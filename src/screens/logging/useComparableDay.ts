@@ -1,7 +1,7 @@
 import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
 import type { DaySummary } from '../../../domain/diary/daySummary.ts';
 import { useDailyDiary } from '../../services/diary/useDailyDiary';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useHasCompletedFirstPull } from '../../services/sync/useHasCompletedFirstPull';
 
 /**
  * Returns the day without the entry `excludedEntryId`. Returns null while it loads, and until the
@@ -9,7 +9,7 @@ import { useSyncStatus } from '../../services/sync/useSyncStatus';
  */
 export function useComparableDay(date: LocalDate, excludedEntryId?: string): DaySummary | null {
   const day = useDailyDiary(date).data;
-  const { hasCompletedFirstPull } = useSyncStatus();
+  const hasCompletedFirstPull = useHasCompletedFirstPull();
   if (!day || !hasCompletedFirstPull) return null;
   return { ...day, entries: day.entries.filter(({ id }) => id !== excludedEntryId) };
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { groupEntriesByMeal } from '../../../domain/diary/meals.ts';
 import type { DiaryDay } from '../../services/diary/useDaySummaries';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useHasCompletedFirstPull } from '../../services/sync/useHasCompletedFirstPull';
 import { UsualFoodChips } from '../logging/UsualFoodChips';
 import { DayOptionsCard } from './day/DayOptionsCard';
 import { DayStatusBanner } from './day/DayStatusBanner';
@@ -16,7 +16,7 @@ import { SummaryCard } from './summary/SummaryCard';
 type DayViewProps = { day: DiaryDay; onSelectDate: (date: LocalDate) => void };
 
 export function DayView({ day, onSelectDate }: DayViewProps): ReactElement {
-  const { hasCompletedFirstPull } = useSyncStatus();
+  const hasCompletedFirstPull = useHasCompletedFirstPull();
   const hasEntries = day.entries.length > 0;
   // A past day without entries is a gap in the diary, not a total of zero.
   const hasTotals = hasEntries || day.isInProgress;

@@ -5,12 +5,12 @@ import { countDoses } from '../../../domain/medications/doseCounts.ts';
 import { Row } from '../../components/layout/Row';
 import { translate } from '../../i18n/translate';
 import { useDayDoses } from '../../services/medications/useDayDoses';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useHasCompletedFirstPull } from '../../services/sync/useHasCompletedFirstPull';
 import { QuickActionButton } from './QuickActionButton';
 
 export function QuickActions({ date }: { date: LocalDate }): ReactElement {
   const navigation = useNavigation();
-  const { hasCompletedFirstPull } = useSyncStatus();
+  const hasCompletedFirstPull = useHasCompletedFirstPull();
   const dayDoses = useDayDoses(date).data;
   const { givenCount, dueCount } = countDoses(dayDoses && hasCompletedFirstPull ? [dayDoses] : []);
 

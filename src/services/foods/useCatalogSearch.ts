@@ -6,7 +6,7 @@ import { unwrapResponse } from '../../api/unwrapResponse';
 import { useDebouncedValue } from '../../components/useDebouncedValue';
 import { useCurrentProfile } from '../data/useCurrentProfile';
 import { useApiClient } from '../session/useApiClient';
-import { useSyncStatus } from '../sync/useSyncStatus';
+import { useIsOnline } from '../sync/useIsOnline';
 
 const DEBOUNCE_MS = 150;
 const RESULT_LIMIT = 50;
@@ -20,7 +20,7 @@ export type CatalogSearch = {
 
 export function useCatalogSearch(query: string): CatalogSearch {
   const api = useApiClient();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const nutrient = getPrimaryNutrient(useCurrentProfile());
   const q = query.trim().toLowerCase();
   const isSettled = useDebouncedValue(q, DEBOUNCE_MS) === q;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { FoodSnapshot } from '../../../../domain/foods/food.ts';
 import { containsMedicalFormula } from '../../../../domain/foods/nutrientAmounts.ts';
 import { getListedAmounts } from '../../../../domain/foods/snapshots.ts';
@@ -7,11 +7,11 @@ import type { TrackedNutrientKey } from '../../../../domain/nutrition/nutrients.
 import { sumNutrient } from '../../../../domain/nutrition/nutrientTotal.ts';
 import { getPrimaryNutrient } from '../../../../domain/profiles/profile.ts';
 import { AppText } from '../../../components/AppText';
-import { Column } from '../../../components/layout/Column';
+import { SPACING } from '../../../design/tokens';
 import { formatNutrientTotal } from '../../../i18n/formatNutrient';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 
-type FoodAmountsProps = { food: FoodSnapshot; align: 'left' | 'right' };
+type FoodAmountsProps = { food: FoodSnapshot; isInline?: boolean };
 
 /** Returns protein, or energy where protein is the primary nutrient. */
 export function getSecondaryNutrient(primaryNutrient: TrackedNutrientKey): TrackedNutrientKey {
@@ -19,7 +19,7 @@ export function getSecondaryNutrient(primaryNutrient: TrackedNutrientKey): Track
 }
 
 /** The profile's primary nutrient and the food's protein. */
-export function FoodAmounts({ food, align }: FoodAmountsProps): ReactElement {
+export function FoodAmounts({ food, isInline = false }: FoodAmountsProps): ReactElement {
   const profile = useCurrentProfile();
   const sources = [{ ...food, nutrients: getListedAmounts(food) }];
   const primaryNutrient = getPrimaryNutrient(profile);
@@ -28,9 +28,10 @@ export function FoodAmounts({ food, align }: FoodAmountsProps): ReactElement {
     ? 'protein_equivalent_g'
     : getSecondaryNutrient(primaryNutrient);
   const secondaryTotal = sumNutrient(sources, secondaryNutrient);
+  const align = isInline ? 'left' : 'right';
 
   return (
-    <Column style={styles.column}>
+    <View style={isInline ? styles.row : styles.column}>
       <AppText
         variant="secondaryStrong"
         align={align}
@@ -41,8 +42,11 @@ export function FoodAmounts({ food, align }: FoodAmountsProps): ReactElement {
       <AppText variant="secondary" align={align}>
         {formatNutrientTotal(secondaryTotal, secondaryNutrient, profile.units)}
       </AppText>
-    </Column>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ column: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  column: { maxWidth: '100%' },
+  row: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+});

@@ -3,6 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import type { ProfileFood } from '../../../../domain/foods/foodLibrary.ts';
 import { splitFoodName } from '../../../../domain/foods/foodName.ts';
 import { hasKnownWeight } from '../../../../domain/foods/snapshots.ts';
+import { getExchangeSizeMg } from '../../../../domain/nutrition/exchanges.ts';
+import { getPrimaryNutrient } from '../../../../domain/profiles/profile.ts';
 import { Badge } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
 import { joinDetails } from '../../../i18n/joinDetails';
@@ -12,7 +14,7 @@ import { formatFoodDetail } from '../formatFoodDetail';
 import { formatPortion } from '../formatPortion';
 import { FoodAmounts } from './FoodAmounts';
 
-const MIN_TWO_COLUMN_WIDTH = 280;
+const MIN_TWO_COLUMN_WIDTH = 340;
 
 type FoodRowProps = { profileFood: ProfileFood; onPress: () => void; action?: ReactNode };
 
@@ -20,8 +22,11 @@ export function FoodRow({ profileFood, onPress, action }: FoodRowProps): ReactEl
   const { food, lastPortion, isFavorite, isCounted } = profileFood;
   const { foodDetails } = food;
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_TWO_COLUMN_WIDTH;
-  const tracksPhe = useCurrentProfile().trackedNutrients.includes('phe_mg');
+  const profile = useCurrentProfile();
+  // An amount in exchanges includes their size, which leaves too little width for the name.
+  const usesExchanges = getExchangeSizeMg(getPrimaryNutrient(profile), profile.units) !== null;
+  const isStacked = usesExchanges || width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const tracksPhe = profile.trackedNutrients.includes('phe_mg');
 
   return (
     <ListRow
@@ -34,7 +39,7 @@ export function FoodRow({ profileFood, onPress, action }: FoodRowProps): ReactEl
       )}
       badges={
         <>
-          {isNarrow && <FoodAmounts food={food} align="left" />}
+          {isStacked && <FoodAmounts food={food} isInline />}
           {isFavorite && (
             <Badge label={translate('logging.search.favorite')} tone="accent" icon="star" />
           )}
@@ -44,7 +49,7 @@ export function FoodRow({ profileFood, onPress, action }: FoodRowProps): ReactEl
           )}
         </>
       }
-      trailing={!isNarrow && <FoodAmounts food={food} align="right" />}
+      trailing={!isStacked && <FoodAmounts food={food} />}
       action={action}
       onPress={onPress}
     />

@@ -32,6 +32,8 @@ type NutrientBarProps = {
   /** The position among the displayed nutrients; 0 is the primary nutrient. */
   index: number;
   limitSet: LimitSet | null;
+  /** Omits the remaining amount from the caption, for the narrow column beside the ring. */
+  isCompact: boolean;
   onPress: () => void;
 };
 
@@ -39,6 +41,7 @@ export function NutrientBar({
   progress,
   index,
   limitSet,
+  isCompact,
   onPress,
 }: NutrientBarProps): ReactElement {
   const { units } = useCurrentProfile();
@@ -46,15 +49,18 @@ export function NutrientBar({
   const tone = getProgressTone(progress, index);
   const progressText = formatProgress(progress, units);
   const proteinBasis = formatProteinBasis(nutrient, limitSet);
-  const balances = listBalances(progress, units).map(joinAmountParts);
+  const balances = listBalances(progress, units);
   // The card's header and ring already show the primary nutrient's badge and first balance.
   const isPrimary = index === 0;
-  const caption = joinDetails(proteinBasis, ...balances.slice(isPrimary ? 1 : 0));
+  const captionBalances = balances
+    .slice(isPrimary ? 1 : 0)
+    .filter(({ kind }) => !isCompact || kind !== 'remaining');
+  const caption = joinDetails(proteinBasis, ...captionBalances.map(joinAmountParts));
   const label = joinDetails(
     `${formatNutrientName(nutrient)} ${progressText}`,
     isOverLimit(progress) && translate('nutrition.assessments.over'),
     proteinBasis,
-    ...balances,
+    ...balances.map(joinAmountParts),
   );
 
   return (
@@ -88,7 +94,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
     justifyContent: 'center',
     gap: SPACING.xxs,
-    paddingVertical: 2,
+    paddingVertical: SPACING.xxs,
   },
   line: { rowGap: 0, columnGap: SPACING.xxs },
 });

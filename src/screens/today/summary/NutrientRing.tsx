@@ -9,7 +9,12 @@ import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/layout/Column';
 import { getProgressTone } from '../../../components/nutrition/nutrientTone';
 import { ProgressRing } from '../../../components/ProgressRing';
-import { formatTotalParts, joinAmountParts, type AmountParts } from '../../../i18n/formatNutrient';
+import {
+  formatShortNutrientUnit,
+  formatTotalParts,
+  joinAmountParts,
+  type AmountParts,
+} from '../../../i18n/formatNutrient';
 import { listBalances } from '../../../i18n/formatNutrientLimit';
 import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
@@ -25,9 +30,10 @@ function formatDayTotal(
   isInProgress: boolean,
   units: ProfileUnits,
 ): AmountParts {
-  const { unit, ...parts } = formatTotalParts(total, nutrient, units);
+  const parts = formatTotalParts(total, nutrient, units);
+  const unit = formatShortNutrientUnit(nutrient, units);
   const messageKey = isInProgress ? 'today.summary.soFar' : 'today.summary.inTotal';
-  return { ...parts, unit: unit && translate(messageKey, { unit }) };
+  return { ...parts, unit: parts.unit && translate(messageKey, { unit }) };
 }
 
 /** Shows the primary nutrient's first balance, or its total when it has none. */

@@ -10,10 +10,11 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/layout/Column';
 import { SPACING } from '../../../design/tokens';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import type { DiaryDay } from '../../../services/diary/useDaySummaries';
 import { ContributorsSheet } from './ContributorsSheet';
-import { listFootnotes } from './listFootnotes';
+import { listGeneralTotals, listFootnotes } from './listFootnotes';
 import { NutrientBar } from './NutrientBar';
 import { NutrientRing } from './NutrientRing';
 import { SummaryHeader } from './SummaryHeader';
@@ -26,8 +27,12 @@ export function SummaryCard({ day }: { day: DiaryDay }): ReactElement {
   const primaryProgress = calculateNutrientProgress(day, getPrimaryNutrient(profile));
   const nutrients = listDisplayedNutrients(day, profile.trackedNutrients);
   const progresses = nutrients.map((nutrient) => calculateNutrientProgress(day, nutrient));
-  const footnotes = listFootnotes(day, profile);
-  const { ringSize, besideRingCount } = useSummaryLayout(progresses);
+  const { ringSize, besideRingCount, hasTotalsBesideRing } = useSummaryLayout(progresses);
+  const generalTotals = listGeneralTotals(day, profile);
+  const footnotes = [
+    !hasTotalsBesideRing && joinDetails(...generalTotals),
+    ...listFootnotes(day, profile),
+  ].filter(Boolean);
 
   const bars = progresses.map((progress, index) => (
     <NutrientBar
@@ -35,6 +40,7 @@ export function SummaryCard({ day }: { day: DiaryDay }): ReactElement {
       progress={progress}
       index={index}
       limitSet={day.limitSet}
+      isCompact={index < besideRingCount}
       onPress={() => setOpenNutrient(progress.nutrient)}
     />
   ));
@@ -52,6 +58,9 @@ export function SummaryCard({ day }: { day: DiaryDay }): ReactElement {
           {besideRingCount > 0 && (
             <Column fill gap="xxs">
               {bars.slice(0, besideRingCount)}
+              {hasTotalsBesideRing && generalTotals.length > 0 && (
+                <AppText variant="caption">{generalTotals.join('\n')}</AppText>
+              )}
             </Column>
           )}
         </View>

@@ -21,15 +21,14 @@ function formatNamedTotal(
   return `${formatNutrientShortName(nutrient)} ${formatNutrientTotal(total, nutrient, units)}`;
 }
 
-function describeGeneralTotals(
+export function listGeneralTotals(
   { entries }: DaySummary,
   { trackedNutrients, units }: ProfileFields,
-): string {
-  if (entries.length === 0) return '';
-  const totals = GENERAL_NUTRIENTS.filter((nutrient) => !trackedNutrients.includes(nutrient)).map(
+): string[] {
+  if (entries.length === 0) return [];
+  return GENERAL_NUTRIENTS.filter((nutrient) => !trackedNutrients.includes(nutrient)).map(
     (nutrient) => formatNamedTotal(calculateCountedTotal(entries, nutrient), nutrient, units),
   );
-  return joinDetails(...totals);
 }
 
 function describeUncountedTotals(
@@ -49,7 +48,6 @@ function describeUncountedTotals(
 export function listFootnotes(day: DaySummary, profile: ProfileFields): string[] {
   const hasAminoAcid = profile.trackedNutrients.some(isAminoAcid);
   return [
-    describeGeneralTotals(day, profile),
     describeUncountedTotals(day, profile),
     hasAminoAcid ? translate('nutrition.medicationsNotIncluded') : '',
   ].filter(Boolean);

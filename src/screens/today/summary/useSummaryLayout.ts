@@ -10,22 +10,25 @@ type SummaryLayout = {
   ringSize: number;
   /** The number of bars beside the ring. The others take the card's full width below it. */
   besideRingCount: number;
+  /** True when the bars leave room beside the ring for the protein and energy totals. */
+  hasTotalsBesideRing?: boolean;
 };
 
 export function useSummaryLayout(progresses: readonly NutrientProgress[]): SummaryLayout {
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = width / fontScale;
-  if (scaledWidth < MIN_WIDTH.sideBySide)
-    return { ringSize: RING_SIZE.regular, besideRingCount: 0 };
-
   const isNarrow = scaledWidth < MIN_WIDTH.regular;
-  if (progresses.length <= MAX_BAR_COUNT.besideRegularRing) {
-    const ringSize = isNarrow ? RING_SIZE.compact : RING_SIZE.regular;
-    return { ringSize, besideRingCount: progresses.length };
+  // An incomplete bar adds "at least" and "at most" to its text.
+  const hasLongLabels = progresses.some(({ total }) => total.isIncomplete);
+  if (scaledWidth < MIN_WIDTH.sideBySide || (isNarrow && hasLongLabels)) {
+    return { ringSize: RING_SIZE.regular, besideRingCount: 0 };
   }
 
-  // An incomplete bar adds "at least" and "at most", which do not fit beside the ring.
-  const hasLongLabels = progresses.some(({ total }) => total.isIncomplete);
+  if (progresses.length <= MAX_BAR_COUNT.besideRegularRing) {
+    const ringSize = isNarrow ? RING_SIZE.compact : RING_SIZE.regular;
+    return { ringSize, besideRingCount: progresses.length, hasTotalsBesideRing: !isNarrow };
+  }
+
   const fitsBesideRing =
     !isNarrow && !hasLongLabels && progresses.length <= MAX_BAR_COUNT.besideCompactRing;
   return { ringSize: RING_SIZE.compact, besideRingCount: fitsBesideRing ? progresses.length : 1 };

@@ -9,7 +9,7 @@ import { createThemedStyles } from '../../../design/theme';
 import { RADIUS, SIZE, SPACING } from '../../../design/tokens';
 import { formatDate } from '../../../i18n/formatDate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
-import { useSyncStatus } from '../../../services/sync/useSyncStatus';
+import { useHasCompletedFirstPull } from '../../../services/sync/useHasCompletedFirstPull';
 import { getDayIndicator } from './dayIndicator';
 
 type WeekDayButtonProps = { day: DaySummary; isSelected: boolean; onPress: () => void };
@@ -17,7 +17,7 @@ type WeekDayButtonProps = { day: DaySummary; isSelected: boolean; onPress: () =>
 export function WeekDayButton({ day, isSelected, onPress }: WeekDayButtonProps): ReactElement {
   const styles = useStyles();
   const profile = useCurrentProfile();
-  const { hasCompletedFirstPull } = useSyncStatus();
+  const hasCompletedFirstPull = useHasCompletedFirstPull();
   const indicator = hasCompletedFirstPull ? getDayIndicator(day, profile) : null;
   const dateText = formatDate(day.date, 'weekdayDayMonth');
 

@@ -39,5 +39,5 @@ export function WeekStrip({ days, selectedDate, onSelectDate }: WeekStripProps):
 }
 
 const styles = StyleSheet.create({
-  days: { gap: 0 },
+  days: { columnGap: 0 },
 });
