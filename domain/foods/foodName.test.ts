@@ -12,6 +12,8 @@ describe('splitFoodName', () => {
     ['Jam, strawberry, reduced sugar', 'Jam, strawberry', 'reduced sugar'],
     ['Beverages, carbonated, cola, regular', 'Cola, regular', 'carbonated'],
     ['Snacks, potato chips, plain, salted', 'Potato chips, plain', 'salted'],
+    ['Apples, raw, without skin, cooked', 'Apples, raw, cooked', 'without skin'],
+    ["Pears, raw (Includes foods for USDA's Food Distribution Program)", 'Pears, raw', ''],
     ['Snacks', 'Snacks', ''],
     ['Babyfood, fruit, pears, junior', 'Babyfood, fruit, pears', 'junior'],
     [

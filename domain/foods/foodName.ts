@@ -1,7 +1,7 @@
 const SEGMENT_SEPARATOR_PATTERN = /, (?![^(]*\))/;
 
-/** USDA categories that add nothing to the rest of a name. */
-const REDUNDANT_PREFIX_PATTERN = /^(Beverages|Snacks), /;
+/** USDA categories and a program note that add nothing to the rest of a name. */
+const REDUNDANT_TEXT_PATTERN = /^(Beverages|Snacks), | \(Includes foods for USDA[^)]*\)/g;
 
 /** Other categories and formula manufacturers, which precede the segments that name the food. */
 const CATEGORY_SEGMENT_PATTERN =
@@ -9,7 +9,8 @@ const CATEGORY_SEGMENT_PATTERN =
 
 // In order of precedence. Preparation can change the amino acids per 100 g several times over.
 const PREPARATION_PATTERNS = [
-  /\b(raw|(un|pre)?cooked|boiled)\b/i,
+  /\b((un|pre)?cooked|boiled)\b/i,
+  /\braw\b/i,
   /\b(baked|fried|roasted|steamed|grilled|dry|dried|dehydrated|canned|(un)?prepared)\b/i,
   /\b(powder|concentrate|ready.to.feed)\b/i,
 ];
@@ -31,7 +32,7 @@ function listNameIndexes(segments: string[]): number[] {
 
 /** Splits a catalog name for display. The title keeps the segment that says raw or cooked. */
 export function splitFoodName(name: string): { title: string; detail: string } {
-  const segments = name.replace(REDUNDANT_PREFIX_PATTERN, '').split(SEGMENT_SEPARATOR_PATTERN);
+  const segments = name.replace(REDUNDANT_TEXT_PATTERN, '').split(SEGMENT_SEPARATOR_PATTERN);
   const titleIndexes = [...listNameIndexes(segments), findPreparationIndex(segments)];
   const title = segments.filter((_, index) => titleIndexes.includes(index)).join(', ');
   return {
