@@ -11,7 +11,7 @@ import { formatNumber } from '../../i18n/formatNumber';
 import { translate } from '../../i18n/translate';
 import type { StoredMedication } from '../../services/medications/useDayDoses';
 import { useReminderSettings } from '../../services/reminders/useReminderSettings';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useHasCompletedFirstPull } from '../../services/sync/useHasCompletedFirstPull';
 import { MedicationRow } from './MedicationRow';
 import { NoMedicationsState } from './NoMedicationsState';
 import { ReminderStatusBanner } from './reminders/ReminderStatusBanner';
@@ -21,7 +21,7 @@ type MedicationListsProps = { medications: StoredMedication[]; today: LocalDate 
 export function MedicationLists({ medications, today }: MedicationListsProps): ReactElement {
   const navigation = useNavigation();
   const { medicationIds } = useReminderSettings();
-  const { hasCompletedFirstPull } = useSyncStatus();
+  const hasCompletedFirstPull = useHasCompletedFirstPull();
   const current = medications.filter((each) => getMedicationStatus(each, today) !== 'stopped');
   const stoppedCount = medications.length - current.length;
 

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useSyncNow } from '../../services/sync/useSyncNow';
 
 /** For a screen that offers "Mark given": another member may have given it since the last pull. */
 export function useSyncOnFocus(): void {
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   useFocusEffect(useCallback(() => void syncNow(), [syncNow]));
 }

@@ -8,7 +8,7 @@ import { formatConditionShortName } from '../../i18n/formatProfile';
 import { joinDetails } from '../../i18n/joinDetails';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useSyncNow } from '../../services/sync/useSyncNow';
 import { DiagnosesPane } from '../diagnoses/DiagnosesPane';
 import { LabsPane } from '../labs/LabsPane';
 import { MedicationsPane } from '../medications/MedicationsPane';
@@ -27,7 +27,7 @@ const PANE_NAMES = Object.keys(PANES) as PaneName[];
 export function RecordsScreen(): ReactElement {
   const navigation = useNavigation();
   const profile = useCurrentProfile();
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const [paneName, setPaneName] = useState<PaneName>('medications');
   const { Pane, editorRoute } = PANES[paneName];
 

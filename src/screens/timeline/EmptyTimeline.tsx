@@ -4,14 +4,14 @@ import { EmptyState } from '../../components/EmptyState';
 import { SkeletonCard } from '../../components/SkeletonCard';
 import { translate } from '../../i18n/translate';
 import { useToday } from '../../services/diary/useToday';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useHasCompletedFirstPull } from '../../services/sync/useHasCompletedFirstPull';
 
 type EmptyTimelineProps = { isFiltered: boolean; onClearFilters: () => void };
 
 export function EmptyTimeline({ isFiltered, onClearFilters }: EmptyTimelineProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const { hasCompletedFirstPull } = useSyncStatus();
+  const hasCompletedFirstPull = useHasCompletedFirstPull();
 
   if (!hasCompletedFirstPull) return <SkeletonCard />;
   if (isFiltered) {

@@ -8,7 +8,7 @@ import { usePressHandler } from '../../components/usePressHandler';
 import { SPACING } from '../../design/tokens';
 import { formatDate, formatRelativeDate } from '../../i18n/formatDate';
 import { useToday } from '../../services/diary/useToday';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useSyncNow } from '../../services/sync/useSyncNow';
 import { SyncBanner } from '../shared/SyncBanner';
 import { TimelineRow } from './rows/TimelineRow';
 import { buildTimelineItems, type TimelineItem, type TimelineRecord } from './timelineItems';
@@ -46,7 +46,7 @@ export function TimelineList({
   limitSets,
   onEndReached,
 }: TimelineListProps): ReactElement {
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const refresh = usePressHandler(syncNow);
   const today = useToday();
   const items = useMemo(() => buildTimelineItems(entries), [entries]);

@@ -14,7 +14,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useToday } from '../../services/diary/useToday';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useSyncNow } from '../../services/sync/useSyncNow';
 import { SyncBanner } from '../shared/SyncBanner';
 import { TrendCards } from './TrendCards';
 
@@ -22,7 +22,7 @@ export function TrendsScreen(): ReactElement {
   const navigation = useNavigation();
   const profile = useCurrentProfile();
   const today = useToday();
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const [period, setPeriod] = useState<TrendPeriod>('month');
   const range = useMemo(() => getTrendRange(period, today), [period, today]);
 

@@ -10,7 +10,7 @@ import { SkeletonCard } from '../../../components/SkeletonCard';
 import { formatLocalTime } from '../../../i18n/formatDate';
 import { translate } from '../../../i18n/translate';
 import type { MedicationDay } from '../../../services/medications/useDayDoses';
-import { useSyncStatus } from '../../../services/sync/useSyncStatus';
+import { useHasCompletedFirstPull } from '../../../services/sync/useHasCompletedFirstPull';
 import { NoMedicationsState } from '../NoMedicationsState';
 import { DoseEntryRow } from './DoseEntryRow';
 import { DoseProgress } from './DoseProgress';
@@ -24,7 +24,7 @@ type DayDoseListProps = {
 
 export function DayDoseList({ day, reminderTime }: DayDoseListProps): ReactElement {
   const { medications, scheduled, unscheduled } = day;
-  const { hasCompletedFirstPull } = useSyncStatus();
+  const hasCompletedFirstPull = useHasCompletedFirstPull();
   const times = [...new Set(scheduled.map((dose) => dose.scheduledTime))].sort(
     (first, second) => Number(second === reminderTime) - Number(first === reminderTime),
   );

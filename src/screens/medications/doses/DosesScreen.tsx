@@ -7,7 +7,7 @@ import type { StackScreenProps } from '../../../navigation/routeTypes';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import { useToday } from '../../../services/diary/useToday';
 import { useDayDoses } from '../../../services/medications/useDayDoses';
-import { useSyncStatus } from '../../../services/sync/useSyncStatus';
+import { useSyncNow } from '../../../services/sync/useSyncNow';
 import { QueryView } from '../../shared/QueryView';
 import { SyncBanner } from '../../shared/SyncBanner';
 import { MedicationChangeNotices } from '../MedicationChangeNotices';
@@ -19,7 +19,7 @@ import { DoseFreshness } from './DoseFreshness';
 export function DosesScreen({ navigation, route }: StackScreenProps<'Doses'>): ReactElement {
   const profile = useCurrentProfile();
   const today = useToday();
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const date = route.params?.date ?? today;
   const query = useDayDoses(date);
   const hasMedications = Boolean(query.data?.medications.length);
