@@ -4,7 +4,7 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromiumPath(): string {
-  const searchDirectories = (process.env.PATH ?? '').split(path.delimiter);
+  const searchDirectories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const chromiumPath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.flatMap((name) =>

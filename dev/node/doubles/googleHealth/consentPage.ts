@@ -14,7 +14,7 @@ const REQUIRED_PARAMETERS = {
   code_challenge_method: 'S256',
 };
 
-const SCOPE_LABELS = {
+export const SCOPE_LABELS = {
   'activity_and_fitness.readonly': 'Activity and fitness',
   'health_metrics_and_measurements.readonly': 'Health metrics',
   'sleep.readonly': 'Sleep',

@@ -12,7 +12,7 @@ export async function storeResetCode(
 ): Promise<string | undefined> {
   const { rows } = await database.query<{ email: string }>(
     `INSERT INTO password_reset_codes (user_id, code_hash, expires_at)
-     SELECT id, $2, now() + make_interval(mins => $3) FROM users WHERE id = $1
+     SELECT id, $2, now() + make_interval(mins => $3) FROM users WHERE id = $1 FOR KEY SHARE
      ON CONFLICT (user_id) DO UPDATE
      SET code_hash = excluded.code_hash, expires_at = excluded.expires_at
      RETURNING (SELECT email FROM users WHERE id = $1)`,

@@ -2,7 +2,7 @@ import type { PoolClient } from 'pg';
 import type { Queryable } from '../../db/pool.ts';
 import { assertOwnerRole, createNonMemberError } from '../../http/authorize.ts';
 import { HttpError } from '../../http/HttpError.ts';
-import { findProfile, listProfiles, lockProfile } from './profiles.repository.ts';
+import { countProfiles, findProfile, lockProfile } from './profiles.repository.ts';
 import type { Profile } from './profiles.schemas.ts';
 
 const MAX_PROFILE_COUNT_PER_USER = 100;
@@ -37,7 +37,7 @@ export async function lockProfileAsOwner(
 }
 
 export async function assertBelowProfileLimit(database: Queryable, userId: string): Promise<void> {
-  if ((await listProfiles(database, userId)).length >= MAX_PROFILE_COUNT_PER_USER) {
+  if ((await countProfiles(database, userId)) >= MAX_PROFILE_COUNT_PER_USER) {
     throw new HttpError(
       'profile_limit_reached',
       `An account is a member of at most ${MAX_PROFILE_COUNT_PER_USER} profiles`,

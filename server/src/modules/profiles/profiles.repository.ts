@@ -34,6 +34,11 @@ export async function listProfiles(database: Queryable, userId: string): Promise
   return rows;
 }
 
+export async function countProfiles(database: Queryable, userId: string): Promise<number> {
+  const { rows } = await database.query('SELECT FROM memberships WHERE user_id = $1', [userId]);
+  return rows.length;
+}
+
 /** Returns undefined unless the user is a member. */
 export async function findProfile(
   database: Queryable,

@@ -1,9 +1,6 @@
 import { formatInstantSql } from '../../db/formatInstantSql.ts';
+import { toSnakeCase } from '../../db/toSnakeCase.ts';
 import { COLLECTIONS, mapCollections } from './collections.ts';
-
-function toSnakeCase(name: string): string {
-  return name.replaceAll('-', '_').replaceAll(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-}
 
 /** SQL identifiers. They derive from the schemas, never from a request. */
 export const COLLECTION_TABLES = mapCollections((collection) => {

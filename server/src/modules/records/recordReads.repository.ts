@@ -45,11 +45,13 @@ export async function listRecordPage<Name extends CollectionName>(
   collection: Name,
   { afterId, limit }: { afterId?: string; limit: number },
 ): Promise<SyncedRecord<Name>[]> {
-  const { rows } = await database.query<SyncedRecord<Name>>(
-    `${buildSelectStatement(collection, '($2::uuid IS NULL OR fields.id > $2)')}
-     ORDER BY fields.id LIMIT $3`,
-    [profileId, afterId, limit],
-  );
+  // Each case is a prepared statement of its own, so that its plan starts the index scan at `afterId`.
+  const condition = afterId ? 'fields.id > $3' : 'true';
+  const { rows } = await database.query<SyncedRecord<Name>>({
+    name: `listRecordPage:${collection}:${condition}`,
+    text: `${buildSelectStatement(collection, condition)} ORDER BY fields.id LIMIT $2`,
+    values: afterId ? [profileId, limit, afterId] : [profileId, limit],
+  });
   return rows;
 }
 
