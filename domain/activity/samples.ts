@@ -2,7 +2,7 @@ import type { LocalDate } from '../dates/dateTypes.ts';
 import { toLocalDate } from '../dates/localDate.ts';
 import type { DailyValue } from '../trends/dailyValues.ts';
 
-export type TimedSample = { timeMs: number; value: number };
+type TimedSample = { timeMs: number; value: number };
 
 /** Returns each local date's last value. */
 export function selectLastDailyValues(samples: readonly TimedSample[]): DailyValue[] {

@@ -2,7 +2,7 @@ import type { DateRange, LocalDate } from '../dates/dateTypes.ts';
 import { addDays, countDaysBetween } from '../dates/localDate.ts';
 
 export const REPORT_PRESETS = ['month', 'quarter'] as const;
-export type ReportPreset = (typeof REPORT_PRESETS)[number];
+type ReportPreset = (typeof REPORT_PRESETS)[number];
 
 const PRESET_DAY_COUNTS: Record<ReportPreset, number> = { month: 30, quarter: 92 };
 

@@ -2,7 +2,7 @@ import type { LocalDate } from '../dates/dateTypes.ts';
 import type { MoodSymptomEntry } from '../wellbeing/moodSymptomEntry.ts';
 import { getSymptomKey } from '../wellbeing/symptoms.ts';
 
-export type SymptomFrequency = {
+type SymptomFrequency = {
   code: string;
   /** The distinct days on which it was recorded, in the order of the entries. */
   dates: LocalDate[];

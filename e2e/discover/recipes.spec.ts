@@ -27,8 +27,8 @@ test.describe('on the built-in catalog', () => {
     await page.getByRole('checkbox', { name: 'Snacks' }).click();
     await expect(getListItem(page, 'Paprika butternut fries')).toBeVisible();
     await page.getByRole('checkbox', { name: 'Fits today' }).click();
-    await expect(page.getByRole('button', { name: 'Phe a serving' })).toHaveText([
-      /Mango ice pops.*19.5 mg \(est\.\)/,
+    await expect(page.getByRole('button', { name: 'a serving' })).toHaveText([
+      /Mango ice pops.*Phe 19.5 mg.*\(est\.\)/,
     ]);
 
     await getListItem(page, 'Mango ice pops').click();

@@ -54,6 +54,7 @@ test.describe('on the built-in catalog', () => {
     const { page } = await openPhone({ user, profile });
     await openRecipes(page);
     await expect(getListItem(page, 'Blueberry tapioca pots')).toBeVisible();
+    await expect(page.getByText('Phenylalanine today')).toBeVisible();
     await captureScreen(page, 'recipes-list');
     await captureScreen(page, 'recipes-all', { isFullHeight: true });
 

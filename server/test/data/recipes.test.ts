@@ -14,10 +14,10 @@ it('finds every ingredient of the built-in recipes in SR Legacy', () => {
   expect(recipes.flatMap(({ perServing }) => Object.values(perServing))).not.toContain(null);
 });
 
-it('uses measured amino acids where every ingredient has them', () => {
+it('uses measured amino acids, and an upper bound for the water that lacks them', () => {
   const soup = recipes.find(({ id }) => id === 'plumtally-pepper-tomato-soup');
 
-  // Tomato 135, pepper 110, onion 27.5, garlic 11 and basil 6.5 mg, over 4 servings.
-  expect(soup?.perServing.phe_mg).toBe(72.5);
-  expect(soup?.food.estimates).toEqual({});
+  // Tomato 135, pepper 110, onion 27.5, garlic 11, basil 6.5 and water 1 mg, over 4 servings.
+  expect(soup?.perServing.phe_mg).toBe(72.7);
+  expect(soup?.food.estimates.phe_mg).toEqual({ factor: null, isUpperBound: true });
 });

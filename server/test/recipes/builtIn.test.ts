@@ -35,11 +35,12 @@ describe('GET /recipes with no partner configured', () => {
     }
   });
 
-  it('estimates each ingredient by its own food group, and water and oil as 0', () => {
+  it('estimates each ingredient by its own food group', () => {
     const soup = items.find(({ id }) => id === 'plumtally-pepper-tomato-soup');
 
-    // 8.17 g of vegetable protein × 39 and 0.16 g from basil × 50, over 4 servings.
-    expect(soup?.perServing).toMatchObject({ protein_g: 2.1, phe_mg: 81.6 });
+    // Protein: vegetables 8.17 g × 39, basil 0.16 g × 50, and up to 0.02 g × 50 in water, oil
+    // and salt, over 4 servings.
+    expect(soup?.perServing).toMatchObject({ protein_g: 2.1, phe_mg: 81.9 });
   });
 
   it('reports unknown amounts when the catalog lacks the ingredients', async () => {

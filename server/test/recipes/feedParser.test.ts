@@ -82,4 +82,25 @@ describe('parseFeed', () => {
 
     expect(recipe.perServing?.phe_mg).toBe(expectedAmount);
   });
+
+  it.each([
+    ['without protein', {}],
+    ['beside 0 g of protein', { calories: '90 calories', proteinContent: '0 g' }],
+  ])('reads an amino acid of 0 %s as unknown', (_, amounts) => {
+    const additionalProperty = [{ propertyID: 'phe_mg', value: 0, unitText: 'mg' }];
+
+    const recipe = parseRecipe({ nutrition: { ...amounts, additionalProperty } });
+
+    expect(recipe.perServing?.phe_mg).toBeNull();
+  });
+
+  it.each([
+    ['90 calories', 0],
+    ['0 calories', null],
+    [undefined, null],
+  ])('reads 0 g of protein beside %j as %j', (calories, expectedAmount) => {
+    const recipe = parseRecipe({ nutrition: { calories, proteinContent: '0 g' } });
+
+    expect(recipe.perServing?.protein_g).toBe(expectedAmount);
+  });
 });

@@ -28,6 +28,14 @@ it('puts the patient, limits, day counts, labs and medications on page one', asy
   expect(firstPage).toContain('Sample · Mon and Thu at 08:30 Started Mar 5, 2024');
 });
 
+it('does not count the doses of a medication without dose entries as missed', async () => {
+  const profile = await createProfile(owner);
+  const { medications } = buildSampleRecords({ text: 'Sample', date: '2024-03-05' });
+  await createRecord(profile, 'medications', medications);
+
+  expect(await readReportText(profile)).toContain('Started Mar 5, 2024 none recorded');
+});
+
 it('prints no record from after the range', async () => {
   const profile = await createProfile(owner);
   await createSampleRecords(profile, 'Later', '2024-03-31');

@@ -84,7 +84,8 @@ export const discover = {
     partnerUnavailable: 'We can’t reach %{name} right now.',
     minutes: '%{minutes} min',
     serves: 'serves %{servings}',
-    perServing: '%{nutrient} a serving',
+    perServing: 'a serving',
+    estimatedPerServing: 'a serving (est.)',
     empty: {
       title: 'No recipes match',
       message: 'Try another word or fewer filters.',
@@ -113,7 +114,7 @@ export const discover = {
     servingCount: { one: '1 serving', other: '%{count} servings' },
     fewerServings: 'Fewer servings',
     moreServings: 'More servings',
-    weighRaw: 'Weigh everything raw, after peeling and trimming.',
+    weighRaw: 'Weigh everything raw, without the parts you throw away.',
     multiplied: '%{text} (× %{factor})',
     steps: 'Steps',
     log: 'Log',

@@ -1,3 +1,8 @@
-// For Android. Metro resolves the `.ios.ts` file on iOS, so neither bundle holds the other
-// platform's library, whose import can throw without its native module.
-export { healthConnectSource as systemHealthSource } from './healthConnectSource';
+import { Platform } from 'react-native';
+import { appleHealthSource } from './appleHealthSource';
+import { healthConnectSource } from './healthConnectSource';
+import type { HealthSource } from './HealthSource';
+
+// Each library can be imported on the other's platform, where it exports stubs.
+export const systemHealthSource: HealthSource =
+  Platform.OS === 'ios' ? appleHealthSource : healthConnectSource;

@@ -6,7 +6,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useDeviceLinks } from '../../services/health/useDeviceLinks';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useSyncNow } from '../../services/sync/useSyncNow';
 import { QueryScreen } from '../shared/QueryScreen';
 import { HealthStoreCard } from './HealthStoreCard';
 import { LatestReadingsCard } from './LatestReadingsCard';
@@ -16,7 +16,7 @@ import { VendorCard } from './VendorCard';
 export function DevicesScreen(): ReactElement {
   const profile = useCurrentProfile();
   const linksQuery = useDeviceLinks();
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const title = translate('devices.title');
 
   return (

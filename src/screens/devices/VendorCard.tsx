@@ -5,7 +5,7 @@ import { showToast } from '../../components/overlays/toastStore';
 import { translate } from '../../i18n/translate';
 import type { LocalDeviceLink } from '../../services/health/healthStoreLink';
 import { useVendorAccount } from '../../services/health/useVendorAccount';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useIsOnline } from '../../services/sync/useIsOnline';
 import { showErrorToast } from '../shared/describeError';
 import { formatProviderName } from './describeLink';
 import { DeviceCard } from './DeviceCard';
@@ -16,7 +16,7 @@ import { VendorNotice } from './VendorNotice';
 
 export function VendorCard({ link }: { link: LocalDeviceLink | null }): ReactElement {
   const vendor = useVendorAccount();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const provider = formatProviderName('googleHealth');
   const isUnconfigured = vendor.isConfigured === false;

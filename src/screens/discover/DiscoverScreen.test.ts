@@ -28,6 +28,7 @@ async function renderNearby({ location = {}, maps = {} }) {
       maps: { ...fakes.maps, ...maps },
     },
   });
+  await screen.findByText('Recipes');
   return { services, listPlaces };
 }
 

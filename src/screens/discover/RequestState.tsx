@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ApiError } from '../../api/ApiError';
 import { ErrorState } from '../../components/ErrorState';
 import { SkeletonCard } from '../../components/SkeletonCard';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useIsOnline } from '../../services/sync/useIsOnline';
 import { describeError } from '../shared/describeError';
 import { NeedsConnection } from './NeedsConnection';
 
@@ -11,7 +11,7 @@ type RequestStateProps = { query: UseQueryResult; offlineMessage: string };
 
 /** Shows why `query` has no data: the phone is offline, the request failed, or it is loading. */
 export function RequestState({ query, offlineMessage }: RequestStateProps): ReactElement {
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { error, refetch } = query;
   if (!isOnline) return <NeedsConnection message={offlineMessage} />;
   if (!error) return <SkeletonCard rowCount={4} />;

@@ -4,13 +4,13 @@ import { ErrorState } from '../../components/ErrorState';
 import { ListCard } from '../../components/ListCard';
 import { SkeletonCard } from '../../components/SkeletonCard';
 import { translate } from '../../i18n/translate';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useIsOnline } from '../../services/sync/useIsOnline';
 import { describeError } from '../shared/describeError';
 import { ReportRow } from './ReportRow';
 import type { Reports } from './useReports';
 
 export function EarlierReports({ reports }: { reports: Reports }): ReactElement {
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { data, error, refetch } = reports.query;
 
   if (!isOnline) {

@@ -43,8 +43,6 @@ export function ReportRow({ report, reports }: ReportRowProps): ReactElement {
 
   return (
     <ListRow
-      icon="document-text-outline"
-      tone="neutral"
       title={range}
       subtitle={isDownloading ? translate('reports.steps.downloading') : origin}
       action={

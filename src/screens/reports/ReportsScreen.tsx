@@ -16,7 +16,7 @@ import { formatDateRange } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useToday } from '../../services/diary/useToday';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useIsOnline } from '../../services/sync/useIsOnline';
 import { CreationFooter } from './CreationFooter';
 import { CustomRangeFields } from './CustomRangeFields';
 import { EarlierReports } from './EarlierReports';
@@ -40,7 +40,7 @@ function findDisabledReason(
 
 export function ReportsScreen(): ReactElement {
   const { name } = useCurrentProfile();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const today = useToday();
   const reports = useReports();
   const { createReport, ...creation } = useReportCreation(reports);

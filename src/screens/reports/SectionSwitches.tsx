@@ -6,7 +6,7 @@ import { ListCard } from '../../components/ListCard';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { Tone } from '../../design/colors';
 import { translate } from '../../i18n/translate';
-import { useSyncStatus } from '../../services/sync/useSyncStatus';
+import { useHasCompletedFirstPull } from '../../services/sync/useHasCompletedFirstPull';
 import { useSectionCounts } from './useSectionCounts';
 
 const SECTION_ICONS: Record<ReportSection, { icon: IconName; tone: Tone }> = {
@@ -34,7 +34,7 @@ function formatSectionCount(section: ReportSection, count: number): string {
 export function SectionSwitches({ range, sections, onChange }: SectionSwitchesProps): ReactElement {
   const { data } = useSectionCounts(range);
   // Until the first pull ends, the phone holds fewer records than the report would.
-  const counts = useSyncStatus().hasCompletedFirstPull ? data : undefined;
+  const counts = useHasCompletedFirstPull() ? data : undefined;
 
   return (
     <ListCard>

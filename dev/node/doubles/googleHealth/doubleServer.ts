@@ -15,7 +15,7 @@ import { handleRevocation, handleTokenRequest } from './tokenEndpoints.ts';
 
 export type Exchange = { request: DoubleRequest; response: DoubleResponse };
 
-export type GoogleHealthDouble = { httpServer: Server; state: DoubleState; exchanges: Exchange[] };
+type GoogleHealthDouble = { httpServer: Server; state: DoubleState; exchanges: Exchange[] };
 
 /** `GET /grant?account=` reports the grant. `DELETE` ends it, as a user can at Google. */
 function handleGrantRequest(state: DoubleState, { method, url }: DoubleRequest): DoubleResponse {

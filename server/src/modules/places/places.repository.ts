@@ -4,7 +4,7 @@ import type { Queryable } from '../../db/pool.ts';
 
 type NearestPlacesRequest = { center: Coordinates; types: readonly PlaceType[]; limit: number };
 
-export type PlaceCluster = Coordinates & { city: string | null; placeCount: number };
+type PlaceCluster = Coordinates & { city: string | null; placeCount: number };
 
 function buildNearestQuery(condition: string): string {
   return `SELECT id, name, lat, lng, type, note, address, website, evidence FROM places

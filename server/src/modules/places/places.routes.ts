@@ -1,5 +1,6 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
+import { loadCityIndex } from './localities/cityIndex.ts';
 import { placeListSchema, placeQuerySchema } from './places.schemas.ts';
 import { searchPlaces } from './places.service.ts';
 
@@ -13,6 +14,7 @@ export function createPlaceRoutes({ pool }: Dependencies): Route[] {
         access: 'user',
         query: placeQuerySchema,
         response: placeListSchema,
+        warmUp: async () => loadCityIndex(),
       },
       ({ query }) => searchPlaces(pool, query),
     ),

@@ -3,7 +3,7 @@ import { IconButton } from '../../../components/IconButton';
 import { PageHeader } from '../../../components/layout/PageHeader';
 import { ScreenLayout } from '../../../components/layout/ScreenLayout';
 import { translate } from '../../../i18n/translate';
-import { useSyncStatus } from '../../../services/sync/useSyncStatus';
+import { useIsOnline } from '../../../services/sync/useIsOnline';
 import { RequestState } from '../RequestState';
 import { CityField } from './CityField';
 import { LocationPrompt } from './LocationPrompt';
@@ -20,7 +20,7 @@ function formatSubtitle({ criteria, position, query }: PlaceSearch): string {
 }
 
 export function NearbyPane({ search, sectionControl }: NearbyPaneProps): ReactElement {
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const [isCityFieldRequested, setIsCityFieldRequested] = useState(false);
   const { criteria, position, hasOrigin, query } = search;
   const hasLocationProblem = position.status !== 'located' && position.status !== 'locating';

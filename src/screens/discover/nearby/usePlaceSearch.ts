@@ -5,7 +5,7 @@ import { DEFAULT_RADIUS_KM, type PlaceType } from '../../../../domain/places/pla
 import type { paths } from '../../../api/schema';
 import { unwrapResponse } from '../../../api/unwrapResponse';
 import { useApiClient } from '../../../services/session/useApiClient';
-import { useSyncStatus } from '../../../services/sync/useSyncStatus';
+import { useIsOnline } from '../../../services/sync/useIsOnline';
 import { useDevicePosition, type DevicePosition } from './useDevicePosition';
 
 export type PlaceList = paths['/places']['get']['responses'][200]['content']['application/json'];
@@ -33,7 +33,7 @@ const DEFAULT_AREA = { city: undefined, localityIndex: 0, radiusKm: DEFAULT_RADI
 
 export function usePlaceSearch(): PlaceSearch {
   const api = useApiClient();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { position, requestPosition } = useDevicePosition();
   const [criteria, setCriteria] = useState<Criteria>(DEFAULT_AREA);
 

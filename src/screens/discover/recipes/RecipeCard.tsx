@@ -9,7 +9,11 @@ import { Card } from '../../../components/Card';
 import { Column } from '../../../components/layout/Column';
 import { Touchable } from '../../../components/Touchable';
 import { SPACING } from '../../../design/tokens';
-import { formatNutrientShortName, formatNutrientTotal } from '../../../i18n/formatNutrient';
+import {
+  formatNutrientShortName,
+  formatTotalParts,
+  joinAmountParts,
+} from '../../../i18n/formatNutrient';
 import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import { formatRecipeFacts, getServingSource } from './formatRecipe';
@@ -20,6 +24,7 @@ export function RecipeCard({ recipe }: { recipe: Recipe }): ReactElement {
   const profile = useCurrentProfile();
   const nutrient = getPrimaryNutrient(profile);
   const total = sumNutrient([getServingSource(recipe)], nutrient);
+  const amount = joinAmountParts(formatTotalParts(total, nutrient, profile.units));
 
   return (
     <Touchable
@@ -35,12 +40,12 @@ export function RecipeCard({ recipe }: { recipe: Recipe }): ReactElement {
           <AppText variant="secondary">{formatRecipeFacts(recipe)}</AppText>
           <Column>
             <AppText variant="bodyStrong" color={total.isIncomplete ? 'secondaryText' : 'accent'}>
-              {formatNutrientTotal(total, nutrient, profile.units)}
+              {formatNutrientShortName(nutrient)} {amount}
             </AppText>
             <AppText variant="caption">
-              {translate('discover.recipes.perServing', {
-                nutrient: formatNutrientShortName(nutrient),
-              })}
+              {translate(
+                `discover.recipes.${total.hasEstimates ? 'estimatedPerServing' : 'perServing'}`,
+              )}
             </AppText>
           </Column>
         </Column>

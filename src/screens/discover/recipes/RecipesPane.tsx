@@ -7,7 +7,7 @@ import { formatNutrientName } from '../../../i18n/formatNutrient';
 import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import { useToday } from '../../../services/diary/useToday';
-import { useSyncStatus } from '../../../services/sync/useSyncStatus';
+import { useIsOnline } from '../../../services/sync/useIsOnline';
 import { formatBalance } from '../../logging/formatBalance';
 import { useComparableDay } from '../../logging/useComparableDay';
 import { RequestState } from '../RequestState';
@@ -16,7 +16,7 @@ import { useRecipes } from './useRecipes';
 
 export function RecipesPane({ sectionControl }: { sectionControl: ReactNode }): ReactElement {
   const profile = useCurrentProfile();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const day = useComparableDay(useToday());
   const query = useRecipes();
   const list = isOnline ? query.data : undefined;

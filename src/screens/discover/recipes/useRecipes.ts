@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Recipe } from '../../../../domain/recipes/recipe.ts';
 import { unwrapResponse } from '../../../api/unwrapResponse';
 import { useApiClient } from '../../../services/session/useApiClient';
-import { useSyncStatus } from '../../../services/sync/useSyncStatus';
+import { useIsOnline } from '../../../services/sync/useIsOnline';
 
 export type RecipeList = {
   items: Recipe[];
@@ -11,7 +11,7 @@ export type RecipeList = {
 
 export function useRecipes(): UseQueryResult<RecipeList> {
   const api = useApiClient();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   return useQuery({
     queryKey: ['recipes'],
     queryFn: ({ signal }): Promise<RecipeList> => unwrapResponse(api.GET('/recipes', { signal })),

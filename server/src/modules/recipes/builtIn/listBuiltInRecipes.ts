@@ -1,12 +1,8 @@
 import { applyEstimates } from '../../../../../domain/foods/estimates.ts';
-import type { CatalogFood, FoodSnapshot } from '../../../../../domain/foods/food.ts';
-import {
-  createNutrientAmounts,
-  UNKNOWN_NUTRIENTS,
-} from '../../../../../domain/foods/nutrientAmounts.ts';
+import type { FoodSnapshot } from '../../../../../domain/foods/food.ts';
+import { UNKNOWN_NUTRIENTS } from '../../../../../domain/foods/nutrientAmounts.ts';
 import { createRecipeSnapshot } from '../../../../../domain/foods/recipeNutrients.ts';
 import { createCatalogSnapshot } from '../../../../../domain/foods/snapshots.ts';
-import { isAminoAcid } from '../../../../../domain/nutrition/nutrients.ts';
 import {
   RECIPE_CATEGORIES,
   type Recipe,
@@ -44,14 +40,6 @@ const MISSING_FOOD: FoodSnapshot = {
   },
 };
 
-function createIngredientSnapshot(food: CatalogFood): FoodSnapshot {
-  const snapshot = createCatalogSnapshot(food);
-  if (food.per100g.protein_g !== 0) return applyEstimates(snapshot);
-  // Water, salt, sugar, oil and vinegar: this 0 g is USDA's analysis, not a rounded label.
-  const per100g = createNutrientAmounts((key) => (isAminoAcid(key) ? 0 : food.per100g[key]));
-  return { ...snapshot, per100g };
-}
-
 function buildRecipe(
   { slug, ingredients, ...fields }: RecipeDefinition,
   category: RecipeCategory,
@@ -85,7 +73,9 @@ function buildRecipe(
 
 export async function listBuiltInRecipes(database: Queryable): Promise<Recipe[]> {
   const foods = await findFoodsBy(database, 'id', Object.values(INGREDIENT_FOOD_IDS));
-  const foodsById = new Map(foods.map((food) => [food.id, createIngredientSnapshot(food)]));
+  const foodsById = new Map(
+    foods.map((food) => [food.id, applyEstimates(createCatalogSnapshot(food))]),
+  );
   return RECIPE_CATEGORIES.flatMap((category) =>
     DEFINITIONS[category].map((definition) => buildRecipe(definition, category, foodsById)),
   );

@@ -39,9 +39,10 @@ export function readServingNutrients(nutrition: unknown): NutrientAmounts {
     const property = properties.find(({ propertyID }) => propertyID === nutrient);
     return parseAmount(`${readText(property?.value)} ${readText(property?.unitText)}`, unit);
   });
-  // Protein contains every amino acid, so a 0 beside it is a placeholder for an unknown amount.
-  const hasProtein = (amounts.protein_g ?? 0) > 0;
-  return createNutrientAmounts((nutrient) =>
-    hasProtein && amounts[nutrient] === 0 ? null : amounts[nutrient],
-  );
+  // Feeds use 0 as a placeholder. Only protein can really be 0, in a recipe that states its energy.
+  const hasEnergy = (amounts.kcal ?? 0) > 0;
+  return createNutrientAmounts((nutrient) => {
+    const canBeZero = nutrient === 'protein_g' && hasEnergy;
+    return amounts[nutrient] === 0 && !canBeZero ? null : amounts[nutrient];
+  });
 }

@@ -15,7 +15,7 @@ import { formatNumber, joinDetails } from './formatValues.ts';
 import { NUTRIENT_NAMES } from './labels.ts';
 
 export const TOTAL_LEGEND =
-  '≥ at least: some foods have no value   ·   * includes an estimate   ·   ≤ up to: the label says 0 g   ·   PE protein equivalent, from medical formula';
+  '≥ at least: some foods have no value   ·   * includes an estimate   ·   ≤ up to: protein is listed as 0 g   ·   PE protein equivalent, from medical formula';
 
 /** Returns "mg", "g", "kcal" or, for exchanges, their size: "× 50 mg". */
 export function formatUnit(nutrient: TrackedNutrientKey, units: ProfileUnits): string {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, Rect } from 'react-native-svg';
 import { DISH_COLORS } from '../../../../design/illustrationColors';
 import { Bowl } from '../parts/Bowl';
+import { NoodleCoil } from '../parts/NoodleCoil';
 import { RoundSlice } from '../parts/RoundSlice';
 import { Scatter } from '../parts/Scatter';
 import { Stroke } from '../parts/Stroke';
@@ -25,16 +26,7 @@ export function Noodles(): ReactElement {
             [80, 56],
           ]}
         >
-          <Stroke
-            d="M-15 5C-15-13 15-13 15 5M-10 6C-10-7 10-7 10 6M-5 7C-5-1 5-1 5 7"
-            color={DISH_COLORS.golden}
-            width={4.4}
-          />
-          <Stroke
-            d="M-15 5C-15-13 15-13 15 5M-10 6C-10-7 10-7 10 6M-5 7C-5-1 5-1 5 7"
-            color={DISH_COLORS.cream}
-            width={2.6}
-          />
+          <NoodleCoil color={DISH_COLORS.cream} />
         </Scatter>
         <Scatter
           positions={[

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Ellipse, Path, Rect } from 'react-native-svg';
 import { DISH_COLORS } from '../../../../design/illustrationColors';
 import { Leaf } from '../parts/Leaf';
+import { NoodleCoil } from '../parts/NoodleCoil';
 import { Plate } from '../parts/Plate';
 import { RoundSlice } from '../parts/RoundSlice';
 import { Scatter } from '../parts/Scatter';
@@ -24,16 +25,7 @@ export function SquashSpaghetti(): ReactElement {
           [80, 68],
         ]}
       >
-        <Stroke
-          d="M-15 5C-15-13 15-13 15 5M-10 6C-10-7 10-7 10 6M-5 7C-5-1 5-1 5 7"
-          color={DISH_COLORS.golden}
-          width={4.4}
-        />
-        <Stroke
-          d="M-15 5C-15-13 15-13 15 5M-10 6C-10-7 10-7 10 6M-5 7C-5-1 5-1 5 7"
-          color={DISH_COLORS.yellow}
-          width={2.6}
-        />
+        <NoodleCoil color={DISH_COLORS.yellow} />
       </Scatter>
       <Path
         d="M58 52c0-12 12-17 22-17s23 5 23 17c0 7-6 5-8 10s-9 5-12 2-8 4-13 0-12-3-12-12Z"

@@ -1,1 +1,0 @@
-export { appleHealthSource as systemHealthSource } from './appleHealthSource';
