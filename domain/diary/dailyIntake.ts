@@ -18,7 +18,7 @@ export type DailyIntake = {
   dayStatus: DayStatusKind | null;
 };
 
-export type AverageIntake = {
+type AverageIntake = {
   /** The number of days that the averages cover; at least 1. */
   dayCount: number;
   counted: NutrientTotal;

@@ -6,7 +6,7 @@ export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack', 'formula'] as con
 export type Meal = (typeof MEALS)[number];
 
 export const FOOD_ENTRY_KINDS = ['food', 'quickAdd', 'recipe', 'unmeasured'] as const;
-export type FoodEntryKind = (typeof FOOD_ENTRY_KINDS)[number];
+type FoodEntryKind = (typeof FOOD_ENTRY_KINDS)[number];
 
 export const PORTION_UNITS = ['g', 'oz', 'ml', 'serving'] as const;
 export type PortionUnit = (typeof PORTION_UNITS)[number];

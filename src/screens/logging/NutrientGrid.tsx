@@ -30,7 +30,7 @@ export function NutrientGrid({ nutrients, source }: NutrientGridProps): ReactEle
   // An estimate adds "(est.)" to its label.
   const labelLength = Object.keys(source?.estimates ?? {}).length > 0 ? 'long' : 'short';
   const fittingCount = Math.floor(width / fontScale / MIN_WIDTH_PER_COLUMN[labelLength]);
-  const columnCount = Math.max(Math.min(fittingCount, MAX_COLUMN_COUNT), 2);
+  const columnCount = Math.max(Math.min(fittingCount, MAX_COLUMN_COUNT), 1);
   const cellWidth = `${Math.floor(100 / columnCount)}%` as const;
 
   return (

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Contributor } from '../../../../domain/diary/contributors.ts';
+import { splitFoodName } from '../../../../domain/foods/foodName.ts';
 import type { TrackedNutrientKey } from '../../../../domain/nutrition/nutrients.ts';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/layout/Column';
@@ -16,21 +18,19 @@ export function ContributorRow({ contributor, nutrient }: ContributorRowProps): 
   const { units } = useCurrentProfile();
   const { foodName, entryCount, total, fraction } = contributor;
   const name = joinDetails(
-    foodName,
+    splitFoodName(foodName).title,
     entryCount > 1 && translate('today.contributors.entryCount', { entryCount }),
   );
 
   return (
     <Column gap="xxs" role="listitem">
-      <Row align="flex-end" gap="sm">
-        <Column fill>
-          <AppText>{name}</AppText>
-        </Column>
-        <AppText variant="bodyStrong" align="right">
-          {formatNutrientTotal(total, nutrient, units)}
-        </AppText>
+      <Row align="flex-end" wrap>
+        <AppText style={styles.name}>{name}</AppText>
+        <AppText variant="bodyStrong">{formatNutrientTotal(total, nutrient, units)}</AppText>
       </Row>
       {fraction > 0 && <ProgressBar fraction={fraction} height={4} />}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexBasis: 150 } });

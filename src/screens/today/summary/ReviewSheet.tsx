@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { listUnknownNutrients } from '../../../../domain/diary/dailyTotals.ts';
+import { splitFoodName } from '../../../../domain/foods/foodName.ts';
 import type { TrackedNutrientKey } from '../../../../domain/nutrition/nutrients.ts';
 import { AppText } from '../../../components/AppText';
 import { ListCard } from '../../../components/ListCard';
@@ -40,7 +41,7 @@ export function ReviewSheet({ entries, nutrients, onClose }: ReviewSheetProps): 
         {entries.map((entry) => (
           <ListRow
             key={entry.id}
-            title={entry.foodName}
+            title={splitFoodName(entry.foodName).title}
             subtitle={describeEntry(entry)}
             onPress={() => openEntry(entry.id)}
           />
