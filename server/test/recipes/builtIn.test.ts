@@ -9,8 +9,9 @@ async function getRecipes(server: TestServer) {
   return recipeListSchema.parse(body);
 }
 
-const serverWithoutFoods = await startTestServer();
 const server = await startTestServer();
+// Requested before the import too, so that the tests fail if that result stays cached.
+const { items: itemsWithoutFoods } = await getRecipes(server);
 await runImport(server, ['usdaSr28']);
 const { items, partner } = await getRecipes(server);
 
@@ -43,12 +44,10 @@ describe('GET /recipes with no partner configured', () => {
     expect(soup?.perServing).toMatchObject({ protein_g: 2.1, phe_mg: 81.9 });
   });
 
-  it('reports unknown amounts when the catalog lacks the ingredients', async () => {
-    const recipes = (await getRecipes(serverWithoutFoods)).items;
-
-    expect(recipes).toHaveLength(items.length);
-    expect(recipes.flatMap(({ perServing }) => Object.values(perServing))).not.toContainEqual(
-      expect.any(Number),
-    );
+  it('reports unknown amounts when the catalog lacks the ingredients', () => {
+    expect(itemsWithoutFoods).toHaveLength(items.length);
+    expect(
+      itemsWithoutFoods.flatMap(({ perServing }) => Object.values(perServing)),
+    ).not.toContainEqual(expect.any(Number));
   });
 });

@@ -1,11 +1,12 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { HttpError } from '../../http/HttpError.ts';
-import { listBuiltInRecipes } from './builtIn/listBuiltInRecipes.ts';
+import { createBuiltInRecipeCache } from './builtIn/listBuiltInRecipes.ts';
 import { createPartnerCache } from './partner/partnerCache.ts';
 import { recipeImageSchema, recipeListSchema, recipeParamsSchema } from './recipes.schemas.ts';
 
 export function createRecipeRoutes(dependencies: Dependencies): Route[] {
+  const getBuiltInRecipes = createBuiltInRecipeCache(dependencies.pool);
   const partnerCache = createPartnerCache(dependencies);
   return [
     defineRoute(
@@ -17,7 +18,7 @@ export function createRecipeRoutes(dependencies: Dependencies): Route[] {
         response: recipeListSchema,
       },
       async () => {
-        const builtInRecipes = await listBuiltInRecipes(dependencies.pool);
+        const builtInRecipes = await getBuiltInRecipes();
         if (!partnerCache) return { items: builtInRecipes, partner: null };
 
         const feed = await partnerCache.getFeed();

@@ -10,7 +10,7 @@ import {
 } from '../../../../../domain/recipes/recipe.ts';
 import { calculateServingNutrients } from '../../../../../domain/recipes/recipeServing.ts';
 import type { Queryable } from '../../../db/pool.ts';
-import { findFoodsBy } from '../../foods/foods.repository.ts';
+import { findFoodsBy, getCatalogVersion } from '../../foods/foods.repository.ts';
 import { BREAKFASTS } from './breakfasts.ts';
 import { DESSERTS } from './desserts.ts';
 import { MAINS } from './mains.ts';
@@ -79,4 +79,16 @@ export async function listBuiltInRecipes(database: Queryable): Promise<Recipe[]>
   return RECIPE_CATEGORIES.flatMap((category) =>
     DEFINITIONS[category].map((definition) => buildRecipe(definition, category, foodsById)),
   );
+}
+
+/** Returns a function that lists the recipes, and calculates them again only after a food import. */
+export function createBuiltInRecipeCache(database: Queryable): () => Promise<Recipe[]> {
+  let cached: { catalogVersion: number; recipes: Recipe[] } | undefined;
+  return async () => {
+    const catalogVersion = await getCatalogVersion(database);
+    if (cached?.catalogVersion !== catalogVersion) {
+      cached = { catalogVersion, recipes: await listBuiltInRecipes(database) };
+    }
+    return cached.recipes;
+  };
 }
