@@ -123,6 +123,12 @@ describe('BLS', () => {
     });
   });
 
+  it('names British chips as fries', async () => {
+    await importFiles(server, 'bls', buildBlsFiles([['X654042', 'Potato chips', 230, 3.5, 0.156]]));
+
+    expect((await findFood(server, 'bls-X654042'))?.name).toBe('Potato chips/french fries');
+  });
+
   it.each(['-', 'TR', '<LOD', '<LOQ'])('reads the marker %s as unknown', async (marker) => {
     await importFiles(server, 'bls', buildBlsFiles([['R141100', 'Ketchup', 98, 0, marker]]));
 

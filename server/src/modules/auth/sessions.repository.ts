@@ -13,8 +13,9 @@ export async function issueTokens(
   { sessionId, userId, generation, ttlSeconds }: TokenGrant,
 ): Promise<{ accessToken: string; refreshToken: string }> {
   const [accessToken, refreshToken] = [generateToken(), generateToken()];
-  await database.query(
-    `WITH session AS (
+  await database.query({
+    name: 'issueTokens',
+    text: `WITH session AS (
        INSERT INTO sessions (id, user_id, expires_at)
        VALUES ($1, $2, now() + interval '${SESSION_IDLE_DAYS} days')
        ON CONFLICT (id) DO UPDATE SET expires_at = excluded.expires_at
@@ -22,8 +23,15 @@ export async function issueTokens(
      INSERT INTO session_tokens
        (session_id, generation, refresh_token_hash, access_token_hash, access_token_expires_at)
      VALUES ($1, $3, $4, $5, now() + make_interval(secs => $6))`,
-    [sessionId, userId, generation, hashToken(refreshToken), hashToken(accessToken), ttlSeconds],
-  );
+    values: [
+      sessionId,
+      userId,
+      generation,
+      hashToken(refreshToken),
+      hashToken(accessToken),
+      ttlSeconds,
+    ],
+  });
   return { accessToken, refreshToken };
 }
 
@@ -37,15 +45,16 @@ export async function lockRefreshToken(
   client: PoolClient,
   refreshToken: string,
 ): Promise<RefreshTokenState | undefined> {
-  const { rows } = await client.query<RefreshTokenState>(
-    `SELECT session_id AS "sessionId", user_id AS "userId", generation,
+  const { rows } = await client.query<RefreshTokenState>({
+    name: 'lockRefreshToken',
+    text: `SELECT session_id AS "sessionId", user_id AS "userId", generation,
        superseded_at IS NOT NULL AS "isSuperseded",
        superseded_at < now() - make_interval(secs => $2) IS TRUE AS "isPastGracePeriod"
      FROM session_tokens JOIN sessions ON sessions.id = session_id
      WHERE refresh_token_hash = $1 AND expires_at > now()
      FOR UPDATE OF sessions`,
-    [hashToken(refreshToken), REUSE_GRACE_SECONDS],
-  );
+    values: [hashToken(refreshToken), REUSE_GRACE_SECONDS],
+  });
   return rows[0];
 }
 
@@ -55,12 +64,13 @@ export async function supersedeEarlierTokens(
   refreshToken: string,
   { sessionId, generation }: RefreshTokenState,
 ): Promise<void> {
-  await client.query(
-    `UPDATE session_tokens SET superseded_at = now()
+  await client.query({
+    name: 'supersedeEarlierTokens',
+    text: `UPDATE session_tokens SET superseded_at = now()
      WHERE session_id = $1 AND generation <= $2 AND refresh_token_hash <> $3
        AND superseded_at IS NULL`,
-    [sessionId, generation, hashToken(refreshToken)],
-  );
+    values: [sessionId, generation, hashToken(refreshToken)],
+  });
 }
 
 export async function deleteSession(database: Queryable, refreshToken: string): Promise<void> {
