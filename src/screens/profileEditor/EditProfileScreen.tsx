@@ -6,10 +6,11 @@ import { useRecords } from '../../services/data/useRecords';
 import { QueryScreen } from '../shared/QueryScreen';
 import { ProfileForm } from './ProfileForm';
 
+type EditProfileScreenProps =
+  StackScreenProps<'ProfileEditor'> | StackScreenProps<'LimitsAndUnits'>;
+
 /** Edits the active profile. The `LimitsAndUnits` route leaves out name, birth date and condition. */
-export function EditProfileScreen({
-  route,
-}: StackScreenProps<'ProfileEditor' | 'LimitsAndUnits'>): ReactElement {
+export function EditProfileScreen({ route }: EditProfileScreenProps): ReactElement {
   const profile = useCurrentProfile();
   const query = useRecords('limit-sets');
   const hasIdentityFields = route.name === 'ProfileEditor';
