@@ -1,4 +1,5 @@
 import type { LocalDate } from '../dates/dateTypes.ts';
+import { compareDates } from '../dates/localDate.ts';
 import type { DailyValue } from '../trends/dailyValues.ts';
 import type { ActivityMetric, DailyActivity } from './dailyActivity.ts';
 
@@ -16,7 +17,7 @@ function selectLarger(first: number | null, second: number | null): number | nul
 export function selectDailyMetrics(activities: readonly DailyActivity[]): DailyMetrics[] {
   const sortedActivities = [...activities].sort(
     (first, second) =>
-      first.date.localeCompare(second.date) || first.source.localeCompare(second.source),
+      compareDates(first.date, second.date) || first.source.localeCompare(second.source),
   );
   const metricsByDate = new Map<LocalDate, DailyMetrics>();
   for (const { date, steps, sleepMinutes, restingHr } of sortedActivities) {

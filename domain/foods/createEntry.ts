@@ -64,7 +64,7 @@ export function createUnmeasuredContent(foodName: string): EntryContent {
   };
 }
 
-export type QuickAdd = {
+type QuickAdd = {
   foodName: string;
   nutrient: StoredNutrientKey;
   amount: number;

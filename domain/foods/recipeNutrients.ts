@@ -25,7 +25,10 @@ export function isFinalAmountPossible(
   return getRecipeTotalGrams(recipe) >= ingredientGrams * MIN_YIELD_FRACTION;
 }
 
-function sumNutrient(ingredients: RecipeIngredient[], nutrient: StoredNutrientKey): number | null {
+function sumIngredientNutrient(
+  ingredients: RecipeIngredient[],
+  nutrient: StoredNutrientKey,
+): number | null {
   let sum = 0;
   for (const { per100g, grams } of ingredients) {
     const amountPer100g = per100g[nutrient];
@@ -37,9 +40,12 @@ function sumNutrient(ingredients: RecipeIngredient[], nutrient: StoredNutrientKe
 }
 
 function sumIngredients(ingredients: RecipeIngredient[]): NutrientAmounts {
-  const totals = createNutrientAmounts((nutrient) => sumNutrient(ingredients, nutrient));
+  const totals = createNutrientAmounts((nutrient) => sumIngredientNutrient(ingredients, nutrient));
   return ingredients.some(({ per100g }) => containsMedicalFormula(per100g))
-    ? { ...totals, protein_equivalent_g: sumNutrient(ingredients, 'protein_equivalent_g') }
+    ? {
+        ...totals,
+        protein_equivalent_g: sumIngredientNutrient(ingredients, 'protein_equivalent_g'),
+      }
     : totals;
 }
 

@@ -1,4 +1,4 @@
-export type NumberInput =
+type NumberInput =
   | { status: 'valid'; value: number }
   | { status: 'empty' }
   /** A separator that reads as a decimal mark in one locale and groups thousands in another. */

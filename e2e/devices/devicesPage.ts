@@ -8,7 +8,7 @@ export function getDeviceCard(page, name) {
   return page.getByRole('group', { name });
 }
 
-export async function confirmOwnership(page) {
+async function confirmOwnership(page) {
   await page.getByRole('radio', { name: 'It’s Maya’s' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
 }

@@ -3,7 +3,7 @@ import { findFreePort, listenOnLoopback, LOOPBACK_HOST } from '../../dev/node/su
 import { startMetroServer, type MetroServer } from '../../dev/node/support/metroServer.ts';
 import { fetchResource, type Resource } from './fetchResource.ts';
 
-export type PreviewServer = { url: string; stop: () => Promise<void> };
+type PreviewServer = { url: string; stop: () => Promise<void> };
 
 async function startTestMetro(): Promise<MetroServer> {
   return startMetroServer({

@@ -12,16 +12,14 @@ type ProgressBarProps = {
   /** Drawn in a lighter color after `fraction`: what an unsaved change would add. */
   previewFraction?: number;
   height?: number;
-  /** Omit when the text beside the bar says the same. */
-  accessibilityLabel?: string;
 };
 
+/** Hidden from screen readers, so the adjacent text must state the same value. */
 export function ProgressBar({
   fraction,
   tone = 'accent',
   previewFraction = 0,
   height = SIZE.bar,
-  accessibilityLabel,
 }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const backgroundColor = getFillColor(useColors(), tone);
@@ -31,16 +29,7 @@ export function ProgressBar({
   const previewedStyle = useAnimatedStyle(() => ({ width: `${previewed.get() * 100}%` }));
 
   return (
-    <View
-      role="progressbar"
-      accessible={Boolean(accessibilityLabel)}
-      aria-hidden={!accessibilityLabel}
-      aria-label={accessibilityLabel}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(Math.min(fraction, 1) * 100)}
-      style={[styles.track, { height }]}
-    >
+    <View aria-hidden style={[styles.track, { height }]}>
       {previewFraction > 0 && (
         <Animated.View style={[styles.fill, styles.preview, { backgroundColor }, previewedStyle]} />
       )}

@@ -9,7 +9,7 @@ type KeyPaths<Messages> = {
     : `${Key}.${KeyPaths<Messages[Key]>}`;
 }[keyof Messages & string];
 
-export type MessageKey = KeyPaths<typeof en>;
+type MessageKey = KeyPaths<typeof en>;
 
 const i18n = new I18n({ en });
 

@@ -8,7 +8,7 @@ import { MAX_CHART_TEXT_SCALE } from './useChartTextScale';
 
 type ChartTooltipProps = { reading: ChartReading; plot: Plot };
 
-/** Sits on the wider side of the selected point, so that it never covers that point. */
+/** Is positioned on the wider side of the selected point, so that it never covers that point. */
 export function ChartTooltip({ reading, plot }: ChartTooltipProps): ReactElement {
   const styles = useStyles();
   const x = plot.scaleX(reading.x);

@@ -30,7 +30,7 @@ export function FormScreen({
   const navigation = useNavigation();
 
   async function submitForm(): Promise<void> {
-    // The screen stays mounted during its exit transition, where a second tap could still land.
+    // The screen stays mounted during its exit transition, and can still receive a second tap.
     if (navigation.isFocused()) await onSubmit();
   }
 

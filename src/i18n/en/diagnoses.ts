@@ -9,7 +9,6 @@ export const diagnoses = {
   name: 'Name',
   nameRequired: 'Enter the name of the diagnosis',
   date: 'Date diagnosed (optional)',
-  note: 'Note (optional)',
   deletion: {
     label: 'Delete diagnosis',
     title: 'Delete this diagnosis?',

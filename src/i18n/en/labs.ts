@@ -72,7 +72,6 @@ export const labs = {
     rangeOrder: 'This can’t be below “Target from”',
     addAnalyte: 'Add another test from this sample',
     removeAnalyte: 'Remove this test',
-    note: 'Note (optional)',
     saved: { one: 'Result saved', other: '%{count} results saved' },
   },
   unitCheck: {

@@ -1,5 +1,4 @@
 export const medications = {
-  byAuthor: 'by %{author}',
   listPair: '%{first} and %{last}',
   historyFull:
     'Not saved: this medication’s history is full (%{count} changes). Stop it, then add it as a new medication.',

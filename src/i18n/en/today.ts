@@ -42,7 +42,7 @@ export const today = {
     copyMeal: 'Copy yesterday’s %{meal}',
     copyDay: 'Copy all of yesterday',
   },
-  entry: { author: 'by %{name}', othersUnknown: 'others unknown' },
+  entry: { othersUnknown: 'others unknown' },
   meal: {
     options: '%{meal} options',
     addFood: 'Add a food',

@@ -51,13 +51,13 @@ export function InviteSection({ profile, members }: InviteSectionProps): ReactEl
   const canInvitePatient =
     canHoldAccount(profile.birthDate, today) && !isOwnProfile && !isPatientIncluded;
 
-  function inviteAs(role: InviteRole): Promise<void> {
+  function inviteMember(role: InviteRole): Promise<void> {
     return createInvite(role).catch(showErrorToast);
   }
 
   const guardianAction = {
     label: translate('careTeam.guardian.action'),
-    onPress: () => inviteAs('caregiver'),
+    onPress: () => inviteMember('caregiver'),
   };
 
   const inviteButtons = (
@@ -67,13 +67,13 @@ export function InviteSection({ profile, members }: InviteSectionProps): ReactEl
         isCompact
         icon="person-add-outline"
         label={translate('careTeam.invite.caregiver')}
-        onPress={() => inviteAs('caregiver')}
+        onPress={() => inviteMember('caregiver')}
       />
       {canInvitePatient && (
         <Button
           variant="link"
           label={translate('careTeam.invite.patient', { name })}
-          onPress={() => inviteAs('self')}
+          onPress={() => inviteMember('self')}
         />
       )}
     </>

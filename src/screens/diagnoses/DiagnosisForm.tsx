@@ -63,7 +63,12 @@ export function DiagnosisForm({
         maximumDate={today}
         isOptional
       />
-      <FormTextField control={control} name="note" label={translate('diagnoses.note')} multiline />
+      <FormTextField
+        control={control}
+        name="note"
+        label={translate('common.optionalNote')}
+        multiline
+      />
       {diagnosis && (
         <DeleteRecordButton
           collection="diagnoses"

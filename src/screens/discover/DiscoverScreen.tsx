@@ -9,7 +9,7 @@ const SECTIONS = ['nearby', 'recipes'] as const;
 
 export function DiscoverScreen(): ReactElement {
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('nearby');
-  // Held here so that the searched area survives a visit to the recipes.
+  // Stored here so that the searched area persists while the recipes are shown.
   const placeSearch = usePlaceSearch();
 
   const sectionControl = (

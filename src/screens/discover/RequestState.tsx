@@ -16,10 +16,10 @@ export function RequestState({ query, offlineMessage }: RequestStateProps): Reac
   if (!isOnline) return <NeedsConnection message={offlineMessage} />;
   if (!error) return <SkeletonCard rowCount={4} />;
 
-  const retry = () => refetch();
+  const retryRequest = () => refetch();
   return error instanceof ApiError && error.status === 0 ? (
-    <NeedsConnection message={offlineMessage} onRetry={retry} />
+    <NeedsConnection message={offlineMessage} onRetry={retryRequest} />
   ) : (
-    <ErrorState message={describeError(error)} onRetry={retry} />
+    <ErrorState message={describeError(error)} onRetry={retryRequest} />
   );
 }

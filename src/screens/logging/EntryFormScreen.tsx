@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { FoodEntry } from '../../../domain/diary/foodEntry.ts';
 import type { EntryContent } from '../../../domain/foods/createEntry.ts';
 import { Button } from '../../components/Button';
+import { DeleteButton } from '../../components/DeleteButton';
 import { FieldError } from '../../components/forms/FieldError';
 import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
 import { Row } from '../../components/layout/Row';
@@ -57,7 +58,7 @@ export function EntryFormScreen(props: EntryFormScreenProps): ReactElement {
   const hasFieldErrors = isSubmitted && (content === null || timing.error !== undefined);
 
   async function submitEntry(saveEntry: (entry: FoodEntry) => Promise<void>): Promise<void> {
-    // The screen stays mounted during its exit transition, where a second tap could still land.
+    // The screen stays mounted during its exit transition, and can still receive a second tap.
     if (!navigation.isFocused()) return;
     setIsSubmitted(true);
     await props.onSubmit();
@@ -111,9 +112,7 @@ export function EntryFormScreen(props: EntryFormScreenProps): ReactElement {
     >
       {props.children}
       {editedEntry && (
-        <Button
-          variant="dangerLink"
-          icon="trash-outline"
+        <DeleteButton
           label={translate('logging.portion.deleteEntry')}
           onPress={() => deleteEntries([editedEntry]).then(() => leaveScreen())}
         />

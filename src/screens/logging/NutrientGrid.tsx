@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { TrackedNutrientKey } from '../../../domain/nutrition/nutrients.ts';
 import { sumNutrient, type NutrientSource } from '../../../domain/nutrition/nutrientTotal.ts';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
+import { useScaledWindowWidth } from '../../components/useScaledWindowWidth';
 import { SPACING } from '../../design/tokens';
 import {
   formatNutrientShortName,
@@ -26,10 +27,10 @@ type NutrientGridProps = {
 
 export function NutrientGrid({ nutrients, source }: NutrientGridProps): ReactElement {
   const { units } = useCurrentProfile();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   // An estimate adds "(est.)" to its label.
   const labelLength = Object.keys(source?.estimates ?? {}).length > 0 ? 'long' : 'short';
-  const fittingCount = Math.floor(width / fontScale / MIN_WIDTH_PER_COLUMN[labelLength]);
+  const fittingCount = Math.floor(scaledWidth / MIN_WIDTH_PER_COLUMN[labelLength]);
   const columnCount = Math.max(Math.min(fittingCount, MAX_COLUMN_COUNT), 1);
   const cellWidth = `${Math.floor(100 / columnCount)}%` as const;
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { DeleteButton } from '../../components/DeleteButton';
 import { showToast } from '../../components/overlays/toastStore';
 import { translate } from '../../i18n/translate';
 import { useRecordWriter } from '../../services/data/useRecordWriter';
@@ -36,7 +36,7 @@ export function DeleteOwnFoodSection<Name extends 'custom-foods' | 'custom-recip
       <AppText variant="caption" align="center">
         {translate('ownFoods.historyNote')}
       </AppText>
-      <Button variant="dangerLink" icon="trash-outline" label={label} onPress={deleteFood} />
+      <DeleteButton label={label} onPress={deleteFood} />
     </>
   );
 }

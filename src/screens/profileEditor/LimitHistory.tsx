@@ -3,7 +3,7 @@ import { getLimitChange } from '../../../domain/diary/limitChanges.ts';
 import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { requestConfirmation } from '../../components/overlays/confirmationStore';
+import { requestDeletionConfirmation } from '../../components/overlays/requestDeletionConfirmation';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SyncBadge } from '../../components/SyncBadge';
 import { describeLimitChange } from '../../i18n/describeLimitChange';
@@ -33,11 +33,9 @@ export function LimitHistory({ limitSets, onDeleted }: LimitHistoryProps): React
   }
 
   async function deleteLimitSet({ id, effectiveFrom }: LocalRecord<'limit-sets'>): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await requestDeletionConfirmation({
       title: translate('limits.history.deleteTitle'),
       message: translate('limits.history.deleteMessage', { date: formatDate(effectiveFrom) }),
-      confirmLabel: translate('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteRecord('limit-sets', id);

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { IconButton } from '../../components/IconButton';
 import { PageHeader } from '../../components/layout/PageHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -17,6 +16,7 @@ import { useCurrentUser } from '../../services/session/useCurrentUser';
 import { useSyncNow } from '../../services/sync/useSyncNow';
 import { SyncBanner } from '../shared/SyncBanner';
 import { ProfileRow } from './ProfileRow';
+import { SettingsButton } from './SettingsButton';
 
 export function ProfilePickerScreen({
   navigation,
@@ -40,13 +40,7 @@ export function ProfilePickerScreen({
         <Header
           title={translate('profiles.picker.title')}
           subtitle={translate('profiles.signedInAs', { email: user.email })}
-          action={
-            <IconButton
-              icon="settings-outline"
-              label={translate('profiles.settings')}
-              onPress={() => navigation.navigate('Settings')}
-            />
-          }
+          action={<SettingsButton />}
         />
       }
       footer={

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { PageHeader } from '../../components/layout/PageHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ListCard } from '../../components/ListCard';
@@ -11,6 +10,7 @@ import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useCurrentUser } from '../../services/session/useCurrentUser';
 import { SyncBanner } from '../shared/SyncBanner';
 import { ProfileRow } from './ProfileRow';
+import { SettingsButton } from './SettingsButton';
 import { useProfileMenu } from './useProfileMenu';
 
 export function ProfileTabScreen(): ReactElement {
@@ -25,13 +25,7 @@ export function ProfileTabScreen(): ReactElement {
         <PageHeader
           title={translate('common.tabs.profile')}
           subtitle={translate('profiles.signedInAs', { email: user.email })}
-          action={
-            <IconButton
-              icon="settings-outline"
-              label={translate('profiles.settings')}
-              onPress={() => navigation.navigate('Settings')}
-            />
-          }
+          action={<SettingsButton />}
         />
       }
     >

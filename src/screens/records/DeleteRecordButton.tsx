@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { CollectionName } from '../../../domain/records/collections.ts';
-import { Button } from '../../components/Button';
-import { requestConfirmation } from '../../components/overlays/confirmationStore';
+import { DeleteButton } from '../../components/DeleteButton';
+import { requestDeletionConfirmation } from '../../components/overlays/requestDeletionConfirmation';
 import { showToast } from '../../components/overlays/toastStore';
 import { translate } from '../../i18n/translate';
 import { useRecordWriter } from '../../services/data/useRecordWriter';
@@ -23,11 +23,9 @@ export function DeleteRecordButton({
   const { deleteRecord } = useRecordWriter();
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await requestDeletionConfirmation({
       title: translate(`${messageScope}.title`),
       message: translate('records.deleteMessage'),
-      confirmLabel: translate('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteRecord(collection, id);
@@ -35,12 +33,5 @@ export function DeleteRecordButton({
     onDeleted();
   }
 
-  return (
-    <Button
-      variant="dangerLink"
-      icon="trash-outline"
-      label={translate(`${messageScope}.label`)}
-      onPress={confirmDeletion}
-    />
-  );
+  return <DeleteButton label={translate(`${messageScope}.label`)} onPress={confirmDeletion} />;
 }

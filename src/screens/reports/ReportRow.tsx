@@ -3,7 +3,7 @@ import { toLocalDate } from '../../../domain/dates/localDate.ts';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout/Row';
 import { ListRow } from '../../components/ListRow';
-import { requestConfirmation } from '../../components/overlays/confirmationStore';
+import { requestDeletionConfirmation } from '../../components/overlays/requestDeletionConfirmation';
 import { showToast } from '../../components/overlays/toastStore';
 import { formatDate, formatDateRange } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
@@ -29,11 +29,9 @@ export function ReportRow({ report, reports }: ReportRowProps): ReactElement {
   }
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await requestDeletionConfirmation({
       title: translate('reports.earlier.deleteTitle'),
       message: translate('reports.earlier.deleteMessage', { range }),
-      confirmLabel: translate('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await reports

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { IconName } from '../../components/Icon';
 import { IconBox } from '../../components/IconBox';
 import { Column } from '../../components/layout/Column';
 import { Touchable } from '../../components/Touchable';
+import { useScaledWindowWidth } from '../../components/useScaledWindowWidth';
 import type { Tone } from '../../design/colors';
 import { createThemedStyles } from '../../design/theme';
 import { RADIUS, SPACING } from '../../design/tokens';
@@ -28,8 +28,8 @@ export function QuickActionButton({
   onPress,
 }: QuickActionButtonProps): ReactElement {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const hasEqualColumns = width / fontScale >= MIN_EQUAL_COLUMNS_WIDTH;
+  const scaledWidth = useScaledWindowWidth();
+  const hasEqualColumns = scaledWidth >= MIN_EQUAL_COLUMNS_WIDTH;
 
   return (
     <Touchable onPress={onPress} style={[styles.button, hasEqualColumns && styles.equalColumn]}>

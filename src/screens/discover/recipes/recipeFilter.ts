@@ -16,7 +16,7 @@ export const EMPTY_RECIPE_FILTER: RecipeFilter = { query: '', category: null, mu
 
 type FilterContext = { day: DaySummary | null; trackedNutrients: readonly TrackedNutrientKey[] };
 
-export type FilterResult = {
+type FilterResult = {
   recipes: Recipe[];
   /** Why "Fits today" cannot be answered for any recipe. */
   fitNotice: string | null;

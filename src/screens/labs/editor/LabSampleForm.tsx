@@ -106,7 +106,7 @@ export function LabSampleForm({
       <FormTextField
         control={control}
         name="note"
-        label={translate('labs.editor.note')}
+        label={translate('common.optionalNote')}
         multiline
       />
       {editedResult && (

@@ -28,7 +28,7 @@ export function usePortionInput(proposedPortion: Portion, details: FoodDetails):
   const [typedText, setText] = useState<string | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  // A typed number survives a change of unit; one that the app proposed follows the unit.
+  // A unit change keeps a typed number and recalculates a proposed one.
   const text =
     typedText ??
     formatAmountInput({ ...measure, amount: proposeAmount(initialPortion, measure, details) });

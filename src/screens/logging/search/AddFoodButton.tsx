@@ -9,24 +9,24 @@ import { translate } from '../../../i18n/translate';
 import { useDeleteEntries } from '../../today/useDeleteEntries';
 import { formatPortion } from '../formatPortion';
 import { useDoubleTapGuard } from '../useDoubleTapGuard';
-import type { SearchVisit } from './useSearchVisit';
+import type { SearchSession } from './useSearchSession';
 
 type AddFoodButtonProps = {
   profileFood: ProfileFood;
   target: { date: LocalDate; meal: Meal };
-  visit: SearchVisit;
+  searchSession: SearchSession;
   onChooseAmount: () => void;
 };
 
 /** Logs the food's last portion, or removes it again. Without one, it asks for an amount. */
 export function AddFoodButton(props: AddFoodButtonProps): ReactElement {
-  const { profileFood, target, visit, onChooseAmount } = props;
+  const { profileFood, target, searchSession, onChooseAmount } = props;
   const { food, lastPortion } = profileFood;
   const deleteEntries = useDeleteEntries();
   const isSecondTap = useDoubleTapGuard();
   const name = splitFoodName(food.foodName).title;
   const meal = selectMealForFood(profileFood, target.meal);
-  const addedEntry = visit.entries
+  const addedEntry = searchSession.entries
     .filter((entry) => entry.foodId === food.foodId && entry.meal === meal)
     .at(-1);
 
@@ -40,7 +40,10 @@ export function AddFoodButton(props: AddFoodButtonProps): ReactElement {
     if (isSecondTap(food.foodId)) return;
     if (addedEntry) await deleteEntries([addedEntry]);
     else if (!lastPortion) onChooseAmount();
-    else await visit.addEntry(createRepeatedEntry(profileFood, lastPortion, target, new Date()));
+    else
+      await searchSession.addEntry(
+        createRepeatedEntry(profileFood, lastPortion, target, new Date()),
+      );
   }
 
   return (

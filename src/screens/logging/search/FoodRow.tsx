@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { ProfileFood } from '../../../../domain/foods/foodLibrary.ts';
 import { splitFoodName } from '../../../../domain/foods/foodName.ts';
 import { hasKnownWeight } from '../../../../domain/foods/snapshots.ts';
@@ -7,6 +6,7 @@ import { getExchangeSizeMg } from '../../../../domain/nutrition/exchanges.ts';
 import { getPrimaryNutrient } from '../../../../domain/profiles/profile.ts';
 import { Badge } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
+import { useScaledWindowWidth } from '../../../components/useScaledWindowWidth';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
@@ -21,11 +21,11 @@ type FoodRowProps = { profileFood: ProfileFood; onPress: () => void; action?: Re
 export function FoodRow({ profileFood, onPress, action }: FoodRowProps): ReactElement {
   const { food, lastPortion, isFavorite, isCounted } = profileFood;
   const { foodDetails } = food;
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   const profile = useCurrentProfile();
   // An amount in exchanges includes their size, which leaves too little width for the name.
   const usesExchanges = getExchangeSizeMg(getPrimaryNutrient(profile), profile.units) !== null;
-  const isStacked = usesExchanges || width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const isStacked = usesExchanges || scaledWidth < MIN_TWO_COLUMN_WIDTH;
   const tracksPhe = profile.trackedNutrients.includes('phe_mg');
 
   return (

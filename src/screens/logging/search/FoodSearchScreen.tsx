@@ -13,8 +13,8 @@ import { FoodBrowser } from './FoodBrowser';
 import { FoodRow } from './FoodRow';
 import { ManualEntryButtons } from './ManualEntryButtons';
 import { SearchHeader } from './SearchHeader';
-import { useSearchVisit } from './useSearchVisit';
-import { VisitSummary } from './VisitSummary';
+import { useSearchSession } from './useSearchSession';
+import { SearchSessionSummary } from './SearchSessionSummary';
 
 export function FoodSearchScreen(props: StackScreenProps<'FoodSearch'>): ReactElement {
   const { route, navigation } = props;
@@ -22,10 +22,10 @@ export function FoodSearchScreen(props: StackScreenProps<'FoodSearch'>): ReactEl
   const { date, meal = initialMeal, lastEntryId } = route.params;
   const target = { date, meal };
   const libraryQuery = useFoodLibrary();
-  const visit = useSearchVisit(date, lastEntryId);
+  const searchSession = useSearchSession(date, lastEntryId);
   const [search, setSearch] = useState({ text: '', lastEntryId });
   const query = search.lastEntryId === lastEntryId ? search.text : '';
-  const hasAddedFoods = visit.entries.length > 0;
+  const hasAddedFoods = searchSession.entries.length > 0;
   const manualEntryButtons = <ManualEntryButtons target={target} query={query} />;
 
   function renderRow(profileFood: ProfileFood): ReactElement {
@@ -34,7 +34,9 @@ export function FoodSearchScreen(props: StackScreenProps<'FoodSearch'>): ReactEl
       <FoodRow
         profileFood={profileFood}
         onPress={openPortion}
-        action={<AddFoodButton {...{ profileFood, target, visit }} onChooseAmount={openPortion} />}
+        action={
+          <AddFoodButton {...{ profileFood, target, searchSession }} onChooseAmount={openPortion} />
+        }
       />
     );
   }
@@ -62,9 +64,9 @@ export function FoodSearchScreen(props: StackScreenProps<'FoodSearch'>): ReactEl
       }
       footer={
         hasAddedFoods ? (
-          <VisitSummary
+          <SearchSessionSummary
             date={date}
-            entries={visit.entries}
+            entries={searchSession.entries}
             onDone={() => navigation.popTo('Tabs', { screen: 'Today' })}
           />
         ) : (

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { setMedicationActive } from '../../../../domain/medications/medicationEdits.ts';
 import { Button } from '../../../components/Button';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { requestConfirmation } from '../../../components/overlays/confirmationStore';
+import { requestDeletionConfirmation } from '../../../components/overlays/requestDeletionConfirmation';
 import { playSaveHaptic } from '../../../components/playSaveHaptic';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
@@ -37,11 +39,9 @@ export function MedicationActions({ medication, isStopped }: MedicationActionsPr
   }
 
   async function deleteMedication(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await requestDeletionConfirmation({
       title: translate('medications.details.deleteTitle', { name }),
       message: translate('medications.details.deleteMessage'),
-      confirmLabel: translate('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteRecord('medications', id);
@@ -55,12 +55,7 @@ export function MedicationActions({ medication, isStopped }: MedicationActionsPr
         label={translate(`medications.details.${action}`)}
         onPress={toggleActive}
       />
-      <Button
-        variant="dangerLink"
-        icon="trash-outline"
-        label={translate('medications.details.delete')}
-        onPress={deleteMedication}
-      />
+      <DeleteButton label={translate('medications.details.delete')} onPress={deleteMedication} />
     </>
   );
 }

@@ -42,7 +42,7 @@ export function MedicationHistory({ medication }: { medication: Medication }): R
               subtitle={joinDetails(
                 change.kind !== 'stopped' && formatChangedRegimen(change),
                 changedByUserId &&
-                  translate('medications.byAuthor', { author: getMemberName(changedByUserId) }),
+                  translate('common.byAuthor', { author: getMemberName(changedByUserId) }),
               )}
             />
           );

@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useUnsavedChangesGuard } from '../../../components/forms/useUnsavedChangesGuard';
 import { PageHeader } from '../../../components/layout/PageHeader';
-import { requestConfirmation } from '../../../components/overlays/confirmationStore';
+import { requestDeletionConfirmation } from '../../../components/overlays/requestDeletionConfirmation';
 import { playSaveHaptic } from '../../../components/playSaveHaptic';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { formatDate, formatLocalTime } from '../../../i18n/formatDate';
@@ -52,11 +52,9 @@ export function EditDoseForm({ entry }: { entry: StoredDoseEntry }): ReactElemen
   }
 
   async function deleteDose(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await requestDeletionConfirmation({
       title: translate('medications.doseEditor.deleteTitle'),
       message: translate('medications.doseEditor.deleteMessage', { name: medicationName }),
-      confirmLabel: translate('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteRecord('dose-entries', entry.id);

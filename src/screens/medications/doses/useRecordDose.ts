@@ -9,7 +9,7 @@ import { useRecordWriter } from '../../../services/data/useRecordWriter';
 /** Returns a function that records `dose` once, and offers Undo. */
 export function useRecordDose(dose: DueDose): (status: DoseStatus) => Promise<void> {
   const { saveRecord, deleteRecord } = useRecordWriter();
-  // The buttons stay mounted from the write until the list reloads, when a second tap could land.
+  // The buttons stay mounted from the write until the list reloads, and can receive a second tap.
   const isRecordedRef = useRef(false);
 
   return async (status) => {

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
 import { SyncBadge } from '../../../components/SyncBadge';
+import { useScaledWindowWidth } from '../../../components/useScaledWindowWidth';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
 import type { SyncState } from '../../../storage/recordTypes';
@@ -27,15 +27,15 @@ export function AuthoredRow({
   const getMemberName = useMemberName();
   const describeEditor = useDescribeEditor();
   const author = getMemberName(record.authorUserId);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_TRAILING_WIDTH;
+  const scaledWidth = useScaledWindowWidth();
+  const isNarrow = scaledWidth < MIN_TRAILING_WIDTH;
 
   return (
     <ListRow
       {...rowProps}
       subtitle={joinDetails(
         ...details,
-        translate('medications.byAuthor', { author }),
+        translate('common.byAuthor', { author }),
         describeEditor(record),
       )}
       badges={

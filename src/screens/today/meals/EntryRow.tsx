@@ -22,7 +22,7 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
       subtitle={joinDetails(
         formatEntryAmount(entry),
         formatTime(entry.loggedAt),
-        authorName && translate('today.entry.author', { name: authorName }),
+        authorName && translate('common.byAuthor', { author: authorName }),
       )}
       badges={
         <>

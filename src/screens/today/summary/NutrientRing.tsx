@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import {
   calculateProgressFraction,
   type NutrientProgress,
@@ -9,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/layout/Column';
 import { getProgressTone } from '../../../components/nutrition/nutrientTone';
 import { ProgressRing } from '../../../components/ProgressRing';
+import { useClampedFontScale } from '../../../components/useClampedFontScale';
 import {
   formatShortNutrientUnit,
   formatTotalParts,
@@ -39,7 +39,7 @@ function formatDayTotal(
 /** Shows the primary nutrient's first balance, or its total when it has none. */
 export function NutrientRing({ progress, isInProgress, size }: NutrientRingProps): ReactElement {
   const { units } = useCurrentProfile();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useClampedFontScale(MAX_SCALE);
   const [parts = formatDayTotal(progress, isInProgress, units)] = listBalances(progress, units);
   const textProps = { align: 'center', maxFontSizeMultiplier: MAX_SCALE } as const;
 
@@ -47,7 +47,7 @@ export function NutrientRing({ progress, isInProgress, size }: NutrientRingProps
     <ProgressRing
       fraction={calculateProgressFraction(progress)}
       tone={getProgressTone(progress, 0)}
-      size={size * Math.min(Math.max(fontScale, 1), MAX_SCALE)}
+      size={size * fontScale}
     >
       <Column accessible role="img" aria-label={joinAmountParts(parts)}>
         {parts.qualifier && (

@@ -1,5 +1,5 @@
-import { useWindowDimensions } from 'react-native';
 import type { NutrientProgress } from '../../../../domain/diary/nutrientProgress.ts';
+import { useScaledWindowWidth } from '../../../components/useScaledWindowWidth';
 
 const RING_SIZE = { regular: 132, compact: 116 };
 /** Window widths at the default font size. */
@@ -15,8 +15,7 @@ type SummaryLayout = {
 };
 
 export function useSummaryLayout(progresses: readonly NutrientProgress[]): SummaryLayout {
-  const { width, fontScale } = useWindowDimensions();
-  const scaledWidth = width / fontScale;
+  const scaledWidth = useScaledWindowWidth();
   const isNarrow = scaledWidth < MIN_WIDTH.regular;
   // An incomplete bar adds "at least" and "at most" to its text.
   const hasLongLabels = progresses.some(({ total }) => total.isIncomplete);

@@ -5,14 +5,14 @@ import { useDailyDiary } from '../../../services/diary/useDailyDiary';
 import type { DiaryEntry } from '../../../services/diary/useDiaryRecords';
 import { useEntryLogger } from '../useEntryLogger';
 
-export type SearchVisit = {
+export type SearchSession = {
   /** The entries logged since Food Search opened. Each is already saved, so leaving loses none. */
   entries: DiaryEntry[];
   addEntry: (entry: FoodEntry) => Promise<void>;
 };
 
 /** `lastEntryId` is the entry that another screen saved before it returned to the search. */
-export function useSearchVisit(date: LocalDate, lastEntryId: string | undefined): SearchVisit {
+export function useSearchSession(date: LocalDate, lastEntryId: string | undefined): SearchSession {
   const { logEntry } = useEntryLogger();
   const dayEntries = useDailyDiary(date).data?.entries ?? [];
   const [entryIds, setEntryIds] = useState<string[]>([]);

@@ -18,10 +18,14 @@ import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import { formatBalance } from '../formatBalance';
 import { useComparableDay } from '../useComparableDay';
 
-type VisitSummaryProps = { date: LocalDate; entries: FoodEntry[]; onDone: () => void };
+type SearchSessionSummaryProps = { date: LocalDate; entries: FoodEntry[]; onDone: () => void };
 
-/** Sums what this visit has logged, and shows the first exceeded limit or else the primary one. */
-export function VisitSummary({ date, entries, onDone }: VisitSummaryProps): ReactElement {
+/** Sums `entries`, and shows the first exceeded limit or else the primary one. */
+export function SearchSessionSummary({
+  date,
+  entries,
+  onDone,
+}: SearchSessionSummaryProps): ReactElement {
   const profile = useCurrentProfile();
   const day = useComparableDay(date);
   const nutrient = getPrimaryNutrient(profile);
