@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import type { ReportSection } from '../../../../domain/reports/reportSections.ts';
 import { formatDateRange } from './format/formatValues.ts';
-import { createPdf, type Pdf } from './pdf/document.ts';
+import { countPages, createPdf, type Pdf } from './pdf/document.ts';
 import type { ReportData } from './reportData.ts';
 import { drawActivitySection } from './sections/activitySection.ts';
 import { drawDailyTotalsSection } from './sections/dailyTotalsSection.ts';
@@ -34,13 +34,25 @@ const BLOCKS: [ReportSection, (pdf: Pdf, data: ReportData) => void][] = [
   ['foodDiary', drawFoodDiarySection],
 ];
 
-export function renderReport(data: ReportData): Promise<Buffer> {
-  const pdf = createPdf(`${data.profile.name}, ${formatDateRange(data.range)}`);
+function drawPages(pdf: Pdf, data: ReportData): void {
+  pdf.addPage();
   drawPatientHeader(pdf, data);
   for (const [section, drawBlock] of BLOCKS) {
     if (data.sections.includes(section)) drawBlock(pdf, data);
   }
-  drawPageMargins(pdf, data);
+}
+
+/** A first pass counts the pages, since pdfkit's `bufferPages` keeps them all in memory. */
+export function renderReport(data: ReportData): Promise<Buffer> {
+  const title = `${data.profile.name}, ${formatDateRange(data.range)}`;
+  const textWidths = new Map<string, number>();
+  const layoutPdf = createPdf(title, { isLayoutOnly: true, textWidths });
+  drawPages(layoutPdf, data);
+  const pageCount = countPages(layoutPdf);
+
+  const pdf = createPdf(title, { isLayoutOnly: false, textWidths });
+  pdf.on('pageAdded', () => drawPageMargins(pdf, data, pageCount));
+  drawPages(pdf, data);
   pdf.end();
   return buffer(pdf);
 }

@@ -40,6 +40,10 @@ export function drawTable(pdf: Pdf, title: string, columns: Column[], rows: Row[
   const measuredRows = rows.map(measureRow);
 
   function drawMeasuredRow({ row, height }: typeof header): void {
+    if (pdf.isLayoutOnly) {
+      pdf.y += height;
+      return;
+    }
     drawRow(pdf, row, boxes, height);
     drawRule(pdf, pdf.y, row === header.row ? COLORS.axis : COLORS.rule);
   }

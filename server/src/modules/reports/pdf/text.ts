@@ -5,6 +5,8 @@ const LINE_GAP = 1;
 
 export type Alignment = 'left' | 'center' | 'right';
 
+const ALIGNMENT_FRACTIONS: Record<Alignment, number> = { left: 0, center: 0.5, right: 1 };
+
 type TextBox = { x: number; y: number; width: number; align?: Alignment };
 
 /** Line breaks and control characters in users' text become spaces, which bounds its height. */
@@ -20,7 +22,14 @@ function selectFont(pdf: Pdf, style: TextStyleName): Pdf {
 }
 
 export function measureTextWidth(pdf: Pdf, text: string, style: TextStyleName): number {
-  return selectFont(pdf, style).widthOfString(text);
+  const key = `${style} ${text}`;
+  const width = pdf.textWidths.get(key) ?? selectFont(pdf, style).widthOfString(text);
+  pdf.textWidths.set(key, width);
+  return width;
+}
+
+function getLineHeight(pdf: Pdf): number {
+  return pdf.currentLineHeight(true) + LINE_GAP;
 }
 
 export function measureTextHeight(
@@ -29,8 +38,11 @@ export function measureTextHeight(
   style: TextStyleName,
   width: number,
 ): number {
-  if (text === '') return 0;
-  return selectFont(pdf, style).heightOfString(normalizeText(text), { width, lineGap: LINE_GAP });
+  const content = normalizeText(text);
+  if (content === '') return 0;
+  selectFont(pdf, style);
+  if (measureTextWidth(pdf, content, style) <= width) return getLineHeight(pdf);
+  return pdf.heightOfString(content, { width, lineGap: LINE_GAP });
 }
 
 /** Wraps `text` to the box's width and returns its height. It does not move `pdf.y`. */
@@ -38,13 +50,20 @@ export function drawText(
   pdf: Pdf,
   text: string,
   style: TextStyleName,
-  { x, y, width, align }: TextBox,
+  { x, y, width, align = 'left' }: TextBox,
 ): number {
-  if (text === '') return 0;
+  const content = normalizeText(text);
+  if (content === '') return 0;
   const cursorY = pdf.y;
-  selectFont(pdf, style)
-    .fillColor(TEXT_STYLES[style].color)
-    .text(normalizeText(text), x, y, { width, align, lineGap: LINE_GAP });
+  const spareWidth = width - measureTextWidth(pdf, content, style);
+  selectFont(pdf, style).fillColor(TEXT_STYLES[style].color);
+  if (spareWidth >= 0) {
+    // Most cells fit on one line, and pdfkit's line wrapper is slow.
+    pdf.text(content, x + spareWidth * ALIGNMENT_FRACTIONS[align], y, { lineBreak: false });
+    pdf.y += getLineHeight(pdf);
+  } else {
+    pdf.text(content, x, y, { width, align, lineGap: LINE_GAP });
+  }
   const height = pdf.y - y;
   pdf.y = cursorY;
   return height;
