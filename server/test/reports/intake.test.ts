@@ -96,7 +96,9 @@ it("uses the profile's exchanges", async () => {
   await createRecord(profile, 'limit-sets', { effectiveFrom: '2024-01-01' });
   await logEntry(profile, '2024-03-05', { phe_mg: 225 });
 
-  expect(await readReportText(profile)).toContain('Phenylalanine max 6 × 50 mg 4.5 × 50 mg');
+  expect(await readReportText(profile)).toContain(
+    'Phenylalanine max 6 exch. of 50 mg 4.5 exch. of 50 mg',
+  );
 });
 
 it('clips the three days before a lab sample to the range', async () => {

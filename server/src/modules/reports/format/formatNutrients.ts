@@ -17,10 +17,12 @@ import { NUTRIENT_NAMES } from './labels.ts';
 export const TOTAL_LEGEND =
   '≥ at least: some foods have no value   ·   * includes an estimate   ·   ≤ up to: protein is listed as 0 g   ·   PE protein equivalent, from medical formula';
 
-/** Returns "mg", "g", "kcal" or, for exchanges, their size: "× 50 mg". */
+/** Returns "mg", "g", "kcal" or, for exchanges, their size: "exch. of 50 mg". */
 export function formatUnit(nutrient: TrackedNutrientKey, units: ProfileUnits): string {
   const sizeMg = getExchangeSizeMg(nutrient, units);
-  return sizeMg === null ? getNutrientUnit(nutrient) : `× ${formatNumber(sizeMg, 2)} mg`;
+  if (sizeMg === null) return getNutrientUnit(nutrient);
+  // The no-break space prevents a line of only "mg", which would read as the column's unit.
+  return `exch. of ${formatNumber(sizeMg, 2)}\u00a0mg`;
 }
 
 function formatKnownAmount(total: NutrientTotal, amount: number, decimalPlaces: number): string {
