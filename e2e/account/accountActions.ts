@@ -5,10 +5,6 @@ export async function openSettings(page) {
   await page.getByRole('button', { name: 'Settings' }).click();
 }
 
-export async function confirmDialog(page, buttonName) {
-  await page.getByRole('alertdialog').getByRole('button', { name: buttonName }).click();
-}
-
 export async function enterInviteCode(page, code) {
   await page.getByRole('button', { name: 'Accept invite (code)' }).click();
   await page.getByRole('textbox', { name: 'Invite code' }).fill(code);

@@ -5,8 +5,8 @@ import { addCaregiver, createProfile, listProfiles } from '../../dev/node/api/pr
 import { sendRequest } from '../../dev/node/api/sendRequest.ts';
 import { runServerCommand } from '../../dev/node/support/apiServer.ts';
 import { getBirthDate, openProfileRow } from '../profiles/profileActions.ts';
+import { confirmDialog } from '../support/dialogs.ts';
 import { expect, test } from '../support/test.ts';
-import { confirmDialog } from './accountActions.ts';
 
 // The export covers every profile of the database.
 test.use({ isolatedEnvironment: {} });

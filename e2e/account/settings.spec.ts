@@ -1,8 +1,9 @@
 import { addCaregiver, listProfiles } from '../../dev/node/api/profiles.ts';
 import { sendRequest } from '../../dev/node/api/sendRequest.ts';
 import { signInUser } from '../../dev/node/api/users.ts';
+import { confirmDialog } from '../support/dialogs.ts';
 import { expect, test } from '../support/test.ts';
-import { confirmDialog, openSettings, saveLimitOffline } from './accountActions.ts';
+import { openSettings, saveLimitOffline } from './accountActions.ts';
 
 const NEW_PASSWORD = 'another-long-password';
 

@@ -1,4 +1,4 @@
-import { confirmDialog } from '../account/accountActions.ts';
+import { confirmDialog } from '../support/dialogs.ts';
 import { expect, test } from '../support/test.ts';
 import { connectFitbit, getDeviceCard, openDevices, sendGrantRequest } from './devicesPage.ts';
 

@@ -1,6 +1,6 @@
 import { addCaregiver } from '../../dev/node/api/profiles.ts';
 import { listRecords } from '../../dev/node/api/records.ts';
-import { confirmDialog } from '../account/accountActions.ts';
+import { confirmDialog } from '../support/dialogs.ts';
 import { expect, test } from '../support/test.ts';
 import { connectHealthStore, getDeviceCard, openDevices } from './devicesPage.ts';
 

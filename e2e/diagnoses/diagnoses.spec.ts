@@ -1,5 +1,6 @@
 import { listRecords, putRecord } from '../../dev/node/api/records.ts';
 import { openRecordsPane } from '../labs/labsPage.ts';
+import { confirmDialog } from '../support/dialogs.ts';
 import { expect, test } from '../support/test.ts';
 
 const ASTHMA = { name: 'Asthma', diagnosedAt: '2024-10-02', note: '' };
@@ -42,7 +43,7 @@ test('deletes a diagnosis after confirmation', async ({ user, profile, openPhone
 
   await page.getByRole('button', { name: /^Asthma/ }).click();
   await page.getByRole('button', { name: 'Delete diagnosis' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await confirmDialog(page, 'Delete');
 
   await expect(page.getByText('No diagnoses yet')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { logFood } from '../../dev/node/api/foodEntries.ts';
 import { createProfile } from '../../dev/node/api/profiles.ts';
 import { listRecords } from '../../dev/node/api/records.ts';
+import { confirmDialog } from '../support/dialogs.ts';
 import { pickDate } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
 import { getDateDaysAgo } from '../today/todayPage.ts';
@@ -164,7 +165,7 @@ test('deletes a result after confirmation and returns to the list', async ({
 
   await page.getByRole('button', { name: 'Edit result' }).click();
   await page.getByRole('button', { name: 'Delete result' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await confirmDialog(page, 'Delete');
 
   await expect(page.getByText('No lab results yet')).toBeVisible();
   await expect.poll(() => listRecords(user, profile.id, 'lab-results')).toEqual([]);

@@ -11,7 +11,7 @@ import {
   getFoodRow,
   getOption,
   getSearchField,
-  placeBarcodeInView,
+  simulateBarcodeScan,
 } from './loggingActions.ts';
 
 const MAX_ACTION_COUNT = 22;
@@ -51,7 +51,7 @@ test('four logging tasks, each from Today, take 22 actions or fewer', async ({
   }
   const phone = await openPhone({ user, profile });
   const { page } = phone;
-  await placeBarcodeInView(phone, FIXTURE_FOODS.fusilli.barcode);
+  await simulateBarcodeScan(phone, FIXTURE_FOODS.fusilli.barcode);
   const { tap, typePhrase, typeDigits, getCount } = createActionCounter(page);
 
   await test.step('search for two foods, by a serving and by grams', async () => {

@@ -67,7 +67,7 @@ export async function fillFields(page: Page, values: Record<string, string>): Pr
   for (const [label, value] of Object.entries(values)) await getField(page, label).fill(value);
 }
 
-export function placeBarcodeInView(phone: Phone, barcode: string): Promise<void> {
+export function simulateBarcodeScan(phone: Phone, barcode: string): Promise<void> {
   return phone.withDevPanel((panel) => panel.getByLabel('Barcode in view').fill(barcode));
 }
 

@@ -18,7 +18,11 @@ test.beforeEach(async ({ user, profile }) => {
   }
 });
 
-test('keeps the foods of a visit that ends with Back', async ({ user, profile, openPhone }) => {
+test('keeps the added foods when the search is closed with Back', async ({
+  user,
+  profile,
+  openPhone,
+}) => {
   const { page } = await openPhone({ user, profile });
   await searchFood(page, '');
 

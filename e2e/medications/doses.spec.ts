@@ -1,8 +1,9 @@
 import { addCaregiver } from '../../dev/node/api/profiles.ts';
 import { listRecords } from '../../dev/node/api/records.ts';
+import { confirmDialog } from '../support/dialogs.ts';
 import { pickTime } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
-import { confirmDialog, getButton, openDoses, putDose, putMedication } from './medicationsPage.ts';
+import { getButton, openDoses, putDose, putMedication } from './medicationsPage.ts';
 
 const MARK_FIRST_DOSE = /Mark given: Sapropterin, 8:30/;
 

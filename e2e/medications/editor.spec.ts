@@ -2,10 +2,10 @@ import { addCaregiver } from '../../dev/node/api/profiles.ts';
 import { listRecords } from '../../dev/node/api/records.ts';
 import { MEDICATION_LIMITS } from '../../domain/medications/medication.ts';
 import { buildRevision } from '../../domain/medications/testing/medicationFactories.ts';
+import { confirmDialog } from '../support/dialogs.ts';
 import { pickTime } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
 import {
-  confirmDialog,
   getButton,
   openDoses,
   openMedication,

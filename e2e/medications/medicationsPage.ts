@@ -63,7 +63,3 @@ export async function openMedication(page: Page, name = 'Sapropterin'): Promise<
   await openRecords(page);
   await getButton(page, new RegExp(`^${name}.*(since|until)`)).click();
 }
-
-export async function confirmDialog(page: Page, name: string): Promise<void> {
-  await page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
-}

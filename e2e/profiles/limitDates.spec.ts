@@ -1,6 +1,7 @@
 import { listRecords, putRecord } from '../../dev/node/api/records.ts';
 import { addDays, toLocalDate } from '../../domain/dates/localDate.ts';
-import { confirmDialog, openSettings, refuseLimitSets } from '../account/accountActions.ts';
+import { openSettings, refuseLimitSets } from '../account/accountActions.ts';
+import { confirmDialog } from '../support/dialogs.ts';
 import { pickDate } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
 import { openProfileRow } from './profileActions.ts';

@@ -1,6 +1,6 @@
 import { listProfiles } from '../../dev/node/api/profiles.ts';
 import { listRecords, putRecord } from '../../dev/node/api/records.ts';
-import { toLocalDate } from '../../domain/dates/localDate.ts';
+import { compareDates, toLocalDate } from '../../domain/dates/localDate.ts';
 import { expect, test } from '../support/test.ts';
 import { fillNewProfile, openProfileRow } from './profileActions.ts';
 
@@ -14,7 +14,7 @@ async function listLimitSets(user, profile) {
   const limitSets = await listRecords(user, profile.id, 'limit-sets');
   return limitSets
     .map(({ effectiveFrom, limits, proteinBasis }) => ({ effectiveFrom, limits, proteinBasis }))
-    .sort((first, second) => first.effectiveFrom.localeCompare(second.effectiveFrom));
+    .sort((first, second) => compareDates(first.effectiveFrom, second.effectiveFrom));
 }
 
 test('acceptance check 2: a guardian owns a child’s PKU profile, which tracks phenylalanine', async ({

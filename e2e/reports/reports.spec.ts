@@ -4,6 +4,7 @@ import { countReports, createReport } from '../../dev/node/api/reports.ts';
 import { buildMedication } from '../../domain/medications/testing/medicationFactories.ts';
 import { getPresetRange } from '../../domain/reports/reportRange.ts';
 import { putLabResult } from '../labs/labsPage.ts';
+import { confirmDialog } from '../support/dialogs.ts';
 import { expect, test } from '../support/test.ts';
 import { getDateDaysAgo } from '../today/todayPage.ts';
 import {
@@ -65,7 +66,7 @@ test('an earlier report can be shared again and deleted', async ({ user, profile
   expect(text).toContain(profile.name);
 
   await page.getByRole('button', { name: /^Delete report/ }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await confirmDialog(page, 'Delete');
   await expect(page.getByText('No reports yet')).toBeVisible();
 });
 

@@ -17,7 +17,7 @@ export async function chooseDate(page: Page, label: 'From' | 'To', date: string)
   await page.getByRole('button', { name: 'Done' }).click();
 }
 
-/** Returns the text of the PDF that `share` hands to the share sheet, which is a download here. */
+/** Returns the text of the PDF that `share` passes to the share sheet, which is a download here. */
 export async function readSharedPdf(page: Page, share: () => Promise<void>): Promise<string> {
   const [download] = await Promise.all([page.waitForEvent('download'), share()]);
   const { text: pages } = await extractText(new Uint8Array(await readFile(await download.path())));

@@ -1,11 +1,7 @@
 import { addCaregiver, createProfile } from '../../dev/node/api/profiles.ts';
-import {
-  confirmDialog,
-  openSettings,
-  refuseLimitSets,
-  saveLimitOffline,
-} from '../account/accountActions.ts';
+import { openSettings, refuseLimitSets, saveLimitOffline } from '../account/accountActions.ts';
 import { getBirthDate, openProfileRow } from '../profiles/profileActions.ts';
+import { confirmDialog } from '../support/dialogs.ts';
 import { expect, test } from '../support/test.ts';
 import { captureScreen } from './support/captureScreen.ts';
 

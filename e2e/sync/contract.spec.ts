@@ -7,7 +7,11 @@ const MINIMAL_PROFILE = { name: 'Maya', birthDate: '2018-05-20', condition: 'PKU
 
 /** Registers a user with one profile on the in-memory or the real server. */
 async function createCaller({ apiUrl, fetch }) {
-  async function send(method, path, { body, key, token = session?.accessToken }: Options = {}) {
+  async function sendRequest(
+    method,
+    path,
+    { body, key, token = session?.accessToken }: Options = {},
+  ) {
     const response = await fetch(`${apiUrl}${path}`, {
       method,
       headers: {
@@ -22,14 +26,14 @@ async function createCaller({ apiUrl, fetch }) {
 
   let session = null;
   const registration = buildRegistration();
-  session = (await send('POST', '/auth/register', { body: registration })).body;
+  session = (await sendRequest('POST', '/auth/register', { body: registration })).body;
   const profilePath = `/profiles/${randomUUID()}`;
-  const profile = (await send('PUT', profilePath, { body: MINIMAL_PROFILE })).body;
+  const profile = (await sendRequest('PUT', profilePath, { body: MINIMAL_PROFILE })).body;
   const entryId = randomUUID();
   const entryPath = `${profilePath}/food-entries/${entryId}`;
   const putEntry = (grams, key?) =>
-    send('PUT', entryPath, { body: buildFoodEntry({ grams }), key });
-  return { send, registration, session, profile, profilePath, entryId, entryPath, putEntry };
+    sendRequest('PUT', entryPath, { body: buildFoodEntry({ grams }), key });
+  return { sendRequest, registration, session, profile, profilePath, entryId, entryPath, putEntry };
 }
 
 type Options = { body?: object; key?: string; token?: string };
@@ -45,13 +49,13 @@ for (const serverName of ['in-memory', 'real']) {
     contractTest('refuses a wrong password', async ({ caller }) => {
       const body = { email: caller.registration.email, password: 'another password' };
 
-      const response = await caller.send('POST', '/auth/login', { body });
+      const response = await caller.sendRequest('POST', '/auth/login', { body });
 
       expect(response).toMatchObject({ status: 401, body: { code: 'invalid_credentials' } });
     });
 
     contractTest('refuses an unknown access token', async ({ caller }) => {
-      const response = await caller.send('GET', '/profiles', { token: 'unknown' });
+      const response = await caller.sendRequest('GET', '/profiles', { token: 'unknown' });
 
       expect(response).toMatchObject({ status: 401, body: { code: 'unauthenticated' } });
     });
@@ -59,23 +63,27 @@ for (const serverName of ['in-memory', 'real']) {
     contractTest('issues a working access token on refresh', async ({ caller }) => {
       const { refreshToken, user } = caller.session;
 
-      const { body } = await caller.send('POST', '/auth/refresh', { body: { refreshToken } });
+      const { body } = await caller.sendRequest('POST', '/auth/refresh', {
+        body: { refreshToken },
+      });
 
       expect(body.user).toEqual(user);
-      expect((await caller.send('GET', '/profiles', { token: body.accessToken })).status).toBe(200);
+      expect(
+        (await caller.sendRequest('GET', '/profiles', { token: body.accessToken })).status,
+      ).toBe(200);
     });
 
     contractTest('refuses a refresh after logout', async ({ caller }) => {
       const body = { refreshToken: caller.session.refreshToken };
-      await caller.send('POST', '/auth/logout', { body });
+      await caller.sendRequest('POST', '/auth/logout', { body });
 
-      const response = await caller.send('POST', '/auth/refresh', { body });
+      const response = await caller.sendRequest('POST', '/auth/refresh', { body });
 
       expect(response).toMatchObject({ status: 401, body: { code: 'invalid_refresh_token' } });
     });
 
     contractTest('lists a new profile with its defaults', async ({ caller }) => {
-      const { body } = await caller.send('GET', '/profiles');
+      const { body } = await caller.sendRequest('GET', '/profiles');
 
       expect(body.items).toEqual([caller.profile]);
       expect(caller.profile).toMatchObject({
@@ -90,15 +98,19 @@ for (const serverName of ['in-memory', 'real']) {
     contractTest('answers a non-member with 403', async ({ caller, network }) => {
       const nonMember = await createCaller(network);
 
-      const response = await nonMember.send('PUT', caller.entryPath, { body: buildFoodEntry() });
+      const response = await nonMember.sendRequest('PUT', caller.entryPath, {
+        body: buildFoodEntry(),
+      });
 
       expect(response).toMatchObject({ status: 403, body: { code: 'forbidden' } });
     });
 
     contractTest('does not create a deleted profile again', async ({ caller }) => {
-      await caller.send('DELETE', caller.profilePath);
+      await caller.sendRequest('DELETE', caller.profilePath);
 
-      const response = await caller.send('PUT', caller.profilePath, { body: MINIMAL_PROFILE });
+      const response = await caller.sendRequest('PUT', caller.profilePath, {
+        body: MINIMAL_PROFILE,
+      });
 
       expect(response.status).toBe(403);
     });
@@ -129,7 +141,7 @@ for (const serverName of ['in-memory', 'real']) {
     contractTest('answers a replay with the later deletion', async ({ caller }) => {
       const key = randomUUID();
       await caller.putEntry(1, key);
-      const { version } = (await caller.send('DELETE', caller.entryPath)).body;
+      const { version } = (await caller.sendRequest('DELETE', caller.entryPath)).body;
 
       const { body } = await caller.putEntry(1, key);
 
@@ -137,7 +149,7 @@ for (const serverName of ['in-memory', 'real']) {
     });
 
     contractTest('restores a deleted record at a higher version', async ({ caller }) => {
-      const tombstone = (await caller.send('DELETE', caller.entryPath)).body;
+      const tombstone = (await caller.sendRequest('DELETE', caller.entryPath)).body;
 
       const { body } = await caller.putEntry(1);
 
@@ -145,11 +157,12 @@ for (const serverName of ['in-memory', 'real']) {
     });
 
     contractTest('pages through records and tombstones in version order', async ({ caller }) => {
-      const { send, profilePath, session } = caller;
+      const { sendRequest, profilePath, session } = caller;
       const record = (await caller.putEntry(1)).body;
-      const tombstone = (await send('DELETE', `${profilePath}/diagnoses/${randomUUID()}`)).body;
+      const tombstone = (await sendRequest('DELETE', `${profilePath}/diagnoses/${randomUUID()}`))
+        .body;
       const getPage = async (cursor) =>
-        (await send('GET', `${profilePath}/changes?limit=1&cursor=${cursor}`)).body;
+        (await sendRequest('GET', `${profilePath}/changes?limit=1&cursor=${cursor}`)).body;
 
       const firstPage = await getPage('');
       const secondPage = await getPage(firstPage.cursor);
@@ -171,7 +184,7 @@ for (const serverName of ['in-memory', 'real']) {
     contractTest('answers a consent withdrawal with the profile', async ({ caller }) => {
       const path = `${caller.profilePath}/research-consent`;
 
-      const { body } = await caller.send('DELETE', path, { key: randomUUID() });
+      const { body } = await caller.sendRequest('DELETE', path, { key: randomUUID() });
 
       expect(body).toMatchObject({ id: caller.profile.id, researchOptIn: false });
     });

@@ -16,7 +16,7 @@ const EXPIRE_ACCESS_TOKENS = `
 test('a sync continues when its access token expires', async ({ user, profile, runSql }) => {
   const fetch = injectWriteFault(
     (writeNumber) => writeNumber % 4 === 0,
-    (send) => runSql(EXPIRE_ACCESS_TOKENS, [user.user.id]).then(send),
+    (sendRequest) => runSql(EXPIRE_ACCESS_TOKENS, [user.user.id]).then(sendRequest),
   );
   const phone = await signInPhone(user, { fetch });
   const ids = await saveEntries(phone, profile.id, 10);
@@ -53,7 +53,8 @@ test('unsent items wait for their own account while another member uses the phon
   await addCaregiver(user, profile.id, caregiver);
   const fetch = injectWriteFault(
     (writeNumber) => writeNumber === 3,
-    (send) => runSql('DELETE FROM sessions WHERE user_id = $1', [user.user.id]).then(send),
+    (sendRequest) =>
+      runSql('DELETE FROM sessions WHERE user_id = $1', [user.user.id]).then(sendRequest),
   );
   const phone = await signInPhone(user, { fetch });
   const ids = await saveEntries(phone, profile.id, 5);
@@ -82,10 +83,10 @@ test('a request in flight is not repeated as the next account', async ({
   await addCaregiver(user, profile.id, caregiver);
   const fetch = injectWriteFault(
     (writeNumber) => writeNumber === 1,
-    async (send) => {
+    async (sendRequest) => {
       await phone.client.signOut();
       await phone.client.signIn({ email: caregiver.email, password: caregiver.password });
-      return runSql(EXPIRE_ACCESS_TOKENS, [user.user.id]).then(send);
+      return runSql(EXPIRE_ACCESS_TOKENS, [user.user.id]).then(sendRequest);
     },
   );
   const phone = await signInPhone(user, { fetch });

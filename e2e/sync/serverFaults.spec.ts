@@ -9,11 +9,11 @@ import {
   syncUntilSettled,
 } from './support/phones.ts';
 
-/** Runs `interrupt` while the request is inside its transaction, blocked on the profile's row. */
+/** Runs `injectFault` while the request is inside its transaction, blocked on the profile's row. */
 async function interruptTransaction(
   { databaseUrl, profileId },
-  send: () => Promise<Response>,
-  interrupt: () => unknown,
+  sendRequest: () => Promise<Response>,
+  injectFault: () => unknown,
 ) {
   const client = new Client(databaseUrl);
   await client.connect();
@@ -23,10 +23,10 @@ async function interruptTransaction(
   async function interruptWhenBlocked() {
     const sql = 'SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))';
     await expect.poll(async () => (await client.query(sql)).rowCount).toBeGreaterThan(0);
-    await interrupt();
+    await injectFault();
   }
 
-  const response = send();
+  const response = sendRequest();
   const [, interruption] = await Promise.allSettled([response, interruptWhenBlocked()]);
   await client.end();
   expect(interruption).toMatchObject({ status: 'fulfilled' });
@@ -43,7 +43,7 @@ test('killing the server mid-request loses and doubles no entry', async ({
   const target = { databaseUrl: backend.databaseUrl, profileId: profile.id };
   const fetch = injectWriteFault(
     (writeNumber) => writeNumber === 5,
-    (send) => interruptTransaction(target, send, () => server.stop('SIGKILL')),
+    (sendRequest) => interruptTransaction(target, sendRequest, () => server.stop('SIGKILL')),
   );
   const phone = await signInPhone(user, { apiUrl: server.url, fetch });
   const ids = await saveEntries(phone, profile.id, 10);
@@ -68,7 +68,7 @@ test('a PostgreSQL outage mid-request shows an error, and loses and doubles no e
   const target = { databaseUrl: backend.databaseUrl, profileId: profile.id };
   const fetch = injectWriteFault(
     (writeNumber) => writeNumber === 5,
-    (send) => interruptTransaction(target, send, () => proxy.setAvailable(false)),
+    (sendRequest) => interruptTransaction(target, sendRequest, () => proxy.setAvailable(false)),
   );
   const phone = await signInPhone(user, { apiUrl: server.url, fetch });
   const ids = await saveEntries(phone, profile.id, 10);

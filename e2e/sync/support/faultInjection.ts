@@ -1,19 +1,19 @@
 import type { Fetch } from '../../../src/api/apiTypes.ts';
 
-/** Replaces one request. `send` passes it to the server. */
-type Fault = (send: () => Promise<Response>) => Promise<Response>;
+/** Replaces one request. `sendRequest` passes it to the server. */
+type Fault = (sendRequest: () => Promise<Response>) => Promise<Response>;
 
 /** Returns a `fetch` that applies `fault` to each record write whose number, from 1, matches. */
 export function injectWriteFault(isTarget: (writeNumber: number) => boolean, fault: Fault): Fetch {
   let writeCount = 0;
   return (url, init) => {
-    const send = () => fetch(url, init);
-    return init.method === 'PUT' && isTarget(++writeCount) ? fault(send) : send();
+    const sendRequest = () => fetch(url, init);
+    return init.method === 'PUT' && isTarget(++writeCount) ? fault(sendRequest) : sendRequest();
   };
 }
 
 /** Lets the server process the request, and fails as if the connection had then dropped. */
-export async function dropResponse(send: () => Promise<Response>): Promise<never> {
-  await (await send()).text();
+export async function dropResponse(sendRequest: () => Promise<Response>): Promise<never> {
+  await (await sendRequest()).text();
   throw new TypeError('Network request failed');
 }

@@ -32,13 +32,13 @@ export async function startSimulation(users: ApiUser[], profileId: string) {
   }
 
   async function fetchWithInterruption(phoneIndex: number, url: string, init: RequestInit) {
-    const send = () => sendToServer(phoneIndex, url, init);
-    if (interruption?.requestIndex !== requestCount++) return send();
+    const sendRequest = () => sendToServer(phoneIndex, url, init);
+    if (interruption?.requestIndex !== requestCount++) return sendRequest();
 
     const { event } = interruption;
     if (event === 'dropRequest') throw new TypeError('Network request failed');
-    if (event === 'dropResponse') return dropResponse(send);
-    const response = await send();
+    if (event === 'dropResponse') return dropResponse(sendRequest);
+    const response = await sendRequest();
     await (event === 'restart' ? phones[phoneIndex].restart() : runWrite(event));
     return response;
   }
