@@ -5,7 +5,7 @@ import { buildRegistration, createUser, TEST_PASSWORD } from './support/users.ts
 
 const server = await startTestServer();
 
-function register(overrides: object) {
+function sendRegistration(overrides: object) {
   return server.api.post('/auth/register').send(buildRegistration(overrides));
 }
 
@@ -14,7 +14,7 @@ function logIn(email: string, password: string) {
 }
 
 it('refuses a 12-year-old with the guardian message', async () => {
-  const response = await register({ birthDate: getBirthDate(12) });
+  const response = await sendRegistration({ birthDate: getBirthDate(12) });
 
   expect(response.status).toBe(403);
   expect(response.body.message).toBe('Ask a parent or guardian to set up your profile.');
@@ -23,7 +23,7 @@ it('refuses a 12-year-old with the guardian message', async () => {
 it('registers a 13-year-old', async () => {
   const birthDate = getBirthDate(13);
 
-  const response = await register({ birthDate });
+  const response = await sendRegistration({ birthDate });
 
   expect(response.body.user).toMatchObject({ birthDate, name: null });
 });
@@ -31,7 +31,7 @@ it('registers a 13-year-old', async () => {
 it('refuses an email that is taken in another letter case', async () => {
   const { email } = await createUser(server);
 
-  const response = await register({ email: email.toUpperCase() });
+  const response = await sendRegistration({ email: email.toUpperCase() });
 
   expect(response.body.code).toBe('email_taken');
 });
@@ -41,7 +41,7 @@ it.each([
   ['password', 'short'],
   ['birthDate', '2001-02-30'],
 ])('names the field %s when it is invalid', async (field, value) => {
-  const response = await register({ [field]: value });
+  const response = await sendRegistration({ [field]: value });
 
   expect(Object.keys(response.body.fields)).toEqual([field]);
 });

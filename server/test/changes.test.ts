@@ -10,7 +10,7 @@ import { createUser } from './support/users.ts';
 const server = await startTestServer();
 const owner = await createUser(server, { email: 'owner@example.com' });
 
-async function pull(profile: TestProfile, query: { cursor?: string; limit?: number } = {}) {
+async function pullChanges(profile: TestProfile, query: { cursor?: string; limit?: number } = {}) {
   const response = await owner.api.get(`${profile.path}/changes`).query(query).expect(200);
   return changesPageSchema.parse(response.body);
 }
@@ -19,11 +19,11 @@ it('returns the records and tombstones after the cursor, in version order', asyn
   const profile = await createProfile(owner);
   await createRecord(profile, 'lab-results');
   const diagnosis = await createRecord(profile, 'diagnoses');
-  const { cursor } = await pull(profile);
+  const { cursor } = await pullChanges(profile);
   await owner.api.delete(diagnosis.path);
   const entry = await createRecord(profile, 'food-entries');
 
-  const page = await pull(profile, { cursor });
+  const page = await pullChanges(profile, { cursor });
 
   expect(page.items).toEqual([
     { collection: 'diagnoses', id: diagnosis.id, version: 4, record: null },
@@ -33,10 +33,10 @@ it('returns the records and tombstones after the cursor, in version order', asyn
 
 it('returns the profile and its members when no record changed', async () => {
   const profile = await createProfile(owner);
-  const { cursor } = await pull(profile);
+  const { cursor } = await pullChanges(profile);
   await addMember(server, profile, { name: 'Grandparent' });
 
-  const page = await pull(profile, { cursor });
+  const page = await pullChanges(profile, { cursor });
 
   expect(page).toMatchObject({
     items: [],
@@ -54,8 +54,8 @@ it('continues from page to page', async () => {
   const profile = await createProfile(owner);
   await Promise.all([1, 2, 3].map(() => createRecord(profile, 'diagnoses')));
 
-  const firstPage = await pull(profile, { limit: 2 });
-  const secondPage = await pull(profile, { limit: 2, cursor: firstPage.cursor });
+  const firstPage = await pullChanges(profile, { limit: 2 });
+  const secondPage = await pullChanges(profile, { limit: 2, cursor: firstPage.cursor });
 
   expect(firstPage).toMatchObject({ items: [{ version: 2 }, { version: 3 }], hasMore: true });
   expect(secondPage).toMatchObject({ items: [{ version: 4 }], hasMore: false });
@@ -77,7 +77,7 @@ it('misses no record that is written while it pulls', async () => {
   let cursor: string | undefined;
   for (let isLastPull = false; !isLastPull;) {
     isLastPull = !isWriting;
-    const page = await pull(profile, { cursor });
+    const page = await pullChanges(profile, { cursor });
     pulledIds.push(...page.items.map(({ id }) => id));
     cursor = page.cursor;
   }
@@ -90,7 +90,7 @@ it.each(COLLECTION_NAMES)('returns a record of %s as its write did', async (coll
   const profile = await createProfile(owner);
   const { id, body: record } = await createRecord(profile, collection);
 
-  const { items } = await pull(profile);
+  const { items } = await pullChanges(profile);
 
   expect(items).toEqual([{ collection, id, version: record.version, record }]);
 });
@@ -98,13 +98,16 @@ it.each(COLLECTION_NAMES)('returns a record of %s as its write did', async (coll
 it('starts over once after the epoch changes', async () => {
   const profile = await createProfile(owner);
   const { id } = await createRecord(profile, 'diagnoses');
-  const { cursor } = await pull(profile);
+  const { cursor } = await pullChanges(profile);
   await rotateSyncEpoch(server.pool);
 
-  const page = await pull(profile, { cursor });
+  const page = await pullChanges(profile, { cursor });
 
   expect(page).toMatchObject({ isReset: true, items: [{ id }] });
-  expect(await pull(profile, { cursor: page.cursor })).toMatchObject({ isReset: false, items: [] });
+  expect(await pullChanges(profile, { cursor: page.cursor })).toMatchObject({
+    isReset: false,
+    items: [],
+  });
 });
 
 it('assigns versions above those that a restore lost', async () => {

@@ -88,11 +88,12 @@ it('refuses a key that was used for another record', async () => {
 
 it("does not undo an edit when a profile's creation is replayed", async () => {
   const path = `/profiles/${randomUUID()}`;
-  const create = () => owner.api.put(path).set('Idempotency-Key', 'k').send(buildProfileFields());
-  await create().expect(200);
+  const putProfile = () =>
+    owner.api.put(path).set('Idempotency-Key', 'k').send(buildProfileFields());
+  await putProfile().expect(200);
   await owner.api.put(path).send(buildProfileFields({ name: 'Edited' }));
 
-  const replay = await create();
+  const replay = await putProfile();
 
   expect(replay.body.name).toBe('Edited');
 });

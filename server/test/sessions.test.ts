@@ -4,7 +4,7 @@ import { createApiClient, createUser, type TestUser } from './support/users.ts';
 
 const server = await startTestServer();
 
-function refresh(refreshToken: string) {
+function sendRefresh(refreshToken: string) {
   return server.api.post('/auth/refresh').send({ refreshToken });
 }
 
@@ -24,15 +24,15 @@ async function ageTokens(user: TestUser, seconds: number) {
 }
 
 async function rotateTwice(user: TestUser) {
-  const first = await refresh(user.refreshToken).expect(200);
-  return (await refresh(first.body.refreshToken).expect(200)).body;
+  const first = await sendRefresh(user.refreshToken).expect(200);
+  return (await sendRefresh(first.body.refreshToken).expect(200)).body;
 }
 
 it('refuses an expired access token and accepts the refreshed one', async () => {
   const user = await createUser(server);
   await ageTokens(user, server.config.ACCESS_TOKEN_TTL_SECONDS);
 
-  const { body } = await refresh(user.refreshToken);
+  const { body } = await sendRefresh(user.refreshToken);
 
   expect(await getAccountStatus(user.accessToken)).toBe(401);
   expect(await getAccountStatus(body.accessToken)).toBe(200);
@@ -40,10 +40,10 @@ it('refuses an expired access token and accepts the refreshed one', async () => 
 
 it('keeps a refresh token valid while its successor is unused', async () => {
   const user = await createUser(server);
-  await refresh(user.refreshToken).expect(200);
+  await sendRefresh(user.refreshToken).expect(200);
   await ageTokens(user, 3600);
 
-  const response = await refresh(user.refreshToken);
+  const response = await sendRefresh(user.refreshToken);
 
   expect(response.status).toBe(200);
 });
@@ -52,7 +52,7 @@ it('tolerates reuse just after the successor was used', async () => {
   const user = await createUser(server);
   const latest = await rotateTwice(user);
 
-  await refresh(user.refreshToken).expect(200);
+  await sendRefresh(user.refreshToken).expect(200);
 
   expect(await getAccountStatus(latest.accessToken)).toBe(200);
 });
@@ -62,19 +62,19 @@ it('ends the session on reuse more than 30 seconds after the successor was used'
   const latest = await rotateTwice(user);
   await ageTokens(user, 31);
 
-  await refresh(user.refreshToken).expect(401);
+  await sendRefresh(user.refreshToken).expect(401);
 
-  expect((await refresh(latest.refreshToken)).status).toBe(401);
+  expect((await sendRefresh(latest.refreshToken)).status).toBe(401);
   expect(await getAccountStatus(latest.accessToken)).toBe(401);
 });
 
 it('ends the session when two parties continue from one refresh token', async () => {
   const user = await createUser(server);
-  const otherBranch = await refresh(user.refreshToken);
+  const otherBranch = await sendRefresh(user.refreshToken);
   const latest = await rotateTwice(user);
   await ageTokens(user, 31);
 
-  await refresh(otherBranch.body.refreshToken).expect(401);
+  await sendRefresh(otherBranch.body.refreshToken).expect(401);
 
   expect(await getAccountStatus(latest.accessToken)).toBe(401);
 });
@@ -85,14 +85,14 @@ it('refuses both tokens after logout', async () => {
   await server.api.post('/auth/logout').send({ refreshToken }).expect(204);
 
   expect(await getAccountStatus(accessToken)).toBe(401);
-  expect((await refresh(refreshToken)).status).toBe(401);
+  expect((await sendRefresh(refreshToken)).status).toBe(401);
 });
 
 it('refuses to refresh an expired session', async () => {
   const user = await createUser(server);
   await server.pool.query('UPDATE sessions SET expires_at = now() WHERE user_id = $1', [user.id]);
 
-  const response = await refresh(user.refreshToken);
+  const response = await sendRefresh(user.refreshToken);
 
   expect(response.body.code).toBe('invalid_refresh_token');
 });

@@ -46,8 +46,13 @@ export async function startBackend(options: BackendOptions): Promise<RunningBack
       { ...environment, PORT: String(port) },
       { nodeArguments: options.nodeArguments, inheritsOutput: true },
     );
-    const stop = (): Promise<void> => server.stop('SIGKILL').then(releaseResources);
-    return { apiUrl, databaseUrl: database.url, environment, serverPid: server.pid, stop };
+    return {
+      apiUrl,
+      databaseUrl: database.url,
+      environment,
+      serverPid: server.pid,
+      stop: () => server.stop('SIGKILL').then(releaseResources),
+    };
   } catch (error) {
     await releaseResources();
     throw error;

@@ -39,7 +39,7 @@ export function createGoogleHealthDouble(): GoogleHealthDouble {
   const state: DoubleState = { accounts: new Map(), pendingCodes: new Map() };
   const exchanges: Exchange[] = [];
 
-  async function respond(incoming: IncomingMessage, outgoing: ServerResponse): Promise<void> {
+  async function sendResponse(incoming: IncomingMessage, outgoing: ServerResponse): Promise<void> {
     const request = {
       method: incoming.method ?? '',
       url: new URL(incoming.url ?? '', 'http://localhost'),
@@ -57,7 +57,9 @@ export function createGoogleHealthDouble(): GoogleHealthDouble {
   }
 
   const httpServer = createServer((incoming, outgoing) => {
-    respond(incoming, outgoing).catch((error: Error) => outgoing.writeHead(400).end(error.message));
+    sendResponse(incoming, outgoing).catch((error: Error) =>
+      outgoing.writeHead(400).end(error.message),
+    );
   });
   return { httpServer, state, exchanges };
 }
