@@ -26,7 +26,7 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo',
       roots: ['<rootDir>/src', '<rootDir>/dev'],
-      setupFiles: ['<rootDir>/src/testing/setupJest.ts'],
+      setupFiles: ['<rootDir>/dev/testing/setupJest.ts'],
       resolver: 'react-native-worklets/jest/resolver',
       transform: { '\\.mjs$': BABEL_TRANSFORM },
       transformIgnorePatterns: [

@@ -1,7 +1,15 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const NON_APP_DIRECTORIES = ['server', 'e2e', 'dev/node', 'screenshots', 'test-results', '.cache'];
+const NON_APP_DIRECTORIES = [
+  'server',
+  'e2e',
+  'dev/node',
+  'dev/testing',
+  'screenshots',
+  'test-results',
+  '.cache',
+];
 
 function createDirectoryPattern(directory) {
   const escapedPath = path.join(__dirname, directory).replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');

@@ -111,3 +111,13 @@ export function listLibraryFoods(library: FoodLibrary): ProfileFood[] {
   }
   return [...foods.values()].map((food) => createProfileFood(food, library));
 }
+
+/** Lists only the recent foods, without computing the nutrients of every own recipe. */
+export function listRecentFoods(library: FoodLibrary): ProfileFood[] {
+  const recentFoodIds = new Set(library.recentEntries.map(({ foodId }) => foodId));
+  const customRecipes = library.customRecipes.filter(({ id }) => recentFoodIds.has(id));
+  const preferences = library.preferences.filter(({ foodId }) => recentFoodIds.has(foodId));
+  return listLibraryFoods({ ...library, customRecipes, preferences }).filter(({ food }) =>
+    recentFoodIds.has(food.foodId),
+  );
+}

@@ -1,4 +1,4 @@
-import { listLibraryFoods } from './foodLibrary.ts';
+import { listRecentFoods } from './foodLibrary.ts';
 import { buildLibrary, buildPortionEntry, buildSnapshot } from './testing/foodFactories.ts';
 import { listUsualFoods } from './usualFoods.ts';
 
@@ -7,8 +7,8 @@ const soup = buildSnapshot({}, { name: 'Soup' });
 const formula = buildSnapshot({ protein_equivalent_g: 8 }, { name: 'Formula' });
 
 function listUsualNames(libraryFields, meal) {
-  const libraryFoods = listLibraryFoods(buildLibrary(libraryFields));
-  return listUsualFoods(libraryFoods, meal).map(({ food }) => food.foodName);
+  const recentFoods = listRecentFoods(buildLibrary(libraryFields));
+  return listUsualFoods(recentFoods, meal).map(({ food }) => food.foodName);
 }
 
 describe('listUsualFoods', () => {

@@ -20,8 +20,8 @@ function scoreFood({ recentEntries, isFavorite }: ProfileFood, meal: Meal): numb
  * Lists the foods to offer for one-tap logging at `meal`, each with its last portion: the most
  * recent medical formula, then the foods that are logged most often.
  */
-export function listUsualFoods(libraryFoods: readonly ProfileFood[], meal: Meal): UsualFood[] {
-  const loggedFoods = libraryFoods.flatMap((profileFood) =>
+export function listUsualFoods(recentFoods: readonly ProfileFood[], meal: Meal): UsualFood[] {
+  const loggedFoods = recentFoods.flatMap((profileFood) =>
     profileFood.lastPortion ? { ...profileFood, portion: profileFood.lastPortion } : [],
   );
   const formula = loggedFoods.find(({ food }) => containsMedicalFormula(food.per100g));

@@ -1,5 +1,4 @@
 import type { LocalDate } from '../dates/dateTypes.ts';
-import { compareDates } from '../dates/localDate.ts';
 import type { TrackedNutrientKey } from '../nutrition/nutrients.ts';
 
 /** In the nutrient's own unit. At least one bound is set. */
@@ -31,7 +30,10 @@ export function findLimitSetOnDate<Candidate extends LimitSet>(
   limitSets: readonly Candidate[],
   date: LocalDate,
 ): Candidate | undefined {
-  return limitSets
-    .filter((limitSet) => limitSet.effectiveFrom <= date)
-    .sort((first, second) => compareDates(second.effectiveFrom, first.effectiveFrom))[0];
+  let latest: Candidate | undefined;
+  for (const limitSet of limitSets) {
+    const isLater = latest === undefined || limitSet.effectiveFrom > latest.effectiveFrom;
+    if (isLater && limitSet.effectiveFrom <= date) latest = limitSet;
+  }
+  return latest;
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createInMemoryServer } from '../../dev/app/inMemoryServer/inMemoryServer.ts';
-import { buildFoodEntry, buildRegistration } from '../../src/testing/factories.ts';
+import { buildFoodEntry, buildRegistration } from '../../dev/testing/factories.ts';
 import { expect, test } from '../support/test.ts';
 
 const MINIMAL_PROFILE = { name: 'Maya', birthDate: '2018-05-20', condition: 'PKU' };

@@ -1,7 +1,7 @@
 import { addCaregiver, createProfile, listProfiles } from '../../dev/node/api/profiles.ts';
 import { sendRequest } from '../../dev/node/api/sendRequest.ts';
 import { registerUser } from '../../dev/node/api/users.ts';
-import { buildFoodEntry, buildProfileFields } from '../../src/testing/factories.ts';
+import { buildFoodEntry, buildProfileFields } from '../../dev/testing/factories.ts';
 import { expect, test as baseTest } from '../support/test.ts';
 import {
   expectEntriesEverywhere,

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import '../testing/configureTestingLibrary';
+import '../../dev/testing/configureTestingLibrary';
 import { Button } from './Button';
 import { OverlayHost } from './overlays/OverlayHost';
 import { hideToast } from './overlays/toastStore';

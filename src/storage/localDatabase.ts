@@ -17,7 +17,7 @@ export type LocalDatabase = Pick<Database, 'query' | 'close'> & {
   /** Runs `work` in one transaction, then publishes the changes that it returns. */
   write(work: (transaction: Transaction) => Promise<StorageChange[]>): Promise<void>;
   /** Publishes a change that an earlier `write` committed and did not return. */
-  publish(change: StorageChange): void;
+  publishChange(change: StorageChange): void;
   subscribe(listener: (change: StorageChange) => void): () => void;
   /** Resolves after the reads and writes that are queued now. */
   waitForQueuedTasks(): Promise<void>;
@@ -43,17 +43,17 @@ export function createLocalDatabase(connection: Database): LocalDatabase {
   const enqueueTask = createSerialQueue();
   const listeners = new Set<(change: StorageChange) => void>();
 
-  function publish(change: StorageChange): void {
+  function publishChange(change: StorageChange): void {
     listeners.forEach((listener) => listener(change));
   }
 
   return {
-    publish,
+    publishChange,
     query: (sql, parameters) => enqueueTask(() => connection.query(sql, parameters)),
 
     async write(work) {
       const changes = await enqueueTask(() => runTransaction(connection, work));
-      changes.forEach(publish);
+      changes.forEach(publishChange);
     },
 
     subscribe(listener) {

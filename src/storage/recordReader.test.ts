@@ -1,5 +1,5 @@
-import { buildFoodEntry, buildProfileFields } from '../testing/factories';
-import { createTestPhone } from '../testing/testPhone';
+import { buildFoodEntry, buildProfileFields } from '../../dev/testing/factories';
+import { createTestPhone } from '../../dev/testing/testPhone';
 import { createRecordReader } from './recordReader';
 
 function buildEntryWrite(localDate, time = '12:00') {

@@ -7,7 +7,7 @@ import {
 } from '../../../dev/node/simulatedPhone/simulatedPhone.ts';
 import type { NetworkServices } from '../../../src/api/apiClient.ts';
 import type { ChangePage } from '../../../src/storage/changePages.ts';
-import { buildFoodEntry } from '../../../src/testing/factories.ts';
+import { buildFoodEntry } from '../../../dev/testing/factories.ts';
 
 const SETTLE_TIMEOUT_MS = 240_000;
 

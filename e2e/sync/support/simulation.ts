@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createSimulatedPhone } from '../../../dev/node/simulatedPhone/simulatedPhone.ts';
 import type { ApiUser } from '../../../dev/node/api/users.ts';
-import { buildFoodEntry } from '../../../src/testing/factories.ts';
+import { buildFoodEntry } from '../../../dev/testing/factories.ts';
 import { dropResponse } from './faultInjection.ts';
 import {
   SHARED_TARGET_COUNT,

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderScreen } from '../../testing/renderScreen';
-import { createTestPhone } from '../../testing/testPhone';
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import { createTestPhone } from '../../../dev/testing/testPhone';
 
 async function editEmergencyCard() {
   const { phone } = await createTestPhone();

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { toLocalDate } from '../../../domain/dates/localDate.ts';
 import { connectHealthStore } from '../../services/health/connectHealthStore';
-import { buildProfileFields } from '../../testing/factories';
-import { createPlatformFakes } from '../../testing/platformFakes';
-import { renderScreen } from '../../testing/renderScreen';
-import { createTestPhone } from '../../testing/testPhone';
+import { buildProfileFields } from '../../../dev/testing/factories';
+import { createPlatformFakes } from '../../../dev/testing/platformFakes';
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import { createTestPhone } from '../../../dev/testing/testPhone';
 
 async function createDevicesPhone() {
   const testPhone = await createTestPhone({ profile: { name: 'Maya' } });

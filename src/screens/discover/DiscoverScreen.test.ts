@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createPlatformFakes } from '../../testing/platformFakes';
-import { renderScreen } from '../../testing/renderScreen';
-import { createTestPhone } from '../../testing/testPhone';
+import { createPlatformFakes } from '../../../dev/testing/platformFakes';
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import { createTestPhone } from '../../../dev/testing/testPhone';
 
 const MARKET = {
   id: 'market',

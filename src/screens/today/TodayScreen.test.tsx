@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { createSimulatedPhone } from '../../../dev/node/simulatedPhone/simulatedPhone';
 import { toLocalDate } from '../../../domain/dates/localDate.ts';
 import { buildEntry, buildLimitSet } from '../../../domain/diary/testing/diaryFactories.ts';
-import { renderScreen } from '../../testing/renderScreen';
-import { addMemberPhone, createTestPhone } from '../../testing/testPhone';
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import { addMemberPhone, createTestPhone } from '../../../dev/testing/testPhone';
 
 const NOW = new Date('2026-03-10T15:00:00');
 const PHE_LIMIT = buildLimitWrite({ phe_mg: { min: null, max: 300 } });

@@ -1,9 +1,9 @@
 import { act } from '@testing-library/react-native';
 
 import { createSimulatedPhone } from '../../../dev/node/simulatedPhone/simulatedPhone';
-import { buildProfileFields } from '../../testing/factories';
-import { renderDataHook } from '../../testing/renderDataHook';
-import { addMemberPhone, createTestPhone } from '../../testing/testPhone';
+import { buildProfileFields } from '../../../dev/testing/factories';
+import { renderDataHook } from '../../../dev/testing/renderDataHook';
+import { addMemberPhone, createTestPhone } from '../../../dev/testing/testPhone';
 import { useAuthorName } from './useAuthorName';
 import { useCurrentProfile } from './useCurrentProfile';
 import { useLocalSetting } from './useLocalSetting';

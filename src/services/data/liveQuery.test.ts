@@ -1,6 +1,6 @@
 import { createSimulatedPhone } from '../../../dev/node/simulatedPhone/simulatedPhone';
-import { buildFoodEntry } from '../../testing/factories';
-import { createTestPhone } from '../../testing/testPhone';
+import { buildFoodEntry } from '../../../dev/testing/factories';
+import { createTestPhone } from '../../../dev/testing/testPhone';
 import { getSyncStatus } from '../sync/syncStatus';
 import { createLiveQuery } from './liveQuery';
 

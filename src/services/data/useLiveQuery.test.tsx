@@ -1,8 +1,8 @@
 import { render, waitFor } from '@testing-library/react-native';
 
-import '../../testing/configureTestingLibrary';
-import { buildFoodEntry } from '../../testing/factories';
-import { createTestPhone } from '../../testing/testPhone';
+import '../../../dev/testing/configureTestingLibrary';
+import { buildFoodEntry } from '../../../dev/testing/factories';
+import { createTestPhone } from '../../../dev/testing/testPhone';
 import { createLiveQuery } from './liveQuery';
 import { QueryPauseContext } from './queryPauseContext';
 import { useLiveQuery } from './useLiveQuery';

@@ -1,8 +1,8 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { buildFoodEntry } from '../../testing/factories';
-import { renderDataHook } from '../../testing/renderDataHook';
-import { createTestPhone } from '../../testing/testPhone';
+import { buildFoodEntry } from '../../../dev/testing/factories';
+import { renderDataHook } from '../../../dev/testing/renderDataHook';
+import { createTestPhone } from '../../../dev/testing/testPhone';
 import { useRecordPages } from './useRecordPages';
 
 async function renderTwoOfThreePages() {

@@ -1,8 +1,8 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { buildFoodEntry, buildProfileFields } from '../../testing/factories';
-import { renderDataHook } from '../../testing/renderDataHook';
-import { addMemberPhone, createTestPhone } from '../../testing/testPhone';
+import { buildFoodEntry, buildProfileFields } from '../../../dev/testing/factories';
+import { renderDataHook } from '../../../dev/testing/renderDataHook';
+import { addMemberPhone, createTestPhone } from '../../../dev/testing/testPhone';
 import { useRecords } from './useRecords';
 
 const ENTRY_WRITE = { collection: 'food-entries', fields: buildFoodEntry() };

@@ -4,7 +4,7 @@ import {
   buildPortionEntry,
   buildSnapshot,
 } from '../../../domain/foods/testing/foodFactories.ts';
-import { createTestPhone } from '../../testing/testPhone';
+import { createTestPhone } from '../../../dev/testing/testPhone';
 import { lookUpBarcode } from './lookUpBarcode';
 
 const CODE = '042563008123';

@@ -1,7 +1,7 @@
 import { addDays, listDates, toLocalDate } from '../../../domain/dates/localDate.ts';
-import { buildProfileFields } from '../../testing/factories';
-import { createPlatformFakes } from '../../testing/platformFakes';
-import { addMemberPhone, createTestPhone } from '../../testing/testPhone';
+import { buildProfileFields } from '../../../dev/testing/factories';
+import { createPlatformFakes } from '../../../dev/testing/platformFakes';
+import { addMemberPhone, createTestPhone } from '../../../dev/testing/testPhone';
 import { connectHealthStore } from './connectHealthStore';
 import { importHealthData } from './importHealthData';
 import { importHealthDataIfDue } from './scheduledImport';

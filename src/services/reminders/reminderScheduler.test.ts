@@ -7,7 +7,7 @@ import {
   buildMedication,
   buildRevision,
 } from '../../../domain/medications/testing/medicationFactories.ts';
-import { addMemberPhone, createTestPhone } from '../../testing/testPhone';
+import { addMemberPhone, createTestPhone } from '../../../dev/testing/testPhone';
 import { refreshReminders } from './refreshReminders';
 import { createRescheduleTask, startReminderScheduler } from './reminderScheduler';
 import { getReminderSettingsKey } from './reminderSettings';

@@ -3,9 +3,9 @@ import { AppState } from 'react-native';
 
 import { toLocalDate } from '../../../domain/dates/localDate.ts';
 import { translate } from '../../i18n/translate';
-import { buildFoodEntry } from '../../testing/factories';
-import { renderScreen } from '../../testing/renderScreen';
-import { addMemberPhone, createTestPhone } from '../../testing/testPhone';
+import { buildFoodEntry } from '../../../dev/testing/factories';
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import { addMemberPhone, createTestPhone } from '../../../dev/testing/testPhone';
 
 const NOW = new Date('2025-03-10T15:00:00');
 const PENDING_BADGE = /^pending$/i;

@@ -1,6 +1,6 @@
 import { unwrapResponse } from '../../api/unwrapResponse';
-import { buildFoodEntry, buildRegistration } from '../../testing/factories';
-import { createTestPhone } from '../../testing/testPhone';
+import { buildFoodEntry, buildRegistration } from '../../../dev/testing/factories';
+import { createTestPhone } from '../../../dev/testing/testPhone';
 
 async function createPhoneWithUnsentEntry() {
   const testPhone = await createTestPhone();

@@ -1,7 +1,7 @@
 import { createSimulatedPhone } from '../../../dev/node/simulatedPhone/simulatedPhone';
 import { discardUnsentItem } from '../../storage/unsentItems';
-import { buildFoodEntry, buildProfileFields } from '../../testing/factories';
-import { addMemberPhone, createTestPhone } from '../../testing/testPhone';
+import { buildFoodEntry, buildProfileFields } from '../../../dev/testing/factories';
+import { addMemberPhone, createTestPhone } from '../../../dev/testing/testPhone';
 import { getSyncStatus } from './syncStatus';
 
 const ENTRY_WRITE = { collection: 'food-entries', fields: buildFoodEntry() };

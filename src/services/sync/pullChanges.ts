@@ -19,7 +19,7 @@ async function pullPages({ api, database }: SyncContext, profileId: string): Pro
       hasMore = page.hasMore;
     }
   } finally {
-    if (collections.size > 0) database.publish({ profileId, collections: [...collections] });
+    if (collections.size > 0) database.publishChange({ profileId, collections: [...collections] });
   }
 }
 

@@ -1,6 +1,6 @@
 import { createSimulatedPhone } from '../../../dev/node/simulatedPhone/simulatedPhone';
-import { buildFoodEntry } from '../../testing/factories';
-import { createTestPhone } from '../../testing/testPhone';
+import { buildFoodEntry } from '../../../dev/testing/factories';
+import { createTestPhone } from '../../../dev/testing/testPhone';
 
 /** Returns the changes of food entries that the first sync of a two-page history publishes. */
 async function listPublishedChanges({ isSecondPageReachable }) {

@@ -1,7 +1,7 @@
 import { createJsonResponse } from '../../../dev/app/inMemoryServer/routing';
 import { discardUnsentItem, listUnsentItems, retryUnsentItem } from '../../storage/unsentItems';
-import { buildFoodEntry, buildProfileFields } from '../../testing/factories';
-import { createTestPhone } from '../../testing/testPhone';
+import { buildFoodEntry, buildProfileFields } from '../../../dev/testing/factories';
+import { createTestPhone } from '../../../dev/testing/testPhone';
 import { getSyncStatus } from './syncStatus';
 
 async function createPhoneWithUnsentEntry() {

@@ -1,5 +1,5 @@
-import { buildFoodEntry } from '../../testing/factories';
-import { createTestPhone } from '../../testing/testPhone';
+import { buildFoodEntry } from '../../../dev/testing/factories';
+import { createTestPhone } from '../../../dev/testing/testPhone';
 import { startSyncScheduler } from './syncScheduler';
 
 let scheduler;

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { toLocalDate } from '../../../../domain/dates/localDate.ts';
 import { buildSnapshot } from '../../../../domain/foods/testing/foodFactories.ts';
-import { renderScreen } from '../../../testing/renderScreen';
-import { createTestPhone } from '../../../testing/testPhone';
+import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { createTestPhone } from '../../../../dev/testing/testPhone';
 
 async function openPortion(food, profile = {}) {
   const { phone } = await createTestPhone({ profile });

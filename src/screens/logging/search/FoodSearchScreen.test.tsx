@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { toLocalDate } from '../../../../domain/dates/localDate.ts';
 import { buildCustomFood, buildNutrients } from '../../../../domain/foods/testing/foodFactories.ts';
-import { renderScreen } from '../../../testing/renderScreen';
-import { createTestPhone } from '../../../testing/testPhone';
+import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { createTestPhone } from '../../../../dev/testing/testPhone';
 
 function buildSearchResponse(name) {
   const food = {

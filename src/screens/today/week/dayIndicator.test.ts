@@ -3,7 +3,7 @@ import {
   buildEntry,
   buildLimitSet,
 } from '../../../../domain/diary/testing/diaryFactories.ts';
-import { buildProfileFields } from '../../../testing/factories';
+import { buildProfileFields } from '../../../../dev/testing/factories';
 import { getDayIndicator } from './dayIndicator';
 
 const profile = buildProfileFields({ condition: 'MSUD', trackedNutrients: ['leu_mg', 'val_mg'] });

@@ -1,10 +1,10 @@
 import { render } from '@testing-library/react-native';
 
-import type { SimulatedPhone } from '../../dev/node/simulatedPhone/simulatedPhone';
-import { App } from '../App';
-import type { StackParams } from '../navigation/routeTypes';
-import type { PlatformServices } from '../platform/PlatformServices';
-import { requestNavigation } from '../state/navigationRequestStore';
+import type { SimulatedPhone } from '../node/simulatedPhone/simulatedPhone';
+import { App } from '../../src/App';
+import type { StackParams } from '../../src/navigation/routeTypes';
+import type { PlatformServices } from '../../src/platform/PlatformServices';
+import { requestNavigation } from '../../src/state/navigationRequestStore';
 import { createPlatformFakes } from './platformFakes';
 import './configureTestingLibrary';
 

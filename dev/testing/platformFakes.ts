@@ -1,5 +1,5 @@
-import type { PlatformServices } from '../platform/PlatformServices';
-import type { DataServices } from '../services/session/sessionTypes';
+import type { PlatformServices } from '../../src/platform/PlatformServices';
+import type { DataServices } from '../../src/services/session/sessionTypes';
 
 const createAsyncMock = () => jest.fn(async () => undefined);
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { FoodEntry } from '../../domain/diary/foodEntry.ts';
 import { DEFAULT_PROFILE_UNITS, type ProfileFields } from '../../domain/profiles/profile.ts';
-import type { RegisterBody } from '../api/apiTypes';
+import type { RegisterBody } from '../../src/api/apiTypes';
 
 export function buildRegistration(overrides: Partial<RegisterBody> = {}): RegisterBody {
   return {

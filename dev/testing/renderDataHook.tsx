@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 
-import type { SimulatedPhone } from '../../dev/node/simulatedPhone/simulatedPhone';
-import { DataClientContext } from '../services/session/dataClientContext';
+import type { SimulatedPhone } from '../node/simulatedPhone/simulatedPhone';
+import { DataClientContext } from '../../src/services/session/dataClientContext';
 import './configureTestingLibrary';
 
 /** Renders a hook on the phone's data. Nothing syncs until the test calls `syncNow`. */

@@ -1,8 +1,8 @@
-import { createInMemoryServer } from '../../dev/app/inMemoryServer/inMemoryServer';
-import { addMember } from '../../dev/app/inMemoryServer/storedProfile';
-import { createSimulatedPhone } from '../../dev/node/simulatedPhone/simulatedPhone';
+import { createInMemoryServer } from '../app/inMemoryServer/inMemoryServer';
+import { addMember } from '../app/inMemoryServer/storedProfile';
+import { createSimulatedPhone } from '../node/simulatedPhone/simulatedPhone';
 import type { MemberRole, ProfileFields } from '../../domain/profiles/profile.ts';
-import type { RecordWrite } from '../storage/recordTypes';
+import type { RecordWrite } from '../../src/storage/recordTypes';
 import { buildProfileFields, buildRegistration } from './factories';
 
 export type TestPhoneOptions = { profile?: Partial<ProfileFields>; records?: RecordWrite[] };
