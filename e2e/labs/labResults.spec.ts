@@ -5,7 +5,13 @@ import { confirmDialog } from '../support/dialogs.ts';
 import { pickDate } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
 import { getDateDaysAgo } from '../today/todayPage.ts';
-import { chooseUnit, getMeasurementCard, openRecordsPane, putLabResult } from './labsPage.ts';
+import {
+  chooseUnit,
+  getMeasurementCard,
+  openRecordsPane,
+  putLabResult,
+  startLabResult,
+} from './labsPage.ts';
 
 test('saves several analytes from one sample, listed or not', async ({
   user,
@@ -13,10 +19,8 @@ test('saves several analytes from one sample, listed or not', async ({
   openPhone,
 }) => {
   const { page } = await openPhone({ user, profile });
-  await openRecordsPane(page, 'Labs');
-  await page.getByRole('button', { name: 'Add lab result' }).click();
+  await startLabResult(page, 4);
 
-  await pickDate(page, 'Sample taken', getDateDaysAgo(4));
   await page.getByRole('checkbox', { name: 'Plasma' }).click();
   await page.getByLabel('Value').fill('240,5');
   await page.getByRole('button', { name: 'Add another test' }).click();
@@ -177,9 +181,7 @@ test('removing an analyte from the form keeps the values of the others', async (
   openPhone,
 }) => {
   const { page } = await openPhone({ user, profile });
-  await openRecordsPane(page, 'Labs');
-  await page.getByRole('button', { name: 'Add lab result' }).click();
-  await pickDate(page, 'Sample taken', getDateDaysAgo(1));
+  await startLabResult(page, 1);
   await page.getByLabel('Value').fill('240');
   await page.getByRole('button', { name: 'Add another test' }).click();
   await getMeasurementCard(page, 'Tyrosine').getByLabel('Value').fill('60');

@@ -1,6 +1,5 @@
 import { logFood } from '../../dev/node/api/foodEntries.ts';
-import { openRecordsPane, putLabResult } from '../labs/labsPage.ts';
-import { pickDate } from '../support/pickers.ts';
+import { putLabResult, startLabResult } from '../labs/labsPage.ts';
 import { expect, test } from '../support/test.ts';
 import { getDateDaysAgo, putPheMaximum } from '../today/todayPage.ts';
 import { getTrendCard, openTrends, putActivity, putMoodEntry, touchChart } from './trendsPage.ts';
@@ -11,9 +10,7 @@ test('acceptance check 8: a lab value of 900 with range 120–360 is flagged on 
   openPhone,
 }) => {
   const { page } = await openPhone({ user, profile });
-  await openRecordsPane(page, 'Labs');
-  await page.getByRole('button', { name: 'Add lab result' }).click();
-  await pickDate(page, 'Sample taken', getDateDaysAgo(2));
+  await startLabResult(page, 2);
   await page.getByLabel('Value').fill('900');
   await page.getByLabel('Target from').fill('120');
   await page.getByLabel('Target up to').fill('360');
