@@ -3,7 +3,7 @@ import { calculateMapRegion } from './mapRegion.ts';
 const CENTER = { lat: 60, lng: 10 };
 
 describe('calculateMapRegion', () => {
-  it('frames the nearest points and ignores a distant one beyond them', () => {
+  it('ignores a point beyond the nearest eight', () => {
     const points = [{ lat: 61, lng: 10 }, ...Array(8).fill({ lat: 60.01, lng: 10 })];
 
     expect(calculateMapRegion(CENTER, points).latitudeSpan).toBeCloseTo(0.026);

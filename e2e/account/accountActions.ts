@@ -25,3 +25,9 @@ export async function refuseLimitSets(page) {
   const refusal = { status: 400, json: { code: 'invalid_request', message: 'refused' } };
   await page.route('**/limit-sets/*', (route) => route.fulfill(refusal));
 }
+
+export async function submitAccountDeletion(page, password) {
+  await page.getByRole('textbox', { name: 'Password' }).fill(password);
+  await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
+  await page.getByRole('button', { name: 'Delete account' }).click();
+}

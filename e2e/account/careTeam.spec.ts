@@ -48,6 +48,22 @@ test('acceptance check 7: an invite older than 72 hours reads "Code expired"', a
   await expect(page.getByText('Code expired')).toBeVisible();
 });
 
+test('the owner sees a caregiver join while the code is on screen', async ({
+  user,
+  profile,
+  createUser,
+  openPhone,
+}) => {
+  const code = await createInvite(user, profile.id);
+  const { page } = await openPhone({ user, profile });
+  await openProfileRow(page, 'Care team');
+  await page.getByTestId('invite-code').waitFor();
+
+  await sendRequest(await createUser({ name: 'Sam' }), 'POST', '/invites/accept', { code });
+
+  await expect(page.getByRole('button', { name: 'Options for Sam' })).toBeVisible();
+});
+
 test('the owner revokes an open invite', async ({ user, profile, createUser, openPhone }) => {
   const code = await createInvite(user, profile.id);
   const { page } = await openPhone({ user, profile });

@@ -102,10 +102,18 @@ describe('the web pages', () => {
     expect((await submitForm('"><b>')).text).toContain('value="&#34;&#62;&#60;b&#62;"');
   });
 
-  it('deletes a shared profile only after that is chosen', async () => {
+  it('asks the owner of a shared profile whether to delete it', async () => {
+    const profile = await createProfile(await createUser(server));
+    await addMember(server, profile);
+
+    const response = await submitForm(profile.owner.email).expect(409);
+
+    expect(response.text).toContain('name="deleteSharedProfiles"');
+  });
+
+  it('deletes a shared profile when deleteSharedProfiles is on', async () => {
     const profile = await createProfile(await createUser(server));
     const caregiver = await addMember(server, profile);
-    await submitForm(profile.owner.email).expect(409, /name="deleteSharedProfiles"/);
 
     await submitForm(profile.owner.email, { deleteSharedProfiles: 'on' }).expect(200);
 

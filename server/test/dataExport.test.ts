@@ -15,10 +15,9 @@ async function downloadFiles(profile: TestProfile) {
   return unzipSync(response.body);
 }
 
-it("holds each of the profile's records, and no other profile's", async () => {
+it('has a file for each collection', async () => {
   const profile = await createProfile(owner);
   for (const collection of COLLECTION_NAMES) await createRecord(profile, collection);
-  await createRecord(await createProfile(owner), 'food-entries');
 
   const files = await downloadFiles(profile);
 
@@ -27,15 +26,25 @@ it("holds each of the profile's records, and no other profile's", async () => {
   }
 });
 
-it('gives each nutrient a column, and leaves an unknown amount empty', async () => {
+it("holds no record of the owner's other profile", async () => {
+  const profile = await createProfile(owner);
+  await createRecord(await createProfile(owner), 'food-entries');
+
+  expect(parseCsv((await downloadFiles(profile))['food-entries.csv'])).toEqual([]);
+});
+
+it.each([
+  ['a known amount', 'nutrients.phe_mg', '49'],
+  ['an unknown amount', 'nutrients.tyr_mg', ''],
+  ['a flag', 'isCounted', 'true'],
+  ["the author's name", 'author', 'Parent'],
+])('writes %s to the column %s as %j', async (_, column, expectedCell) => {
   const profile = await createProfile(owner);
   await createRecord(profile, 'food-entries');
 
   const rows = parseCsv((await downloadFiles(profile))['food-entries.csv']);
 
-  expect(rows).toMatchObject([
-    { 'nutrients.phe_mg': '49', 'nutrients.tyr_mg': '', isCounted: 'true', author: 'Parent' },
-  ]);
+  expect(rows).toMatchObject([{ [column]: expectedCell }]);
 });
 
 it("lists a recipe's ingredients in their own file", async () => {
@@ -62,5 +71,5 @@ it.each([
 it('starts a file with a UTF-8 byte order mark', async () => {
   const files = await downloadFiles(await createProfile(owner));
 
-  expect([...files['profile.csv']!.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+  expect(files['profile.csv']?.slice(0, 3)).toEqual(Uint8Array.of(0xef, 0xbb, 0xbf));
 });

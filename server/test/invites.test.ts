@@ -84,10 +84,17 @@ it('lists only the open invites', async () => {
   expect(response.body.items).toMatchObject([{ code, status: 'open', createdBy: owner.id }]);
 });
 
-it('does not use up a code that an existing member enters', async () => {
+it('refuses a code from an existing member', async () => {
   const { code } = await createInvite();
 
   expect((await acceptInvite(owner, code)).body.code).toBe('already_member');
+});
+
+it('does not use up a code that an existing member enters', async () => {
+  const { code } = await createInvite();
+
+  await acceptInvite(owner, code).expect(409);
+
   expect((await acceptInvite(guest, code)).status).toBe(200);
 });
 
@@ -103,11 +110,11 @@ it('admits one of twenty people who accept a code simultaneously', async () => {
 it('stops at 10 members when invites are accepted simultaneously', async () => {
   const profile = await createProfile(owner);
   const users = await createUsers(15);
-  const codes = await Promise.all(users.map(() => createInviteCode(profile)));
-
-  const responses = await Promise.all(
-    users.map((user, index) => acceptInvite(user, codes[index]!)),
+  const invites = await Promise.all(
+    users.map(async (user) => ({ user, code: await createInviteCode(profile) })),
   );
+
+  const responses = await Promise.all(invites.map(({ user, code }) => acceptInvite(user, code)));
 
   expect(responses.filter(({ body }) => body.code === 'member_limit_reached')).toHaveLength(6);
   expect((await owner.api.get(`${profile.path}/members`)).body.items).toHaveLength(10);

@@ -45,7 +45,7 @@ it("keeps a removed member's name among the authors", async () => {
   expect(body.authors).toContainEqual({ userId: caregiver.id, name: 'Nanny' });
 });
 
-it('transfers ownership, and makes the former owner a caregiver', async () => {
+it('makes the former owner a caregiver after a transfer', async () => {
   const profile = await createProfile(owner);
   const caregiver = await addMember(server, profile);
 

@@ -44,8 +44,20 @@ it('ends the earlier sessions', async () => {
   expect((await user.api.get('/account')).status).toBe(401);
 });
 
-it('gives the same reply for an unknown address, and sends it no mail', async () => {
+it('returns 204 for an unknown address', async () => {
+  expect((await sendResetRequest('absent@example.com')).status).toBe(204);
+});
+
+it('sends no mail to an unknown address', async () => {
   expect(await requestCode('unknown@example.com')).toBeUndefined();
+});
+
+it('refuses a code that a later one replaced', async () => {
+  const { email } = await createUser(server);
+  const firstCode = await requestCode(email);
+  await requestCode(email);
+
+  expect((await confirmReset(email, firstCode)).body.code).toBe('invalid_reset_code');
 });
 
 it('accepts a code once', async () => {

@@ -16,6 +16,7 @@ await importPlaceFiles(server, {
       'addr:city': 'München',
       'addr:postcode': '80331',
     }),
+    buildElement('Berlin Diner', 52.53, 13.38, { 'addr:city': 'Berlin', 'addr:postcode': '10115' }),
     ...Array.from({ length: 40 }, (_, index) =>
       buildElement(`London ${index}`, 51.5 + index / 10_000, -0.12, {
         'addr:postcode': 'SW1A 2AA',
@@ -38,7 +39,11 @@ async function searchNames(query: object) {
 }
 
 describe('GET /places by position', () => {
-  it('lists by distance, with a confirmed place in place of its OpenStreetMap twin', async () => {
+  it('hides the OpenStreetMap duplicate of a confirmed place', async () => {
+    expect(await searchNames(BOSTON)).not.toContain('BOSTON MARKET');
+  });
+
+  it('lists the nearest place first', async () => {
     expect((await searchPlaces(BOSTON)).items).toMatchObject([
       { name: 'Boston Market', distanceKm: 1.112, evidence: { kind: 'confirmed' } },
       { name: 'Boston Diner', distanceKm: 2.224, evidence: { kind: 'dietTag' } },
@@ -49,7 +54,7 @@ describe('GET /places by position', () => {
     expect(await searchNames({ ...BOSTON, type: 'store' })).toEqual(['Boston Market']);
   });
 
-  it('reaches farther with a wider radius', async () => {
+  it('includes a more distant place when radiusKm is larger', async () => {
     expect(await searchNames({ ...BOSTON, radiusKm: 100 })).toContain('Worcester Diner');
   });
 
@@ -86,7 +91,12 @@ describe('GET /places by position', () => {
 describe('GET /places by city or postcode', () => {
   it.each([
     ['  LONDON ', 'London, United Kingdom'],
-    ['London, Ontario', 'London, Canada'],
+    ['London, Ontario', 'London, ON, Canada'],
+    ['Sydney NSW', 'Sydney, NSW, Australia'],
+    ['Leeds, West Yorkshire', 'Leeds, United Kingdom'],
+    ['NYC', 'New York City, NY'],
+    ['10115 Berlin', '10115, Berlin'],
+    ['Texas 78701', 'Austin, TX 78701'],
     ['boston ma', 'Boston, MA'],
     ['Boston, MA, USA', 'Boston, MA'],
     ['Boston, UK', 'Boston, United Kingdom'],
@@ -124,7 +134,7 @@ describe('GET /places by city or postcode', () => {
     ]);
   });
 
-  it.each(['Nowhereville', 'Boston, France', '00000', '?'])(
+  it.each(['Nowhereville', 'Nowhereville, Texas', '00000', '?'])(
     'resolves %j to nothing',
     async (city) => {
       expect(await searchPlaces({ city })).toEqual({

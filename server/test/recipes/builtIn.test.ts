@@ -16,15 +16,21 @@ await runImport(server, ['usdaSr28']);
 const { items, partner } = await getRecipes(server);
 
 describe('GET /recipes with no partner configured', () => {
-  it('serves at least 12 recipes of its own and names no partner', () => {
+  it('serves at least 12 recipes of its own', () => {
     const ownRecipes = items.filter(({ food }) => food.foodDetails.origin === 'plumtallyRecipe');
 
     expect(ownRecipes.length).toBeGreaterThanOrEqual(12);
+  });
+
+  it('names no partner', () => {
     expect(partner).toBeNull();
   });
 
-  it('knows every amount, and has under 3.5 g of protein in each serving', () => {
+  it('has no unknown amount', () => {
     expect(items.flatMap(({ perServing }) => Object.values(perServing))).not.toContain(null);
+  });
+
+  it('has under 3.5 g of protein in each serving', () => {
     expect(Math.max(...items.map(({ perServing }) => Number(perServing.protein_g)))).toBeLessThan(
       3.5,
     );

@@ -51,8 +51,12 @@ describe('parseFeed', () => {
     expect(parseRecipe({ prepTime: 'PT15M', cookTime: 'PT1H' }).totalMinutes).toBe(75);
   });
 
-  it('keeps markup as text and removes control characters', () => {
-    expect(parseRecipe({ name: '<b>Mac &amp;\0sauce</b>' }).title).toBe('<b>Mac & sauce</b>');
+  it.each([
+    ['<b>Soup</b>', '<b>Soup</b>'],
+    ['Mac &amp; sauce', 'Mac & sauce'],
+    ['Carrot\0soup', 'Carrot soup'],
+  ])('reads the name %j as the text %j', (name, expectedTitle) => {
+    expect(parseRecipe({ name }).title).toBe(expectedTitle);
   });
 
   it('leaves a missing amount unknown', () => {

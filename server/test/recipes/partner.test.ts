@@ -65,7 +65,7 @@ beforeEach(async () => {
 });
 
 describe('GET /recipes with a partner', () => {
-  it('serves and credits the feed when the partner is up', async () => {
+  it('serves the feed under the partner’s name when the partner is up', async () => {
     serveContent(buildFeed('Soup'));
 
     expect(await getRecipes()).toMatchObject({
@@ -74,11 +74,18 @@ describe('GET /recipes with a partner', () => {
     });
   });
 
-  it('serves the cache until a refresh replaces it', async () => {
+  it('serves the cache without requesting the feed again', async () => {
     serveContent(buildFeed('Soup'));
     await refreshFeed();
     serveContent(buildFeed('Stew'));
+
     expect((await getRecipes()).titles).toEqual(['Soup']);
+  });
+
+  it('replaces the cache at a refresh', async () => {
+    serveContent(buildFeed('Soup'));
+    await refreshFeed();
+    serveContent(buildFeed('Stew'));
 
     await refreshFeed();
 
@@ -125,7 +132,7 @@ describe('GET /recipes/:recipeId/image', () => {
     return String((await getRecipes()).partnerRecipes[0]?.imageUrl);
   }
 
-  it('fetches an image once and keeps it across refreshes', async () => {
+  it('keeps a cached image across refreshes', async () => {
     const imagePath = await getImagePath();
     serveContent('pixels', 'image/png');
     await user.api.get(imagePath).expect(200);

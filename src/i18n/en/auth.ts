@@ -17,10 +17,11 @@ export const auth = {
     title: 'Create an account',
     headline: 'First, about you',
     explanation: 'This account is yours. Next you can add a profile for yourself or for a child.',
-    name: 'Your name',
+    optionalName: 'Your name (optional)',
     nameHint: 'Others on the care team see this beside what you log.',
     birthDate: 'Your date of birth',
     privacyNotice: 'Read the privacy notice',
+    signInInstead: 'Sign in with this email',
     submit: 'Create account',
   },
 };

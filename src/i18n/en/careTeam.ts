@@ -22,15 +22,16 @@ export const careTeam = {
     explanation: 'A code lets one more person see and log for %{name} from their own phone.',
     caregiver: 'Invite a caregiver',
     patient: 'Invite %{name} to their own profile',
-    label: 'Invite code',
+    label: 'Caregiver invite code',
     patientLabel: 'Invite code for %{name}',
     expires: 'Works once. Expires %{weekday} at %{time}.',
+    instructions: 'They sign in on their own phone and choose “Accept invite (code)”.',
     shareText:
-      'Join %{name}’s care team in Plumtally. Choose “Accept invite (code)” and type %{code}. It works once, until %{weekday} at %{time}.',
+      'Join %{name}’s care team in Plumtally. Create an account or sign in, choose “Accept invite (code)” and type %{code}. It works once, until %{weekday} at %{time}.',
     revoke: 'Revoke',
     revokeTitle: 'Revoke this code?',
     revokeMessage: '%{code} will stop working.',
-    loadFailed: 'Invites couldn’t be fetched',
+    loadFailed: 'We couldn’t load the invites',
     offline: 'You can invite people when you reconnect.',
     full: 'This care team is full. Remove someone to invite another person.',
   },
@@ -39,7 +40,7 @@ export const careTeam = {
     action: 'Make owner',
     title: 'Make %{name} the owner?',
     message:
-      'They will decide who is on the care team, and can delete the profile. You will keep your access.',
+      'They will decide who is on the care team, and can delete the profile. You keep your access, but only they can make you the owner again.',
     done: '%{name} is now the owner',
   },
   remove: {

@@ -49,6 +49,7 @@ export const discover = {
   place: {
     types: { store: 'Store', restaurant: 'Restaurant' },
     distance: '%{distance} away',
+    distanceFromLocality: '%{distance} from the center of %{locality}',
     address: 'Address',
     noAddress: 'No address listed. Directions still lead to it.',
     evidence: 'Why it’s listed',

@@ -12,7 +12,12 @@ export const settings = {
   appearance: 'Appearance',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
   profileSection: '%{name}’s profile',
-  units: 'Units',
+  units: {
+    title: 'Units',
+    scope: 'For everyone on %{name}’s care team',
+    exchanges: 'Milligrams or exchanges',
+    exchangesDetail: 'Choose this with the daily limits',
+  },
   export: {
     title: 'Export my data',
     detail: 'Every record, as spreadsheet files',
@@ -28,15 +33,19 @@ export const settings = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Your records are erased from this phone. They come back when you sign in.',
+    message:
+      'Your records stay in your account. This phone’s copy is removed until you sign in again.',
     unsentTitle: { one: '1 item hasn’t synced', other: '%{count} items haven’t synced' },
-    unsentMessage:
-      'Signing out now loses them for good. To keep them, connect and let them sync first.',
-    unsentConfirm: 'Sign out and lose them',
+    unsentMessage: {
+      one: 'It is only on this phone, so signing out loses it for good. To keep it, cancel and open Sync status.',
+      other:
+        'They are only on this phone, so signing out loses them for good. To keep them, cancel and open Sync status.',
+    },
+    unsentConfirm: { one: 'Sign out and lose it', other: 'Sign out and lose them' },
   },
   deletion: {
     confirmation: 'Type %{word} to confirm',
-    exportHint: 'To keep a copy, go back and choose “Export my data” first.',
+    export: 'Export a copy first',
   },
   deleteProfile: {
     title: 'Delete profile',
@@ -52,7 +61,6 @@ export const settings = {
       'This can’t be undone. What you logged in other people’s profiles stays, without your name.',
     done: 'Your account was deleted',
     soleProfiles: 'Deleted with your account',
-    soleProfileDetail: 'Every entry, record and report',
     sharedProfiles: 'Decide first',
     sharedProfileDetail: 'Shared with others. Hand it over or delete it.',
     transferTo: 'Make %{name} the owner',
@@ -69,6 +77,7 @@ export const settings = {
     code: 'Code from the email',
     submit: 'Set new password',
     resend: 'Send a new code',
+    resent: 'A new code is on its way. Use the latest email.',
   },
   credits: {
     title: 'Data credits',

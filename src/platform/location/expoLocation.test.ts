@@ -4,6 +4,7 @@ import { expoLocation } from './expoLocation';
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
   getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
 }));
@@ -13,6 +14,15 @@ const POSITION = { coords: { latitude: 42.36, longitude: -71.06 } };
 afterEach(() => jest.useRealTimers());
 
 describe('expoLocation', () => {
+  it.each([
+    [true, 'undetermined'],
+    [false, 'denied'],
+  ])('reports a denial whose canAskAgain is %s as %s', async (canAskAgain, expectedPermission) => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain });
+
+    await expect(expoLocation.getPermission()).resolves.toBe(expectedPermission);
+  });
+
   it('returns the answer to the permission prompt', async () => {
     Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'denied' });
 

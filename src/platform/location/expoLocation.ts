@@ -18,14 +18,19 @@ function getCurrentPosition(): Promise<LocationObject> {
       () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
       POSITION_TIMEOUT_MS,
     );
-    getCurrentPositionAsync({ accuracy: Accuracy.Balanced })
+    // By default Android opens a settings dialog when network location is off, even without a tap.
+    getCurrentPositionAsync({ accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false })
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });
 }
 
 export const expoLocation: DeviceLocation = {
-  getPermission: async () => (await getForegroundPermissionsAsync()).status,
+  async getPermission() {
+    const { status, canAskAgain } = await getForegroundPermissionsAsync();
+    // Android reports an expired "Only this time" grant as denied.
+    return status === 'denied' && canAskAgain ? 'undetermined' : status;
+  },
   requestPermission: async () => (await requestForegroundPermissionsAsync()).status,
   async getCoordinates() {
     const { coords } =

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FormTextField, type FormBinding } from '../../components/forms/FormTextField';
+import type { TextFieldProps } from '../../components/forms/TextField';
 import { FONT_FAMILY, TYPOGRAPHY } from '../../design/tokens';
 
 /** Takes an invite code or a password reset code. */
 export function FormCodeField<Values extends FieldValues, Output>(
-  fieldProps: FormBinding<Values, Output> & { label: string },
+  fieldProps: FormBinding<Values, Output> & TextFieldProps,
 ): ReactElement {
   return (
     <FormTextField

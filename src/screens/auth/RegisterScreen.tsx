@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { toLocalDate } from '../../../domain/dates/localDate.ts';
 import { canHoldAccount } from '../../../domain/profiles/age.ts';
@@ -17,6 +17,7 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
 import { PageHeader } from '../../components/layout/PageHeader';
 import { translate } from '../../i18n/translate';
+import type { StackScreenProps } from '../../navigation/routeTypes';
 import { usePlatformServices } from '../../platform/PlatformServices';
 import { useToday } from '../../services/diary/useToday';
 import { useSessionActions } from '../../services/session/useSessionActions';
@@ -34,24 +35,35 @@ const registrationSchema = z.object({
   ),
 });
 
-export function RegisterScreen(): ReactElement {
+export function RegisterScreen({ navigation, route }: StackScreenProps<'Register'>): ReactElement {
   const today = useToday();
   const { apiUrl, links } = usePlatformServices();
   const { register } = useSessionActions();
   const form = useForm({
     resolver: zodResolver(registrationSchema),
-    defaultValues: { name: '', email: '', password: '', birthDate: null },
+    defaultValues: { name: '', email: route.params.email, password: '', birthDate: null },
   });
-  const { control, formState } = form;
-  useUnsavedChangesGuard(formState.isDirty);
+  const { control, formState, getValues, setFocus, trigger } = form;
+  const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);
+  const birthDate = useWatch({ control, name: 'birthDate' });
+  const isEmailTaken = formState.errors.email?.type === 'email_taken';
+
+  // A child learns of the age limit before filling in the other fields.
+  useEffect(() => {
+    if (birthDate !== null) void trigger('birthDate');
+  }, [birthDate, trigger]);
+
+  function returnToSignIn(): void {
+    leaveScreen(() => navigation.popTo('SignIn', { email: getValues('email') }));
+  }
 
   return (
     <FormScreen
       title={translate('auth.register.title')}
       submitLabel={translate('auth.register.submit')}
-      hasFieldErrors={formState.errors.birthDate !== undefined}
+      hasFieldErrors={formState.isSubmitted && formState.errors.birthDate !== undefined}
       submitError={formState.errors.root?.message}
-      onSubmit={createRequestSubmitter(form, register)}
+      onSubmit={createRequestSubmitter(form, register, { email_taken: 'email' })}
     >
       <PageHeader
         title={translate('auth.register.headline')}
@@ -67,12 +79,29 @@ export function RegisterScreen(): ReactElement {
       <FormTextField
         control={control}
         name="name"
-        label={translate('auth.register.name')}
+        label={translate('auth.register.optionalName')}
         hint={translate('auth.register.nameHint')}
         autoComplete="given-name"
         autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('email')}
       />
-      <FormEmailField control={control} name="email" />
+      <FormEmailField
+        control={control}
+        name="email"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      {isEmailTaken && (
+        <Button
+          variant="secondary"
+          isCompact
+          label={translate('auth.register.signInInstead')}
+          onPress={returnToSignIn}
+        />
+      )}
       <FormPasswordField
         control={control}
         name="password"

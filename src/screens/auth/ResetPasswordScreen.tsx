@@ -13,6 +13,7 @@ import type { StackScreenProps } from '../../navigation/routeTypes';
 import { useApiClient } from '../../services/session/useApiClient';
 import { useSessionActions } from '../../services/session/useSessionActions';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
+import { showErrorToast } from '../shared/describeError';
 import { newPasswordSchema, oneTimeCodeSchema, PASSWORD_RULE } from './credentialSchemas';
 import { FormCodeField } from './FormCodeField';
 
@@ -39,12 +40,18 @@ export function ResetPasswordScreen({
     await signIn({ email, password: newPassword }).catch(() => navigation.popToTop());
   }
 
+  async function resendCode(): Promise<void> {
+    await unwrapResponse(api.POST('/auth/password-reset', { body: { email } }));
+    form.resetField('code');
+    showToast({ message: translate('settings.passwordReset.resent') });
+  }
+
   return (
     <FormScreen
       title={translate('settings.passwordReset.title')}
       submitLabel={translate('settings.passwordReset.submit')}
       submitError={form.formState.errors.root?.message}
-      onSubmit={createRequestSubmitter(form, resetPassword)}
+      onSubmit={createRequestSubmitter(form, resetPassword, { invalid_reset_code: 'code' })}
     >
       <PageHeader
         title={translate('settings.passwordReset.codeHeadline')}
@@ -54,6 +61,9 @@ export function ResetPasswordScreen({
         control={form.control}
         name="code"
         label={translate('settings.passwordReset.code')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <FormPasswordField
         control={form.control}
@@ -65,7 +75,7 @@ export function ResetPasswordScreen({
       <Button
         variant="link"
         label={translate('settings.passwordReset.resend')}
-        onPress={() => navigation.goBack()}
+        onPress={() => resendCode().catch(showErrorToast)}
       />
     </FormScreen>
   );

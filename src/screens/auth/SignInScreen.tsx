@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -24,15 +24,20 @@ import { FormEmailField } from './FormEmailField';
 
 const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
-export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>): ReactElement {
   const session = useSession();
   const { signIn } = useSessionActions();
   const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
-  const { control, formState, getValues, setFocus } = form;
+  const { control, formState, getValues, reset, setFocus } = form;
   const submitError = formState.errors.root?.message;
+
+  // Registration returns here with an address that already has an account.
+  useEffect(() => {
+    if (route.params) reset({ email: route.params.email, password: '' });
+  }, [route.params, reset]);
 
   // The button and the keyboard's return key share one handler, so they cannot both submit.
   const submission = usePressHandler(createRequestSubmitter(form, signIn));
@@ -84,7 +89,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
         <Button
           variant="link"
           label={translate('auth.register.link')}
-          onPress={() => navigation.navigate('Register')}
+          onPress={() => navigation.navigate('Register', { email: getValues('email') })}
         />
       </Row>
     </ScreenLayout>

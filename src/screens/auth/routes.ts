@@ -5,8 +5,8 @@ import { ResetPasswordScreen } from './ResetPasswordScreen';
 import { SignInScreen } from './SignInScreen';
 
 export type AuthParams = {
-  SignIn: undefined;
-  Register: undefined;
+  SignIn: { email: string } | undefined;
+  Register: { email: string };
   ForgotPassword: { email: string };
   ResetPassword: { email: string };
 };

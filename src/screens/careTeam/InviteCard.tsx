@@ -74,6 +74,9 @@ export function InviteCard({ invite, profileName, onRevoke }: InviteCardProps): 
           style={styles.button}
         />
       </Row>
+      <AppText variant="caption" align="center">
+        {translate('careTeam.invite.instructions')}
+      </AppText>
     </Card>
   );
 }

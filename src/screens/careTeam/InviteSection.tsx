@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
-import { MAX_MEMBER_COUNT, type InviteRole } from '../../../domain/invites/invite.ts';
+import {
+  isPresumedPatient,
+  MAX_MEMBER_COUNT,
+  type InviteRole,
+} from '../../../domain/invites/invite.ts';
 import { canHoldAccount, isAdult } from '../../../domain/profiles/age.ts';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -21,7 +25,7 @@ export function InviteSection({ profile, members }: InviteSectionProps): ReactEl
   const today = useToday();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
-  const { query, createInvite, revokeInvite } = useInvites(profile.id, members.length);
+  const { query, createInvite, revokeInvite } = useInvites(profile.id);
   const { name } = profile;
 
   if (!query.data && !isOnline) {
@@ -46,19 +50,17 @@ export function InviteSection({ profile, members }: InviteSectionProps): ReactEl
 
   const invites = query.data;
   const isFull = members.length >= MAX_MEMBER_COUNT;
-  const isOwnProfile = user.birthDate === profile.birthDate;
+  const isMinorOwner = !isAdult(user.birthDate, today);
+  const needsGuardian = isMinorOwner && members.length === 1;
   const isPatientIncluded = [...members, ...invites].some(({ role }) => role === 'self');
   const canInvitePatient =
-    canHoldAccount(profile.birthDate, today) && !isOwnProfile && !isPatientIncluded;
+    canHoldAccount(profile.birthDate, today) &&
+    !isPresumedPatient(user, profile) &&
+    !isPatientIncluded;
 
   function inviteMember(role: InviteRole): Promise<void> {
     return createInvite(role).catch(showErrorToast);
   }
-
-  const guardianAction = {
-    label: translate('careTeam.guardian.action'),
-    onPress: () => inviteMember('caregiver'),
-  };
 
   const inviteButtons = (
     <>
@@ -66,7 +68,7 @@ export function InviteSection({ profile, members }: InviteSectionProps): ReactEl
         variant={invites.length > 0 ? 'secondary' : 'primary'}
         isCompact
         icon="person-add-outline"
-        label={translate('careTeam.invite.caregiver')}
+        label={translate(needsGuardian ? 'careTeam.guardian.action' : 'careTeam.invite.caregiver')}
         onPress={() => inviteMember('caregiver')}
       />
       {canInvitePatient && (
@@ -81,12 +83,7 @@ export function InviteSection({ profile, members }: InviteSectionProps): ReactEl
 
   return (
     <>
-      {!isAdult(user.birthDate, today) && (
-        <Banner
-          message={translate('careTeam.guardian.message')}
-          action={isFull || invites.length > 0 ? undefined : guardianAction}
-        />
-      )}
+      {isMinorOwner && <Banner message={translate('careTeam.guardian.message')} />}
       {invites.map((invite) => (
         <InviteCard
           key={invite.code}

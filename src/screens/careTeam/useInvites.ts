@@ -1,8 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { InviteRole } from '../../../domain/invites/invite.ts';
 import type { components } from '../../api/schema';
 import { unwrapResponse } from '../../api/unwrapResponse';
 import { useApiClient } from '../../services/session/useApiClient';
+import { useSyncNow } from '../../services/sync/useSyncNow';
+
+const POLL_INTERVAL_MS = 5000;
 
 export type Invite = components['schemas']['Invite'];
 
@@ -12,16 +16,24 @@ type Invites = {
   revokeInvite: (code: string) => Promise<void>;
 };
 
-/** Lists the open invites, again whenever `memberCount` changes, since joining uses a code up. */
-export function useInvites(profileId: string, memberCount: number): Invites {
+/** Polls while an invite is open, so that the owner sees a new member join. */
+export function useInvites(profileId: string): Invites {
   const api = useApiClient();
+  const syncNow = useSyncNow();
   const params = { path: { profileId } };
   const query = useQuery({
-    queryKey: ['invites', profileId, memberCount],
+    queryKey: ['invites', profileId],
     queryFn: async () =>
       (await unwrapResponse(api.GET('/profiles/{profileId}/invites', { params }))).items,
     staleTime: 0,
+    refetchInterval: ({ state }) => (state.data?.length ? POLL_INTERVAL_MS : false),
   });
+
+  // Members arrive through sync, and a code that left the list may have added one.
+  const inviteCount = query.data?.length;
+  useEffect(() => {
+    if (inviteCount !== undefined) void syncNow();
+  }, [inviteCount, syncNow]);
 
   async function createInvite(role: InviteRole): Promise<void> {
     await unwrapResponse(api.POST('/profiles/{profileId}/invites', { params, body: { role } }));

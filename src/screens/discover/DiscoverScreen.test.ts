@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPlatformFakes } from '../../../dev/testing/platformFakes';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createTestPhone } from '../../../dev/testing/testPhone';
@@ -35,15 +35,25 @@ async function renderNearby({ location = {}, maps = {} }) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('Nearby', () => {
-  it('asks for permission only when the user chooses to use the location', async () => {
-    const requestPermission = jest.fn(async () => 'granted');
-    await renderNearby({
-      location: { getPermission: async () => 'undetermined', requestPermission },
+  it('does not ask for permission when it opens', async () => {
+    const { services } = await renderNearby({
+      location: { getPermission: async () => 'undetermined' },
     });
-    await screen.findByText('Find places near you');
-    expect(requestPermission).not.toHaveBeenCalled();
 
-    fireEvent.press(screen.getByText('Use my location'));
+    await screen.findByText('Find places near you');
+
+    expect(services.location.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('lists places after the user grants permission', async () => {
+    await renderNearby({
+      location: {
+        getPermission: async () => 'undetermined',
+        requestPermission: async () => 'granted',
+      },
+    });
+
+    fireEvent.press(await screen.findByText('Use my location'));
 
     expect(await screen.findByText('Corner Market')).toBeOnTheScreen();
   });
@@ -58,11 +68,56 @@ describe('Nearby', () => {
     expect([query.get('lat'), query.get('lng')]).toEqual(['42.358', '-71.06']);
   });
 
+  it('searches around the new position when the tab is opened again', async () => {
+    const getCoordinates = jest.fn(async () => ({ lat: 42, lng: -71 }));
+    const { listPlaces } = await renderNearby({ location: { getCoordinates } });
+    await screen.findByText('Corner Market');
+    fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+    await screen.findByText('Care team');
+    getCoordinates.mockResolvedValue({ lat: 41, lng: -74 });
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Discover' }));
+
+    await waitFor(() => expect(listPlaces.mock.lastCall[0].query.get('lat')).toBe('41'));
+  });
+
+  it('measures the distance from a searched city, not from the phone', async () => {
+    const { listPlaces } = await renderNearby({
+      location: { getPermission: async () => 'denied' },
+    });
+    const localities = [{ label: 'Boston, MA', lat: 42.35, lng: -71.06 }];
+    listPlaces.mockReturnValue({ items: [MARKET], isTruncated: false, localities });
+    fireEvent.changeText(await screen.findByLabelText('City or postcode'), 'boston');
+    fireEvent.press(screen.getByRole('button', { name: 'Search' }));
+
+    fireEvent.press(await screen.findByText('Corner Market'));
+
+    expect(await screen.findByText(/from the center of Boston, MA/)).toBeOnTheScreen();
+  });
+
   it('offers the city field when the position cannot be read', async () => {
     await renderNearby({ location: { getCoordinates: () => Promise.reject(new Error('Off')) } });
 
     expect(await screen.findByText('We couldn’t find your location')).toBeOnTheScreen();
-    expect(screen.getByPlaceholderText('City or postcode')).toBeOnTheScreen();
+    expect(screen.getByLabelText('City or postcode')).toBeOnTheScreen();
+  });
+
+  it('opens the details of a pressed pin', async () => {
+    const { services } = await renderNearby({});
+    await screen.findByText('Corner Market');
+
+    fireEvent(screen.UNSAFE_getByType(services.maps.PinMap), 'selectPin', MARKET.id);
+
+    expect(await screen.findByText('Source: Visit, Mar 25, 2025')).toBeOnTheScreen();
+  });
+
+  it('opens the map app for directions', async () => {
+    const { services } = await renderNearby({});
+    fireEvent.press(await screen.findByText('Corner Market'));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Directions' }));
+
+    await waitFor(() => expect(services.links.openUrl).toHaveBeenCalledWith('geo:42.36,-71.06'));
   });
 
   it('lists places without mounting a map that has no key', async () => {

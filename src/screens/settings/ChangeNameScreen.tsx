@@ -45,8 +45,9 @@ export function ChangeNameScreen(): ReactElement {
       <FormTextField
         control={form.control}
         name="name"
-        label={translate('auth.register.name')}
+        label={translate('settings.name.title')}
         hint={translate('auth.register.nameHint')}
+        autoComplete="given-name"
         autoCapitalize="words"
         autoFocus
       />

@@ -36,12 +36,18 @@ export function ChangePasswordScreen(): ReactElement {
     <FormScreen
       title={translate('settings.password.title')}
       submitError={form.formState.errors.root?.message}
-      onSubmit={createRequestSubmitter(form, changePassword)}
+      onSubmit={createRequestSubmitter(form, changePassword, {
+        incorrect_password: 'currentPassword',
+      })}
     >
       <FormPasswordField
         control={form.control}
         name="currentPassword"
         label={translate('settings.password.current')}
+        autoFocus
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <FormPasswordField
         control={form.control}

@@ -48,7 +48,7 @@ export function DeleteAccountScreen(): ReactElement {
       isDestructive
       submitLabel={translate('settings.deleteAccount.title')}
       submitError={form.formState.errors.root?.message}
-      onSubmit={createRequestSubmitter(form, deleteAccount)}
+      onSubmit={createRequestSubmitter(form, deleteAccount, { incorrect_password: 'password' })}
     >
       <PageHeader title={translate('settings.deleteAccount.headline')} />
       <Banner

@@ -6,6 +6,7 @@ import { unwrapResponse } from '../../api/unwrapResponse';
 import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { PageHeader } from '../../components/layout/PageHeader';
+import { ListCard } from '../../components/ListCard';
 import { showToast } from '../../components/overlays/toastStore';
 import { translate } from '../../i18n/translate';
 import type { StackScreenProps } from '../../navigation/routeTypes';
@@ -14,6 +15,7 @@ import { useProfileActions } from '../../services/data/useProfileActions';
 import { useApiClient } from '../../services/session/useApiClient';
 import { useSyncNow } from '../../services/sync/useSyncNow';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
+import { ExportRow } from './ExportRow';
 import { deletionConfirmationSchema, FormDeletionField } from './FormDeletionField';
 
 const profileDeletionSchema = z.object({ confirmation: deletionConfirmationSchema });
@@ -57,6 +59,13 @@ export function DeleteProfileScreen({
         icon="warning-outline"
         message={translate('settings.deleteProfile.warning')}
       />
+      <ListCard>
+        <ExportRow
+          title={translate('settings.deletion.export')}
+          profileId={profileId}
+          profileName={name}
+        />
+      </ListCard>
       <FormDeletionField control={form.control} name="confirmation" />
     </FormScreen>
   );

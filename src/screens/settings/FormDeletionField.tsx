@@ -19,7 +19,6 @@ export function FormDeletionField<Values extends FieldValues, Output>(
   return (
     <FormTextField
       label={INSTRUCTION}
-      hint={translate('settings.deletion.exportHint')}
       autoCapitalize="characters"
       autoCorrect={false}
       {...binding}

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { Avatar } from '../../components/Avatar';
 import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { translate } from '../../i18n/translate';
 import { useProfiles } from '../../services/data/useProfiles';
 import { useAccountState } from '../../services/session/useAccountState';
 import { SharedProfileRow } from './SharedProfileRow';
+import { SoleProfileRow } from './SoleProfileRow';
 
 /** Shows what deleting the account does to each profile that it owns. */
 export function OwnedProfiles(): ReactElement {
@@ -36,13 +35,8 @@ export function OwnedProfiles(): ReactElement {
         <>
           <SectionLabel label={translate('settings.deleteAccount.soleProfiles')} />
           <ListCard>
-            {soleProfiles.map(({ profile: { id, name } }) => (
-              <ListRow
-                key={id}
-                leading={<Avatar name={name} />}
-                title={name}
-                subtitle={translate('settings.deleteAccount.soleProfileDetail')}
-              />
+            {soleProfiles.map(({ profile }) => (
+              <SoleProfileRow key={profile.id} profile={profile} />
             ))}
           </ListCard>
         </>

@@ -16,8 +16,8 @@ function confirmSignOut(unsentCount: number): Promise<boolean> {
   }
   return requestConfirmation({
     title: translate('settings.signOut.unsentTitle', { count: unsentCount }),
-    message: translate('settings.signOut.unsentMessage'),
-    confirmLabel: translate('settings.signOut.unsentConfirm'),
+    message: translate('settings.signOut.unsentMessage', { count: unsentCount }),
+    confirmLabel: translate('settings.signOut.unsentConfirm', { count: unsentCount }),
     isDestructive: true,
   });
 }

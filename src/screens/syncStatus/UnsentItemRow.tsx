@@ -10,6 +10,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { translate } from '../../i18n/translate';
 import { useProfileActions } from '../../services/data/useProfileActions';
 import { useProfiles } from '../../services/data/useProfiles';
+import { useSyncStatus } from '../../services/sync/useSyncStatus';
 import { requestNavigation, type NavigationRequest } from '../../state/navigationRequestStore';
 import type { UnsentItem } from '../../storage/unsentItems';
 import { describeFailure, describeUnsentItem } from './describeUnsentItem';
@@ -23,6 +24,7 @@ type UnsentItemRowProps = {
 
 export function UnsentItemRow({ item, onRetry, onDiscard }: UnsentItemRowProps): ReactElement {
   const profile = useProfiles().profiles.find(({ id }) => id === item.profileId);
+  const lostProfile = useSyncStatus().lostProfiles.find(({ id }) => id === item.profileId);
   const { selectProfile } = useProfileActions();
   const editorRoute = profile && getEditorRoute(item);
 
@@ -35,7 +37,7 @@ export function UnsentItemRow({ item, onRetry, onDiscard }: UnsentItemRowProps):
     <Column>
       <ListRow
         title={describeUnsentItem(item)}
-        subtitle={joinDetails(profile?.name, formatTimestamp(item.queuedAt))}
+        subtitle={joinDetails((profile ?? lostProfile)?.name, formatTimestamp(item.queuedAt))}
         badges={<SyncBadge syncState={item.failure || !profile ? 'failed' : 'pending'} />}
       />
       {item.failure && (

@@ -6,11 +6,12 @@ import { describeErrorCode } from '../shared/describeError';
 
 const DATE_FIELD_PATTERN = /^(at|date|\w+At|\w+Date)$/;
 
-export function describeUnsentCount({ pendingCount, failedCount }: SyncStatus): string {
-  const count = pendingCount + failedCount;
-  return count === 0
-    ? translate('sync.status.allSynced')
-    : translate('sync.status.unsentCount', { count });
+export function describeUnsentCount(status: SyncStatus): string {
+  const count = status.pendingCount + status.failedCount;
+  if (count > 0) return translate('sync.status.unsentCount', { count });
+  // Other members' changes may be missing while the server cannot be reached.
+  const isReachable = status.isOnline && status.error === null;
+  return translate(isReachable ? 'sync.status.allSynced' : 'sync.status.nothingUnsent');
 }
 
 function getRecordName({ fields }: UnsentItem): string | null {
@@ -22,6 +23,7 @@ function getRecordName({ fields }: UnsentItem): string | null {
 }
 
 export function describeUnsentItem(item: UnsentItem): string {
+  if (item.collection === 'research-consent') return translate('sync.status.withdrawal');
   const collectionName = translate(`sync.collections.${item.collection}`);
   const recordName = getRecordName(item);
   const title = recordName ? `${collectionName}: ${recordName}` : collectionName;

@@ -1,5 +1,6 @@
 import type { Pool, PoolClient } from 'pg';
 import { getLatestCurrentDate } from '../../../../domain/dates/futureDates.ts';
+import { isPresumedPatient } from '../../../../domain/invites/invite.ts';
 import { isAdult } from '../../../../domain/profiles/age.ts';
 import { withTransaction } from '../../db/transaction.ts';
 import { assertOwnerRole } from '../../http/authorize.ts';
@@ -17,16 +18,11 @@ import { incrementProfileVersion } from '../profiles/profiles.repository.ts';
 import type { Profile } from '../profiles/profiles.schemas.ts';
 import { deleteMembership, listMembers, updateMemberRole } from './members.repository.ts';
 
-/** Runs when a member leaves, is removed or deletes their account, and the profile stays. */
-const MEMBER_REMOVAL_STEPS: ((client: PoolClient, member: ProfileMember) => Promise<void>)[] = [
-  revokeDeviceLinksOfMember,
-  deleteMembership,
-  revokeInvitesOfMember,
-];
-
-/** The caller holds the profile's lock. */
+/** Runs, under the profile's lock, when a member leaves, is removed or deletes their account. */
 export async function endMembership(client: PoolClient, member: ProfileMember): Promise<void> {
-  for (const runStep of MEMBER_REMOVAL_STEPS) await runStep(client, member);
+  await revokeDeviceLinksOfMember(client, member);
+  await deleteMembership(client, member);
+  await revokeInvitesOfMember(client, member);
 }
 
 /** The owner removes any other member; any other member removes only themselves. */
@@ -61,7 +57,7 @@ export function transferOwnership(
 
     // A patient who hands over their own profile keeps the right to withdraw research consent.
     const isFormerOwnerPatient =
-      (await getUser(client, caller.userId)).birthDate === profile.birthDate &&
+      isPresumedPatient(await getUser(client, caller.userId), profile) &&
       !members.some(({ role }) => role === 'self');
     await updateMemberRole(client, caller, isFormerOwnerPatient ? 'self' : 'caregiver');
     await updateMemberRole(client, { profileId: profile.id, userId: newOwnerId }, 'owner');

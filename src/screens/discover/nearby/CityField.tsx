@@ -4,13 +4,18 @@ import { SearchField } from '../../../components/forms/SearchField';
 import { IconButton } from '../../../components/IconButton';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
+import { useIsLargeTextLayout } from '../../../components/useIsLargeTextLayout';
 import { translate } from '../../../i18n/translate';
+
+const LABELLED_FIELD_PROPS = { isLabelHidden: false, placeholder: undefined, icon: undefined };
 
 type CityFieldProps = { initialText: string; autoFocus: boolean; onSearch: (city: string) => void };
 
 export function CityField({ initialText, autoFocus, onSearch }: CityFieldProps): ReactElement {
   const [text, setText] = useState(initialText);
   const city = text.trim();
+  // A placeholder cannot wrap, so large text gets a label above the field.
+  const isLargeText = useIsLargeTextLayout();
 
   function submitCity(): void {
     if (city === '') return;
@@ -19,7 +24,7 @@ export function CityField({ initialText, autoFocus, onSearch }: CityFieldProps):
   }
 
   return (
-    <Row>
+    <Row align={isLargeText ? 'flex-end' : 'center'}>
       <Column fill>
         <SearchField
           label={translate('discover.nearby.cityField')}
@@ -27,6 +32,7 @@ export function CityField({ initialText, autoFocus, onSearch }: CityFieldProps):
           autoFocus={autoFocus}
           onChangeText={setText}
           onSubmitEditing={submitCity}
+          {...(isLargeText && LABELLED_FIELD_PROPS)}
         />
       </Column>
       <IconButton

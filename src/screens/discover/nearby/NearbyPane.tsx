@@ -32,8 +32,9 @@ export function NearbyPane({ search, sectionControl }: NearbyPaneProps): ReactEl
   }
 
   function renderContent(): ReactElement {
-    if (isOnline && hasOrigin && query.data)
+    if (isOnline && hasOrigin && query.data) {
       return <PlaceResults search={search} list={query.data} />;
+    }
     if (isOnline && !hasOrigin && hasLocationProblem) {
       return <LocationPrompt status={position.status} onLocate={searchAroundPhone} />;
     }

@@ -23,7 +23,8 @@ export function PlaceResults({ search, list }: PlaceResultsProps): ReactElement 
   const [selectedPlace, setSelectedPlace] = useState<NearbyPlace>();
   const phoneCoordinates =
     criteria.city === undefined && position.status === 'located' ? position.coordinates : undefined;
-  const center = phoneCoordinates ?? list.localities[criteria.localityIndex];
+  const locality = list.localities[criteria.localityIndex];
+  const center = phoneCoordinates ?? locality;
 
   if (!center) {
     return (
@@ -68,7 +69,11 @@ export function PlaceResults({ search, list }: PlaceResultsProps): ReactElement 
         {translate('discover.nearby.credit')}
       </AppText>
       {selectedPlace && (
-        <PlaceSheet place={selectedPlace} onClose={() => setSelectedPlace(undefined)} />
+        <PlaceSheet
+          place={selectedPlace}
+          localityLabel={locality?.label}
+          onClose={() => setSelectedPlace(undefined)}
+        />
       )}
     </>
   );

@@ -14,19 +14,27 @@ import { translate } from '../../../i18n/translate';
 import { usePlatformServices } from '../../../platform/PlatformServices';
 import { describeEvidence, formatDistance } from './formatPlace';
 
-type PlaceSheetProps = { place: NearbyPlace; onClose: () => void };
+type PlaceSheetProps = {
+  place: NearbyPlace;
+  /** What the distance is measured from. Undefined means the phone. */
+  localityLabel: string | undefined;
+  onClose: () => void;
+};
 
-export function PlaceSheet({ place, onClose }: PlaceSheetProps): ReactElement {
+export function PlaceSheet({ place, localityLabel, onClose }: PlaceSheetProps): ReactElement {
   const { links, maps } = usePlatformServices();
   const { evidence, website } = place;
   const isConfirmed = evidence.kind === 'confirmed';
+  const distance = formatDistance(place.distanceKm);
 
   return (
     <Sheet
       title={place.name}
       subtitle={joinDetails(
         translate(`discover.place.types.${place.type}`),
-        translate('discover.place.distance', { distance: formatDistance(place.distanceKm) }),
+        localityLabel === undefined
+          ? translate('discover.place.distance', { distance })
+          : translate('discover.place.distanceFromLocality', { distance, locality: localityLabel }),
       )}
       onClose={onClose}
       footer={

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { coarsenCoordinates, type Coordinates } from '../../../../domain/places/coordinates.ts';
 import type { DeviceLocation } from '../../../platform/location/DeviceLocation';
@@ -29,23 +30,27 @@ export function useDevicePosition(): {
 } {
   const { location } = usePlatformServices();
   const [position, setPosition] = useState<DevicePosition>({ status: 'locating' });
+  const isRequestingRef = useRef(false);
 
-  useEffect(() => {
-    void readPosition(location, location.getPermission).then(setPosition);
-  }, [location]);
-
-  // Permission may have been granted in the system settings meanwhile.
-  useEffect(() => {
-    if (position.status !== 'denied') return;
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void readPosition(location, location.getPermission).then(setPosition);
-    });
-    return () => subscription.remove();
-  }, [location, position.status]);
+  // The phone may have moved, or its location settings changed, since Discover was last shown.
+  useFocusEffect(
+    useCallback(() => {
+      const refreshPosition = () =>
+        readPosition(location, location.getPermission).then(setPosition);
+      void refreshPosition();
+      const subscription = AppState.addEventListener('change', (state) => {
+        // Closing the system prompt also makes the app active.
+        if (state === 'active' && !isRequestingRef.current) void refreshPosition();
+      });
+      return () => subscription.remove();
+    }, [location]),
+  );
 
   async function requestPosition(): Promise<void> {
+    isRequestingRef.current = true;
     setPosition({ status: 'locating' });
     setPosition(await readPosition(location, location.requestPermission));
+    isRequestingRef.current = false;
   }
 
   return { position, requestPosition };

@@ -11,6 +11,7 @@ import { ScreenLayout } from '../../../components/layout/ScreenLayout';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { translate } from '../../../i18n/translate';
 import type { StackScreenProps } from '../../../navigation/routeTypes';
+import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import { useToday } from '../../../services/diary/useToday';
 import { RequestState } from '../RequestState';
 import { formatRecipeFacts } from './formatRecipe';
@@ -23,9 +24,10 @@ import { useRecipes } from './useRecipes';
 /** A recipe that has loaded stays readable offline, so that cooking is not interrupted. */
 export function RecipeScreen({ route, navigation }: StackScreenProps<'Recipe'>): ReactElement {
   const today = useToday();
+  const profile = useCurrentProfile();
   const query = useRecipes();
   const recipe = query.data?.items.find(({ id }) => id === route.params.recipeId);
-  const header = <StackHeader title={translate('discover.recipe.title')} />;
+  const header = <StackHeader title={translate('discover.recipe.title')} subtitle={profile.name} />;
 
   if (!recipe) {
     return (

@@ -3,10 +3,21 @@ import { toCityKey, toPostcodeKey } from '../localities/localityKeys.ts';
 import { normalizeWebsite, type SourcePlace } from './sourcePlace.ts';
 
 const BATCH_SIZE = 5000;
-const COLUMNS =
-  'id is_confirmed name type lat lng note address website evidence city city_key postcode_key'.split(
-    ' ',
-  );
+const COLUMNS = [
+  'id',
+  'is_confirmed',
+  'name',
+  'type',
+  'lat',
+  'lng',
+  'note',
+  'address',
+  'website',
+  'evidence',
+  'city',
+  'city_key',
+  'postcode_key',
+];
 
 function listColumns(prefix = ''): string {
   return COLUMNS.map((column) => `${prefix}${column}`).join(', ');

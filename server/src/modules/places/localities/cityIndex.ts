@@ -13,6 +13,13 @@ type City = CityRegion & {
 /** What people leave out: "New York City", "Washington, D.C.", "Frankfurt am Main". */
 const OPTIONAL_SUFFIX_PATTERN = /( City$|, .*| \(.*|[ -](am|an der|im|upon|on|sur)[ -].*)/;
 
+const CITY_BY_INITIALS = new Map([
+  ['dc', 'Washington, DC'],
+  ['la', 'Los Angeles, CA'],
+  ['nyc', 'New York City, NY'],
+  ['sf', 'San Francisco, CA'],
+]);
+
 let citiesByKey: Map<string, City[]> | undefined;
 
 function buildCityIndex(): Map<string, City[]> {
@@ -36,7 +43,7 @@ export function loadCityIndex(): Map<string, City[]> {
 /** Finds the cities that `text` names, as "Portland" or "Portland, Maine". */
 export function findCities(text: string): City[] {
   const cityIndex = loadCityIndex();
-  const words = splitSearchWords(text);
+  const words = splitSearchWords(CITY_BY_INITIALS.get(toCityKey(text)) ?? text);
   for (let nameLength = words.length; nameLength > 0; nameLength--) {
     const regionText = words.slice(nameLength).join(' ');
     const cities = (cityIndex.get(toCityKey(words.slice(0, nameLength).join(' '))) ?? []).filter(

@@ -8,6 +8,14 @@ const COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region' });
 const COUNTRY_ALIASES: Record<string, string[]> = { US: ['USA'], GB: ['UK', 'Great Britain'] };
 
 const DIVISION_NAMES: Record<string, string[]> = {
+  'AU.01': ['ACT', 'Australian Capital Territory'],
+  'AU.02': ['NSW', 'New South Wales'],
+  'AU.03': ['NT', 'Northern Territory'],
+  'AU.04': ['QLD', 'Queensland'],
+  'AU.05': ['SA', 'South Australia'],
+  'AU.06': ['TAS', 'Tasmania'],
+  'AU.07': ['VIC', 'Victoria'],
+  'AU.08': ['WA', 'Western Australia'],
   'CA.01': ['AB', 'Alberta'],
   'CA.02': ['BC', 'British Columbia'],
   'CA.03': ['MB', 'Manitoba'],
@@ -29,9 +37,13 @@ function listDivisionNames({ country, adminCode }: CityRegion): string[] {
   return DIVISION_NAMES[`${country}.${adminCode}`] ?? [];
 }
 
-/** Returns "MA" for a US state, and the name of any other country. */
-export function formatRegion({ country, adminCode }: CityRegion): string {
-  return country === 'US' ? adminCode : (COUNTRY_NAMES.of(country) ?? country);
+/** Returns "MA" in the US, "ON, Canada" in Canada and Australia, and otherwise the country. */
+export function formatRegion(region: CityRegion): string {
+  const { country, adminCode } = region;
+  if (country === 'US') return adminCode;
+  const countryName = COUNTRY_NAMES.of(country) ?? country;
+  const [abbreviation] = ['AU', 'CA'].includes(country) ? listDivisionNames(region) : [];
+  return abbreviation ? `${abbreviation}, ${countryName}` : countryName;
 }
 
 /** True when `text` names the division of `region`, its country, or both in that order. */

@@ -74,20 +74,47 @@ async function resolvePostcode(
     : [...otherLocalities, zipLocality];
 }
 
+/** The whole of `text` can be a postcode, or one word of it, as in "Boston, MA 02115". */
+async function findPostcodeAreas(
+  database: Queryable,
+  text: string,
+  country: string,
+): Promise<Locality[]> {
+  const postcodeKeys = [text, ...text.split(/[\s,]+/)]
+    .map(toPostcodeKey)
+    .filter((key) => /\d/.test(key));
+  for (const key of [...new Set(postcodeKeys)].slice(0, MAX_POSTCODE_ATTEMPT_COUNT)) {
+    const areas = await resolvePostcode(database, key, country);
+    if (areas.length > 0) return areas;
+  }
+  return [];
+}
+
+/** Ignores the words with a digit, and an unrecognized region after a comma ("Leeds, Yorkshire"). */
+async function findNamedCities(
+  database: Queryable,
+  text: string,
+  country: string,
+): Promise<Locality[]> {
+  const cityText = text.replace(/[^\s,]*\d[^\s,]*/g, '');
+  const [cityName = ''] = cityText.split(',');
+  for (const candidate of new Set([cityText, cityName])) {
+    const cities = candidate.trim() === '' ? [] : await resolveCity(database, candidate, country);
+    if (cities.length > 0) return cities;
+  }
+  return [];
+}
+
 /** Returns the cities or postcode areas that `text` can mean, the likeliest in `country` first. */
 export async function resolveLocalities(
   database: Queryable,
   text: string,
   country: string,
 ): Promise<Locality[]> {
-  // The whole text can be a postcode, or one word of it, as in "Boston, MA 02115".
-  const postcodeKeys = [text, ...text.split(/[\s,]+/)]
-    .map(toPostcodeKey)
-    .filter((key) => /\d/.test(key));
-  for (const key of [...new Set(postcodeKeys)].slice(0, MAX_POSTCODE_ATTEMPT_COUNT)) {
-    const localities = await resolvePostcode(database, key, country);
-    if (localities.length > 0) return localities.slice(0, MAX_LOCALITY_COUNT);
-  }
-  const cityText = text.replace(/[^\s,]*\d[^\s,]*/g, '');
-  return (await resolveCity(database, cityText, country)).slice(0, MAX_LOCALITY_COUNT);
+  const areas = await findPostcodeAreas(database, text, country);
+  const cities = await findNamedCities(database, text, country);
+  // Countries share postcodes: "10115 Berlin" must not mean New York's ZIP code 10115.
+  const areasInCities = areas.filter((area) => cities.some((city) => isNear(area, city)));
+  const localities = areasInCities.length > 0 ? areasInCities : [...areas, ...cities];
+  return localities.slice(0, MAX_LOCALITY_COUNT);
 }

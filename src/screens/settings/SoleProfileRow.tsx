@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { Avatar } from '../../components/Avatar';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { translate } from '../../i18n/translate';
+import type { LocalProfile } from '../../storage/recordTypes';
+import { useDataExport } from './useDataExport';
+
+export function SoleProfileRow({ profile: { id, name } }: { profile: LocalProfile }): ReactElement {
+  const { startExport, isExporting } = useDataExport(id, name);
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={translate(isExporting ? 'settings.export.preparing' : 'settings.deletion.export')}
+      trailing={<Icon name="download-outline" color="blue" />}
+      onPress={startExport}
+    />
+  );
+}
