@@ -2,7 +2,7 @@ import type { LocalDate, LocalTime } from '../dates/dateTypes.ts';
 import { toInstant, toLocalDate } from '../dates/localDate.ts';
 import type { FoodEntry, Meal } from '../diary/foodEntry.ts';
 import { createPortionContent, type EntryTiming } from './createEntry.ts';
-import type { ProfileFood } from './foodLibrary.ts';
+import type { ProfileFood } from './profileFood.ts';
 import { containsMedicalFormula } from './nutrientAmounts.ts';
 import type { Portion } from './portion.ts';
 

@@ -1,6 +1,10 @@
-import { listLibraryFoods } from './foodLibrary.ts';
 import { listSearchResults } from './searchResults.ts';
-import { buildLibrary, buildPortionEntry, buildSnapshot } from './testing/foodFactories.ts';
+import {
+  buildCustomFood,
+  buildLibrary,
+  buildPortionEntry,
+  buildSnapshot,
+} from './testing/foodFactories.ts';
 
 const library = buildLibrary({
   recentEntries: ['Potatoes, boiled', 'Pear'].map((name) =>
@@ -13,11 +17,23 @@ const catalogFoods = [
 ];
 
 function searchFoods(input) {
-  const defaults = { filter: 'all', library, libraryFoods: listLibraryFoods(library) };
-  return listSearchResults({ ...defaults, catalogFoods, ...input }).map(({ food }) => food);
+  return listSearchResults({ filter: 'all', library, catalogFoods, ...input });
 }
 
 describe('listSearchResults', () => {
+  it('lists recent foods, then favorites, then own foods, each once', () => {
+    const [apple, pear] = ['Apple', 'Pear'].map((name) => buildSnapshot({}, { name }));
+    const library = buildLibrary({
+      recentEntries: [buildPortionEntry(pear), buildPortionEntry(pear)],
+      preferences: [apple, pear].map((food) => ({ ...food, isFavorite: true, isCounted: true })),
+      customFoods: [{ ...buildCustomFood({}, { name: 'Bread' }), id: 'bread' }],
+    });
+
+    const foods = searchFoods({ query: '', library, catalogFoods: [] });
+
+    expect(foods.map(({ foodName }) => foodName)).toEqual(['Pear', 'Apple', 'Bread']);
+  });
+
   it.each(['potato', 'potatoe boild'])('ranks a recent food first for %p', (query) => {
     const names = searchFoods({ query }).map(({ foodName }) => foodName);
 

@@ -1,41 +1,50 @@
 import type { FoodSnapshot } from './food.ts';
-import { createProfileFood, type FoodLibrary, type ProfileFood } from './foodLibrary.ts';
-import { matchesSearchQuery } from './searchText.ts';
+import { searchFoodIndex, type FoodIndex } from './foodIndex.ts';
+import type { FoodLibrary } from './foodLibrary.ts';
 import { isOwnFood } from './snapshots.ts';
 
 export const FOOD_FILTERS = ['all', 'recent', 'favorites', 'own'] as const;
 export type FoodFilter = (typeof FOOD_FILTERS)[number];
 
-const FILTER_PREDICATES: Record<FoodFilter, (profileFood: ProfileFood) => boolean> = {
+type FoodPredicate = (food: FoodSnapshot, library: FoodLibrary) => boolean;
+
+const FILTER_PREDICATES: Record<FoodFilter, FoodPredicate> = {
   all: () => true,
-  recent: ({ recentEntries }) => recentEntries.length > 0,
-  favorites: ({ isFavorite }) => isFavorite,
-  own: ({ food }) => isOwnFood(food),
+  recent: ({ foodId }, { recentEntriesByFoodId }) => recentEntriesByFoodId.has(foodId),
+  favorites: ({ foodId }, { savedFoods }) =>
+    savedFoods.preferencesByFoodId.get(foodId)?.isFavorite ?? false,
+  own: isOwnFood,
 };
 
 type SearchInput = {
   query: string;
   filter: FoodFilter;
   library: FoodLibrary;
-  /** The result of `listLibraryFoods(library)`. */
-  libraryFoods: readonly ProfileFood[];
   catalogFoods: readonly FoodSnapshot[];
 };
 
 /**
- * Lists the matching library foods, then the other catalog results. A library food that the
- * catalog returned matches too, which covers typos and synonyms, and takes the catalog's values.
+ * Lists the matching recent foods, then favorites and own foods, then the other catalog results,
+ * each once. A library food that the catalog returned matches too, which covers typos and
+ * synonyms, and takes the catalog's values.
  */
-export function listSearchResults(input: SearchInput): ProfileFood[] {
-  const { query, filter, library, libraryFoods, catalogFoods } = input;
-  const catalogResults = new Map(
-    catalogFoods.map((food) => [food.foodId, createProfileFood(food, library)]),
-  );
-  const libraryResults = libraryFoods.flatMap((profileFood) => {
-    const { foodId, foodName, foodDetails } = profileFood.food;
-    const isMatch = matchesSearchQuery(`${foodName} ${foodDetails.brand ?? ''}`, query);
-    return catalogResults.get(foodId) ?? (isMatch ? profileFood : []);
-  });
-  const uniqueResults = new Set([...libraryResults, ...catalogResults.values()]);
-  return [...uniqueResults].filter(FILTER_PREDICATES[filter]);
+export function listSearchResults(input: SearchInput): FoodSnapshot[] {
+  const { query, filter, library, catalogFoods } = input;
+  const { recentFoodIndex, savedFoods } = library;
+  const listMatches = (index: FoodIndex) => [
+    ...searchFoodIndex(index, query),
+    ...catalogFoods.filter(({ foodId }) => index.foodsById.has(foodId)),
+  ];
+  const matches = [
+    ...listMatches(recentFoodIndex),
+    ...listMatches(savedFoods.index),
+    ...catalogFoods,
+  ];
+  const catalogFoodsById = new Map(catalogFoods.map((food) => [food.foodId, food]));
+  const results = new Map<string, FoodSnapshot>();
+  for (const food of matches) {
+    const { foodId } = food;
+    if (!results.has(foodId)) results.set(foodId, catalogFoodsById.get(foodId) ?? food);
+  }
+  return [...results.values()].filter((food) => FILTER_PREDICATES[filter](food, library));
 }

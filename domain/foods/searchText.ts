@@ -24,13 +24,22 @@ export function stemSearchWord(word: string): string {
     .replace(/([^aeiou])y$/, '$1i');
 }
 
-/** True when each word of `query`, in any order, starts or inflects a word of `text`. */
+export type SearchWord = { text: string; stem: string };
+
+export function listSearchWords(text: string): SearchWord[] {
+  return splitSearchWords(text).map((word) => ({ text: word, stem: stemSearchWord(word) }));
+}
+
+/** True when each of `queryWords`, in any order, starts or inflects one of `words`. */
+export function matchesSearchWords(
+  words: readonly SearchWord[],
+  queryWords: readonly SearchWord[],
+): boolean {
+  return queryWords.every(({ text, stem }) =>
+    words.some((word) => word.text.startsWith(text) || word.stem === stem),
+  );
+}
+
 export function matchesSearchQuery(text: string, query: string): boolean {
-  const textWords = splitSearchWords(text);
-  return splitSearchWords(query).every((queryWord) => {
-    const queryStem = stemSearchWord(queryWord);
-    return textWords.some(
-      (textWord) => textWord.startsWith(queryWord) || stemSearchWord(textWord) === queryStem,
-    );
-  });
+  return matchesSearchWords(listSearchWords(text), listSearchWords(query));
 }

@@ -1,4 +1,3 @@
-import { listRecentFoods } from './foodLibrary.ts';
 import { buildLibrary, buildPortionEntry, buildSnapshot } from './testing/foodFactories.ts';
 import { listUsualFoods } from './usualFoods.ts';
 
@@ -7,8 +6,7 @@ const soup = buildSnapshot({}, { name: 'Soup' });
 const formula = buildSnapshot({ protein_equivalent_g: 8 }, { name: 'Formula' });
 
 function listUsualNames(libraryFields, meal) {
-  const recentFoods = listRecentFoods(buildLibrary(libraryFields));
-  return listUsualFoods(recentFoods, meal).map(({ food }) => food.foodName);
+  return listUsualFoods(buildLibrary(libraryFields), meal).map(({ food }) => food.foodName);
 }
 
 describe('listUsualFoods', () => {

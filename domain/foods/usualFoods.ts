@@ -1,7 +1,8 @@
 import type { Meal } from '../diary/foodEntry.ts';
-import type { ProfileFood } from './foodLibrary.ts';
+import type { FoodLibrary } from './foodLibrary.ts';
 import { containsMedicalFormula } from './nutrientAmounts.ts';
 import type { Portion } from './portion.ts';
+import { createProfileFood, type ProfileFood } from './profileFood.ts';
 
 const MAX_USUAL_FOOD_COUNT = 6;
 const SAME_MEAL_WEIGHT = 3;
@@ -20,7 +21,8 @@ function scoreFood({ recentEntries, isFavorite }: ProfileFood, meal: Meal): numb
  * Lists the foods to offer for one-tap logging at `meal`, each with its last portion: the most
  * recent medical formula, then the foods that are logged most often.
  */
-export function listUsualFoods(recentFoods: readonly ProfileFood[], meal: Meal): UsualFood[] {
+export function listUsualFoods(library: FoodLibrary, meal: Meal): UsualFood[] {
+  const recentFoods = library.recentFoodIndex.foods.map((food) => createProfileFood(food, library));
   const loggedFoods = recentFoods.flatMap((profileFood) =>
     profileFood.lastPortion ? { ...profileFood, portion: profileFood.lastPortion } : [],
   );

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AppNavigator } from '../navigation/AppNavigator';
 import { usePlatformServices } from '../platform/PlatformServices';
 import { useActiveProfile } from '../services/data/useActiveProfile';
+import { FoodLibraryProvider } from '../services/foods/FoodLibraryProvider';
 
 // A request fails at once when offline, so that its screen can say so and offer a retry.
 const QUERY_OPTIONS = {
@@ -26,10 +27,16 @@ export function SignedInApp(): ReactElement {
     [connectivity],
   );
 
+  const navigator = <AppNavigator isSignedIn profileId={profileId} />;
+
   return (
     <QueryClientProvider client={queryClient}>
-      {/* The key discards the screens of the previous profile, so that none writes to the next. */}
-      <AppNavigator key={profileId} isSignedIn profileId={profileId} />
+      {profileId === null ? (
+        navigator
+      ) : (
+        // The key discards the screens of the previous profile, so that none writes to the next.
+        <FoodLibraryProvider key={profileId}>{navigator}</FoodLibraryProvider>
+      )}
     </QueryClientProvider>
   );
 }

@@ -1,9 +1,11 @@
+import type { FoodEntry } from '../../diary/foodEntry.ts';
 import type { NutrientAmounts } from '../../nutrition/nutrients.ts';
 import { createPortionContent } from '../createEntry.ts';
 import type { CustomFood } from '../customFood.ts';
 import type { FoodDetails, FoodSnapshot } from '../food.ts';
-import type { FoodLibrary } from '../foodLibrary.ts';
+import { createFoodLibrary, type FoodLibrary } from '../foodLibrary.ts';
 import { UNKNOWN_NUTRIENTS } from '../nutrientAmounts.ts';
+import { createSavedFoods, type SavedFoodRecords } from '../savedFoods.ts';
 
 export function buildNutrients(amounts: Partial<NutrientAmounts> = {}): NutrientAmounts {
   return { ...UNKNOWN_NUTRIENTS, ...amounts };
@@ -58,13 +60,18 @@ export function buildPortionEntry(food: FoodSnapshot, grams = 100, meal = 'lunch
   return { ...createPortionContent(food, buildGramPortion(grams)), ...timing };
 }
 
-export function buildLibrary(fields: Partial<FoodLibrary> = {}): FoodLibrary {
-  return {
-    profile: { trackedNutrients: ['phe_mg'], estimatePolicy: 'unset' },
-    recentEntries: [],
-    preferences: [],
-    customFoods: [],
-    customRecipes: [],
-    ...fields,
-  };
+type LibraryFields = SavedFoodRecords & {
+  profile: FoodLibrary['profile'];
+  recentEntries: FoodEntry[];
+};
+
+export function buildLibrary({
+  profile = { trackedNutrients: ['phe_mg'], estimatePolicy: 'unset' },
+  recentEntries = [],
+  preferences = [],
+  customFoods = [],
+  customRecipes = [],
+}: Partial<LibraryFields> = {}): FoodLibrary {
+  const savedFoods = createSavedFoods({ preferences, customFoods, customRecipes });
+  return createFoodLibrary(profile, recentEntries, savedFoods);
 }

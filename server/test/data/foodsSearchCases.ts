@@ -50,6 +50,8 @@ export const EXPECTED_SEARCH_RESULTS = {
 
 /** A wide query, and the name that its first result must have. */
 export const EXPECTED_FIRST_RESULTS = {
+  soda: /cola, regular/,
+  pudding: /^Puddings, (chocolate|vanilla)/,
   flour: /^Wheat flour, white/,
   coleslaw: /^(Fast foods, c|C)oleslaw/,
   jam: /^Jams and preserves/,

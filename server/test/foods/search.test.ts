@@ -36,6 +36,11 @@ describe('the first result', () => {
   it.each([
     ['the plain food', 'milk', /^Milk, whole/],
     ['the plain food', 'apple', /^Apples, raw/],
+    ['a food with its skin', 'apples raw', /^Apples, raw, with skin/],
+    ['a food, not a dish that it accompanies', 'pasta sauce', /^Sauce, pasta/],
+    ['a product after its manufacturer', 'rice krispies', /RICE KRISPIES$/],
+    ['an everyday kind of a category with another name', 'soda', /cola, regular/],
+    ['a name that lacks a container', 'applesauce pouch', /^Applesauce/],
     ['a food after its category', 'cheddar', /^Cheese, cheddar$/],
     ['an everyday kind of a category', 'melon', /^Melons, cantaloupe/],
     ['a plural for a singular', 'strawberry', /^Strawberries, raw/],
@@ -73,7 +78,7 @@ it('ranks a branded food after generic ones', async () => {
   expect((await searchNames(user, 'salak')).at(-1)).toBe('Salak');
 });
 
-it.each(['salak fusilli', 'qqqqqq', "%_' --"])('finds nothing for "%s"', async (query) => {
+it.each(['salak fusilli', 'zater', 'qqqqqq', "%_' --"])('finds nothing for "%s"', async (query) => {
   expect(await searchNames(user, query)).toEqual([]);
 });
 

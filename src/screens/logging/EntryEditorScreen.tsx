@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import type { FoodEntry } from '../../../domain/diary/foodEntry.ts';
 import type { FoodSnapshot } from '../../../domain/foods/food.ts';
-import {
-  createProfileFood,
-  type FoodLibrary,
-  type ProfileFood,
-} from '../../../domain/foods/foodLibrary.ts';
+import type { FoodLibrary } from '../../../domain/foods/foodLibrary.ts';
 import { getEntryPortion } from '../../../domain/foods/measures.ts';
+import { createProfileFood, type ProfileFood } from '../../../domain/foods/profileFood.ts';
 import { getEntrySnapshot } from '../../../domain/foods/snapshots.ts';
 import { translate } from '../../i18n/translate';
 import type { StackScreenProps } from '../../navigation/routeTypes';

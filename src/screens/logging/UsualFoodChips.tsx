@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { createRepeatedEntry } from '../../../domain/foods/entryTiming.ts';
-import { listRecentFoods } from '../../../domain/foods/foodLibrary.ts';
 import { splitFoodName } from '../../../domain/foods/foodName.ts';
 import { listUsualFoods, type UsualFood } from '../../../domain/foods/usualFoods.ts';
 import { Chip } from '../../components/Chip';
@@ -29,10 +28,10 @@ export function UsualFoodChips({ date }: { date: LocalDate }): ReactElement {
   const isSecondTap = useDoubleTapGuard();
   const meal = getCurrentMeal();
   const rankedFoods = useMemo(
-    () => (library ? listUsualFoods(listRecentFoods(library), meal) : []),
+    () => (library ? listUsualFoods(library, meal) : []),
     [library, meal],
   );
-  const usualFoods = useStableOrder(rankedFoods, meal);
+  const usualFoods = useStableOrder(rankedFoods, ({ food }) => food.foodId, meal);
   const Shortcut = usualFoods.length === 0 ? Chip : IconButton;
 
   async function logUsualFood(usualFood: UsualFood): Promise<void> {

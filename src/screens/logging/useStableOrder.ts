@@ -1,19 +1,20 @@
 import { useState } from 'react';
-import type { ProfileFood } from '../../../domain/foods/foodLibrary.ts';
 
 /**
- * Keeps the first order of `foods` until their set or `resetKey` changes. Logging a food raises
+ * Keeps the first order of `foods` until one is added or `resetKey` changes. Logging a food raises
  * its rank, and would otherwise move another food under the user's finger.
  */
-export function useStableOrder<Food extends ProfileFood>(
+export function useStableOrder<Food>(
   foods: readonly Food[],
-  resetKey = '',
-): Food[] {
-  const foodIds = foods.map(({ food }) => food.foodId);
-  const key = [resetKey, ...[...foodIds].sort()].join();
-  const [order, setOrder] = useState({ key, foodIds });
-  if (order.key !== key) setOrder({ key, foodIds });
+  getFoodId: (food: Food) => string,
+  resetKey: string,
+): readonly Food[] {
+  const [order, setOrder] = useState({ resetKey, foods });
+  if (order.foods === foods) return foods;
 
-  const foodsById = new Map(foods.map((element) => [element.food.foodId, element]));
-  return order.foodIds.flatMap((foodId) => foodsById.get(foodId) ?? []);
+  const foodsById = new Map(foods.map((food) => [getFoodId(food), food]));
+  const orderedFoods = order.foods.flatMap((food) => foodsById.get(getFoodId(food)) ?? []);
+  if (order.resetKey === resetKey && orderedFoods.length === foods.length) return orderedFoods;
+  setOrder({ resetKey, foods });
+  return foods;
 }

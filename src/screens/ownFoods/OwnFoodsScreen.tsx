@@ -1,10 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import {
-  createProfileFood,
-  listOwnFoods,
-  type FoodLibrary,
-} from '../../../domain/foods/foodLibrary.ts';
+import type { FoodLibrary } from '../../../domain/foods/foodLibrary.ts';
+import { createProfileFood } from '../../../domain/foods/profileFood.ts';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
@@ -27,7 +24,7 @@ export function OwnFoodsScreen({ navigation }: StackScreenProps<'OwnFoods'>): Re
   const [isAdding, setIsAdding] = useState(false);
 
   function renderFoods(library: FoodLibrary): ReactElement {
-    const foods = listOwnFoods(library);
+    const foods = [...library.savedFoods.ownFoodsById.values()];
     if (foods.length === 0) {
       return (
         <EmptyState

@@ -1,6 +1,6 @@
 import { listBarcodeCandidates } from '../../../domain/foods/barcode.ts';
 import type { FoodSnapshot } from '../../../domain/foods/food.ts';
-import { listLibraryFoods, type FoodLibrary } from '../../../domain/foods/foodLibrary.ts';
+import type { FoodLibrary } from '../../../domain/foods/foodLibrary.ts';
 import {
   createCatalogSnapshot,
   createCustomFoodSnapshot,
@@ -18,11 +18,12 @@ type BarcodeLookup =
 /** Looks in the profile's own foods, then in the catalog. `code` must be a valid barcode. */
 export async function lookUpBarcode(
   code: string,
-  library: FoodLibrary,
+  { recentFoodIndex, savedFoods }: FoodLibrary,
   api: ApiClient,
 ): Promise<BarcodeLookup> {
   const gtins = listBarcodeCandidates(code);
-  const ownFood = library.customFoods.find(({ barcode }) => barcode && gtins.includes(barcode));
+  const customFoods = [...savedFoods.customFoodsById.values()];
+  const ownFood = customFoods.find(({ barcode }) => barcode && gtins.includes(barcode));
   if (ownFood) return { status: 'found', food: createCustomFoodSnapshot(ownFood.id, ownFood) };
 
   try {
@@ -33,9 +34,9 @@ export async function lookUpBarcode(
     if (error.status === 404) return { status: 'unknown' };
 
     // The id of a packaged catalog food ends in its GTIN.
-    const recentFood = listLibraryFoods(library).find(({ food }) =>
-      gtins.some((gtin) => food.foodId.endsWith(gtin)),
+    const food = [...recentFoodIndex.foods, ...savedFoods.index.foods].find(({ foodId }) =>
+      gtins.some((gtin) => foodId.endsWith(gtin)),
     );
-    return recentFood ? { status: 'found', food: recentFood.food } : { status: 'unavailable' };
+    return food ? { status: 'found', food } : { status: 'unavailable' };
   }
 }

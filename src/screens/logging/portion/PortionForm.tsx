@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { createPortionContent } from '../../../../domain/foods/createEntry.ts';
-import type { ProfileFood } from '../../../../domain/foods/foodLibrary.ts';
+import type { ProfileFood } from '../../../../domain/foods/profileFood.ts';
 import { getDefaultPortion } from '../../../../domain/foods/measures.ts';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';

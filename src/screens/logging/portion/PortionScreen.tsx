@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { selectMealForFood } from '../../../../domain/foods/entryTiming.ts';
-import {
-  createProfileFood,
-  listOwnFoods,
-  type FoodLibrary,
-} from '../../../../domain/foods/foodLibrary.ts';
+import type { FoodLibrary } from '../../../../domain/foods/foodLibrary.ts';
+import { createProfileFood } from '../../../../domain/foods/profileFood.ts';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { translate } from '../../../i18n/translate';
@@ -22,7 +19,7 @@ export function PortionScreen({ route, navigation }: StackScreenProps<'Portion'>
 
   function renderForm(library: FoodLibrary): ReactElement {
     // An own food can be edited while this screen is open.
-    const ownFood = listOwnFoods(library).find(({ foodId }) => foodId === food.foodId);
+    const ownFood = library.savedFoods.ownFoodsById.get(food.foodId);
     const profileFood = createProfileFood(ownFood ?? food, library);
     const { baseUnit, servings, origin } = profileFood.food.foodDetails;
     const editLabelKey = origin === 'customRecipe' ? 'editRecipe' : 'editFood';

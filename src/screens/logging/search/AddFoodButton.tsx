@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { LocalDate } from '../../../../domain/dates/dateTypes.ts';
 import type { Meal } from '../../../../domain/diary/foodEntry.ts';
 import { createRepeatedEntry, selectMealForFood } from '../../../../domain/foods/entryTiming.ts';
-import type { ProfileFood } from '../../../../domain/foods/foodLibrary.ts';
+import type { ProfileFood } from '../../../../domain/foods/profileFood.ts';
 import { splitFoodName } from '../../../../domain/foods/foodName.ts';
 import { IconButton } from '../../../components/IconButton';
 import { translate } from '../../../i18n/translate';

@@ -1,11 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  listLibraryFoods,
-  type FoodLibrary,
-  type ProfileFood,
-} from '../../../../domain/foods/foodLibrary.ts';
+import type { FoodSnapshot } from '../../../../domain/foods/food.ts';
+import type { FoodLibrary } from '../../../../domain/foods/foodLibrary.ts';
+import { createProfileFood, type ProfileFood } from '../../../../domain/foods/profileFood.ts';
 import {
   FOOD_FILTERS,
   listSearchResults,
@@ -29,24 +27,23 @@ type FoodBrowserProps = {
   library: FoodLibrary;
   query: string;
   onChangeQuery: (query: string) => void;
-  isListed?: (profileFood: ProfileFood) => boolean;
+  isListed?: (food: FoodSnapshot) => boolean;
   renderRow: (profileFood: ProfileFood) => ReactElement;
   renderFooter?: (filter: FoodFilter) => ReactNode;
 };
+
+function getFoodId({ foodId }: FoodSnapshot): string {
+  return foodId;
+}
 
 /** A search field over the profile's foods and the catalog, with filters and a virtualized list. */
 export function FoodBrowser(props: FoodBrowserProps): ReactElement {
   const { library, query, onChangeQuery, isListed = () => true, renderRow, renderFooter } = props;
   const [filter, setFilter] = useState<FoodFilter>('all');
   const catalog = useCatalogSearch(query);
-  const libraryFoods = useStableOrder(useMemo(() => listLibraryFoods(library), [library]));
-  const results = listSearchResults({
-    query,
-    filter,
-    library,
-    libraryFoods,
-    catalogFoods: catalog.foods,
-  }).filter(isListed);
+  const searchKey = `${filter}/${query}`;
+  const matches = listSearchResults({ query, filter, library, catalogFoods: catalog.foods });
+  const results = useStableOrder(matches.filter(isListed), getFoodId, searchKey);
   const isLoading = catalog.status === 'loading' && filter === 'all';
 
   return (
@@ -72,12 +69,12 @@ export function FoodBrowser(props: FoodBrowserProps): ReactElement {
       </Column>
       <FlashList
         // A new search starts at its first result.
-        key={`${filter}/${query}`}
+        key={searchKey}
         data={results}
-        keyExtractor={({ food }) => food.foodId}
+        keyExtractor={getFoodId}
         renderItem={({ item, index }) => (
           <ListCardItem isFirst={index === 0} isLast={index === results.length - 1}>
-            {renderRow(item)}
+            {renderRow(createProfileFood(item, library))}
           </ListCardItem>
         )}
         ListHeaderComponent={

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { ProfileFood } from '../../../../domain/foods/foodLibrary.ts';
+import type { ProfileFood } from '../../../../domain/foods/profileFood.ts';
 import { splitFoodName } from '../../../../domain/foods/foodName.ts';
 import { hasKnownWeight } from '../../../../domain/foods/snapshots.ts';
 import { getExchangeSizeMg } from '../../../../domain/nutrition/exchanges.ts';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { ProfileFood } from '../../../../domain/foods/foodLibrary.ts';
+import type { ProfileFood } from '../../../../domain/foods/profileFood.ts';
 import type { FoodFilter } from '../../../../domain/foods/searchResults.ts';
 import { Button } from '../../../components/Button';
 import { ScreenLayout } from '../../../components/layout/ScreenLayout';

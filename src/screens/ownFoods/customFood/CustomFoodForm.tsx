@@ -14,8 +14,8 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { translate } from '../../../i18n/translate';
 import type { StackScreenProps } from '../../../navigation/routeTypes';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
-import { useRecords } from '../../../services/data/useRecords';
 import { useRecordWriter } from '../../../services/data/useRecordWriter';
+import { useFoodLibrary } from '../../../services/foods/useFoodLibrary';
 import type { LocalRecord } from '../../../storage/recordTypes';
 import { DeleteOwnFoodSection } from '../DeleteOwnFoodSection';
 import { createCustomFoodSchema } from './customFoodSchema';
@@ -33,7 +33,8 @@ export function CustomFoodForm({ record, route, navigation }: CustomFoodFormProp
   const { logTarget, barcode } = route.params;
   const profile = useCurrentProfile();
   const { saveRecord } = useRecordWriter();
-  const otherFoods = useRecords('custom-foods').data?.filter(({ id }) => id !== record?.id) ?? [];
+  const customFoods = useFoodLibrary().data?.savedFoods.customFoodsById.values() ?? [];
+  const otherFoods = [...customFoods].filter(({ id }) => id !== record?.id);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: record ? createFoodValues(record) : createBlankValues(route.params),
     resolver: zodResolver(createCustomFoodSchema(otherFoods)),

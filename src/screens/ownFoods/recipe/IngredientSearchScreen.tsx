@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import type { FoodSnapshot } from '../../../../domain/foods/food.ts';
-import type { ProfileFood } from '../../../../domain/foods/foodLibrary.ts';
 import { getDefaultPortion } from '../../../../domain/foods/measures.ts';
 import { hasKnownWeight } from '../../../../domain/foods/snapshots.ts';
 import { ScreenLayout } from '../../../components/layout/ScreenLayout';
@@ -23,7 +22,7 @@ export function IngredientSearchScreen(props: StackScreenProps<'IngredientSearch
   const [selectedFood, setSelectedFood] = useState<FoodSnapshot | null>(null);
   const title = translate('ownFoods.recipe.addIngredient');
 
-  function canBeIngredient({ food }: ProfileFood): boolean {
+  function canBeIngredient(food: FoodSnapshot): boolean {
     return food.foodId !== recipeId && hasKnownWeight(food.foodDetails);
   }
 

@@ -5,6 +5,7 @@ import {
   COMPOUND_CATEGORY_PATTERN,
   DEFINING_CATEGORY_PATTERN,
   IMPLIED_CATEGORY_PATTERN,
+  MANUFACTURER_PATTERN,
   NOTE_PATTERN,
   UNCOMMON_WORDS,
 } from './wordClasses.ts';
@@ -21,6 +22,14 @@ function weighCategoryWords(category: string, cost: number): WeightedWord[] {
     index === (isCompound ? 1 : 0)
       ? { ...word, cost, credit: cost + CATEGORY_MATCH_CREDIT, isHeadNoun: true }
       : word,
+  );
+}
+
+/** A manufacturer has the same cost however many words its name has. */
+function weighManufacturerWords(manufacturer: string): WeightedWord[] {
+  const cost = WORD_COSTS.manufacturer;
+  return createWords(manufacturer, 0).map((word, index) =>
+    index === 0 ? { ...word, cost, credit: cost } : word,
   );
 }
 
@@ -44,8 +53,11 @@ export function weighNameWords(name: string, foodGroup: FoodGroup): WeightedWord
   );
   const categoryStem = words[0]?.stem;
   const isPrepared = /\bprepared with\b/.test(name);
-  const segments = name.slice(category.length).replace(NOTE_PATTERN, ' ').split(',');
+  const text = name.slice(category.length).replace(NOTE_PATTERN, ' ');
+  const manufacturer = MANUFACTURER_PATTERN.exec(text)?.[0] ?? '';
+  const segments = text.slice(manufacturer.length).split(',');
   return words.concat(
+    weighManufacturerWords(manufacturer),
     ...segments.map((segment, index) =>
       weighSegmentWords(segment, { isHead: index === 0, foodGroup, categoryStem, isPrepared }),
     ),

@@ -2,11 +2,12 @@ import { createWords, type WeightedWord } from './weightedWord.ts';
 import {
   EVERYDAY_WORDS,
   NEGATIONS,
+  OUTER_PART_WORDS,
   PART_WORDS,
+  PREPARATION_WORDS,
   PREPOSITIONS,
   TRIMMING_PATTERN,
   UNCOMMON_WORDS,
-  UNPREPARED_FORM_WORDS,
 } from './wordClasses.ts';
 import { getDescriptorCost, WORD_COSTS, type NameContext } from './wordCosts.ts';
 
@@ -57,7 +58,7 @@ export function weighSegmentWords(segment: string, context: SegmentContext): Wei
     if (index === headNounIndex) {
       return WORD_COSTS.headNoun + (isBrand ? WORD_COSTS.brand : -discount);
     }
-    if (context.isPrepared && UNPREPARED_FORM_WORDS.has(stem)) return WORD_COSTS.variant;
+    if (context.isPrepared && PREPARATION_WORDS.has(stem)) return WORD_COSTS.variant;
     if (UNCOMMON_WORDS.has(stem)) return WORD_COSTS.uncommon;
     if (isBrand) return WORD_COSTS.brand;
     const descriptorCost = getDescriptorCost(stem, context);
@@ -66,19 +67,25 @@ export function weighSegmentWords(segment: string, context: SegmentContext): Wei
       return WORD_COSTS.headModifier - discount;
     }
     if (descriptorCost !== undefined) return descriptorCost;
-    return index < mainWords.length ? WORD_COSTS.qualifier - discount : WORD_COSTS.accompaniment;
+    return (index < mainWords.length ? WORD_COSTS.qualifier : WORD_COSTS.accompaniment) - discount;
   }
 
   function getWeights({ text, stem }: WeightedWord, index: number): [cost: number, credit: number] {
     const polarity = getPolarity(words, index);
-    if (polarity === 'negated') return [0, -NEGATION_PENALTY];
+    if (polarity === 'negated') {
+      // A food without its skin is a variant, whereas one without salt is the plain food.
+      const cost = OUTER_PART_WORDS.has(stem) ? WORD_COSTS.removedPart : 0;
+      return [cost, cost - NEGATION_PENALTY];
+    }
     if (polarity === 'negating') {
       // "Fat free" is a special product, whereas "without salt" is the plain food.
       const cost = text === 'free' ? WORD_COSTS.qualifier : WORD_COSTS.neutral;
       return [cost, cost + NEGATION_PENALTY];
     }
     const cost = getCost(stem, index);
-    return [cost, Math.max(cost, 0)];
+    // A match earns nothing in an accompaniment: "pasta sauce" is not "Pasta with tomato sauce".
+    const isAccompaniment = index > mainWords.length && cost < WORD_COSTS.qualifier;
+    return [cost, isAccompaniment ? 0 : Math.max(cost, 0)];
   }
 
   return words.map((word, index) => {

@@ -1,5 +1,6 @@
 import { stemSearchWord } from '../../../../../domain/foods/searchText.ts';
-import { calculateEditDistance, canBeWithinDistance, createLetterBits } from './editDistance.ts';
+import { findCorrections, getMaxTypoCount } from './corrections.ts';
+import { createLetterBits } from './editDistance.ts';
 
 const PREFIX_PENALTY = 3;
 /** For a completion of what is already a word: "pea" means peas before peaches. */
@@ -7,8 +8,6 @@ const COMPLETE_WORD_PREFIX_PENALTY = 60;
 const TYPO_PENALTY = 8;
 const RARE_TERM_PENALTY = 12;
 const MAX_COMPLETION_COUNT = 20;
-const MIN_LENGTH_FOR_ONE_TYPO = 4;
-const MIN_LENGTH_FOR_TWO_TYPOS = 6;
 
 /** The foods in which a term has the same weight. */
 type PostingList = {
@@ -22,13 +21,13 @@ type PostingList = {
 export type Term = { postingLists: PostingList[]; genericFoodCount: number };
 type TermMatch = { term: Term; penalty: number };
 
-type Entry = { word: string; letterBits: number; term: Term };
+export type VocabularyEntry = { word: string; letterBits: number; term: Term };
 
 export type Vocabulary = {
   termsByStem: Map<string, Term>;
   /** Each list is sorted by word. */
-  genericEntries: Entry[];
-  brandedEntries: Entry[];
+  genericEntries: VocabularyEntry[];
+  brandedEntries: VocabularyEntry[];
 };
 
 export function createVocabulary(
@@ -45,7 +44,7 @@ export function createVocabulary(
   };
 }
 
-function findInsertionIndex(entries: Entry[], word: string): number {
+function findInsertionIndex(entries: VocabularyEntry[], word: string): number {
   let [low, high] = [0, entries.length];
   while (low < high) {
     const middle = (low + high) >> 1;
@@ -55,32 +54,10 @@ function findInsertionIndex(entries: Entry[], word: string): number {
   return low;
 }
 
-function findCompletions(entries: Entry[], prefix: string): Term[] {
+function findCompletions(entries: VocabularyEntry[], prefix: string): Term[] {
   return entries
     .slice(findInsertionIndex(entries, prefix), findInsertionIndex(entries, `${prefix}\uffff`))
     .map(({ term }) => term);
-}
-
-/** Returns the terms that are the fewest edits away from `word`. */
-function findCorrections(entries: Entry[], word: string): Term[] {
-  if (word.length < MIN_LENGTH_FOR_ONE_TYPO) return [];
-  const maxDistance = word.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
-  const letterBits = createLetterBits(word);
-  const candidates = entries
-    .filter(
-      (entry) =>
-        canBeWithinDistance(letterBits, entry.letterBits, maxDistance) &&
-        Math.abs(entry.word.length - word.length) <= maxDistance,
-    )
-    .map((entry) => ({
-      term: entry.term,
-      hasSameInitial: entry.word[0] === word[0],
-      distance: calculateEditDistance(word, entry.word),
-    }))
-    // People rarely mistype the first letter, so a change to it is accepted only on its own.
-    .filter(({ distance, hasSameInitial }) => hasSameInitial || distance === 1);
-  const minDistance = Math.min(maxDistance, ...candidates.map(({ distance }) => distance));
-  return candidates.filter(({ distance }) => distance === minDistance).map(({ term }) => term);
 }
 
 /** Keeps the most frequent `terms`. A rare term is the less probable meaning of an inexact word. */
@@ -111,13 +88,16 @@ export function resolveWord(vocabulary: Vocabulary, word: string): TermMatch[] {
       isGenericWord ? COMPLETE_WORD_PREFIX_PENALTY : PREFIX_PENALTY,
     ),
   ];
-  // Labels contain misspellings too, so a match among branded foods does not rule out a typo.
+  // Labels contain misspellings too, so a match among branded foods does not rule out one typo.
   if (isGenericWord || genericCompletions.length > 0) return matches;
 
-  const corrections = findCorrections(genericEntries, word);
+  const maxTypoCount = getMaxTypoCount(word);
   if (matches.length > 0) {
+    const corrections = findCorrections(genericEntries, word, Math.min(maxTypoCount, 1));
     return [...matches, ...createInexactMatches(corrections, COMPLETE_WORD_PREFIX_PENALTY)];
   }
-  const terms = corrections.length > 0 ? corrections : findCorrections(brandedEntries, word);
+  const corrections = findCorrections(genericEntries, word, maxTypoCount);
+  const terms =
+    corrections.length > 0 ? corrections : findCorrections(brandedEntries, word, maxTypoCount);
   return createInexactMatches(terms, TYPO_PENALTY);
 }

@@ -12,10 +12,12 @@ export const PREPOSITIONS = createStemSet('with without in from on made');
 /** The words after one of these name what the food lacks. */
 export const NEGATIONS = createStemSet('without no not non');
 
-/** People add these to a query without meaning a different food. */
+/** Forms, containers and shops, which people add to a query without meaning a different food. */
 export const OPTIONAL_QUERY_WORDS = createStemSet(`
   fresh plain organic natural regular homemade ripe raw cooked boiled steamed sliced chopped diced
-  grated slice piece fillet small medium large red yellow cup glass bowl with in on`);
+  grated slice piece fillet small medium large red yellow chunk mini with in on
+  cup glass bowl pouch tub jar bottle carton box bag pack packet
+  tesco asda sainsburys morrisons waitrose aldi lidl walmart costco kirkland kroger`);
 
 /** Single out the standard product among its variants. */
 export const STANDARD_WORDS = createStemSet(
@@ -42,11 +44,13 @@ export const PART_WORDS = new Set(
   splitSearchWords('peel skin skins seed seeds leaves greens fat salt water wheat'),
 );
 
+export const OUTER_PART_WORDS = createStemSet('skin peel');
+
 /** The kinds that most households buy. They decide the order for a wide query such as "cheese". */
 export const EVERYDAY_WORDS = createStemSet(`
   apple orange strawberry grape tomato potato vegetable olive canola sunflower vanilla chocolate
   butter cheddar mozzarella parmesan swiss cheese chicken beef pork breast cod salmon tuna almond
-  cashew kidney pinto wheat corn oat rice iceberg romaine cantaloupe butternut`);
+  cashew kidney pinto wheat corn oat rice iceberg romaine cantaloupe butternut cola sponge poultry`);
 
 export const COOKING_WORDS = createStemSet(`
   cooked boiled baked roasted steamed grilled broiled braised stewed poached simmered microwaved`);
@@ -62,11 +66,14 @@ export const UNCOMMON_WORDS = createStemSet(`
   liver heart gizzard brain tongue feet neck back tail stomach lung spleen mechanically dietary`);
 
 /** These words stop mattering once a name says "prepared with" water or milk. */
-export const UNPREPARED_FORM_WORDS = createStemSet('powder concentrate condensed mix dry frozen');
+export const PREPARATION_WORDS = createStemSet('powder concentrate condensed mix dry frozen milk');
 
 /** Notes in parentheses, and fixed USDA phrases that say nothing about how plain a food is. */
 export const NOTE_PATTERN =
   /\([^)]*\)|\d+ grams protein.*|calcium sulfate.*|dry heat|salad or cooking|canned or bottled|ready.to.(bake or -fry|drink|serve|heat|feed)/gi;
+
+/** A segment in capitals before the one that names the food: "KELLOGG, KELLOGG'S Corn Flakes". */
+export const MANUFACTURER_PATTERN = /^\s*(Mc)?[A-Z][A-Z'&.\s-]{2,},/;
 
 /** A segment of a name that leaves only a trimming of the food: "Chicken, skin only". */
 export const TRIMMING_PATTERN =

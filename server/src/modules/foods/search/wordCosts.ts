@@ -14,13 +14,15 @@ export const WORD_COSTS = {
   neutral: 1,
   variant: 3,
   cooking: 4,
-  accompaniment: 7,
+  removedPart: 5,
   uncooked: 9,
+  accompaniment: 10,
   qualifier: 13,
   preservation: 12,
   headModifier: 18,
   brand: 20,
   uncommon: 30,
+  manufacturer: 50,
   headNoun: 50,
 };
 
