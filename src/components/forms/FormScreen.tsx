@@ -11,8 +11,8 @@ type FormScreenProps = StackHeaderProps & {
   submitLabel?: string;
   onSubmit: () => Promise<unknown>;
   isDestructive?: boolean;
-  /** Points to field errors, which may be scrolled out of view. */
-  hasFieldErrors?: boolean;
+  /** The form's errors by field name. The footer points to them, as they may be out of view. */
+  fieldErrors?: object;
   /** Why the submission failed. */
   submitError?: string;
   children: ReactNode;
@@ -22,12 +22,13 @@ export function FormScreen({
   submitLabel = translate('common.save'),
   onSubmit,
   isDestructive = false,
-  hasFieldErrors = false,
+  fieldErrors = {},
   submitError,
   children,
   ...headerProps
 }: FormScreenProps): ReactElement {
   const navigation = useNavigation();
+  const hasFieldErrors = Object.keys(fieldErrors).some((name) => name !== 'root');
 
   async function submitForm(): Promise<void> {
     // The screen stays mounted during its exit transition, and can still receive a second tap.

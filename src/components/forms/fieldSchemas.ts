@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { toLocalDate } from '../../../domain/dates/localDate.ts';
 import { parseNumberInput } from '../../../domain/numbers/parseNumberInput.ts';
@@ -29,39 +29,48 @@ export function readNumberField(text: string): NumberFieldReading {
 }
 
 /** Empty text becomes null, never 0. */
-export const optionalNumberSchema = z.string().transform((text, context) => {
-  const { value, error } = readNumberField(text);
-  if (error) context.addIssue(error);
-  return value;
-});
+export const optionalNumberSchema = v.pipe(
+  v.string(),
+  v.rawTransform(({ dataset, addIssue }) => {
+    const { value, error } = readNumberField(dataset.value);
+    if (error) addIssue({ message: error });
+    return value;
+  }),
+);
 
 export function createRequiredNumberSchema(
   missingMessage = translate('common.validation.required'),
-): z.ZodType<number, string> {
-  return optionalNumberSchema.pipe(z.number(missingMessage));
+): v.GenericSchema<string, number> {
+  return v.pipe(optionalNumberSchema, v.number(missingMessage));
 }
 
-export function createOptionalTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, translate('common.validation.tooLong', { maxLength }));
+export function createOptionalTextSchema(maxLength: number): v.GenericSchema<string> {
+  const tooLongMessage = translate('common.validation.tooLong', { maxLength });
+  return v.pipe(v.string(), v.trim(), v.maxCodePoints(maxLength, tooLongMessage));
 }
 
 export function createRequiredTextSchema(
   maxLength: number,
   missingMessage = translate('common.validation.required'),
-): z.ZodString {
-  return createOptionalTextSchema(maxLength).min(1, missingMessage);
+): v.GenericSchema<string> {
+  return v.pipe(createOptionalTextSchema(maxLength), v.nonEmpty(missingMessage));
 }
 
-export const optionalPastDateSchema = z
-  .string()
-  .nullable()
-  .refine(
+export const optionalPastDateSchema = v.pipe(
+  v.nullable(v.string()),
+  v.check(
     (date) => date === null || date <= toLocalDate(new Date()),
     translate('common.validation.futureDate'),
-  );
+  ),
+);
 
 export function createRequiredPastDateSchema(
   missingMessage = translate('common.chooseDate'),
-): z.ZodType<LocalDate, LocalDate | null> {
-  return optionalPastDateSchema.pipe(z.string(missingMessage));
+): v.GenericSchema<LocalDate | null, LocalDate> {
+  return v.pipe(optionalPastDateSchema, v.string(missingMessage));
+}
+
+/** Accepts a value as it is, for input that the form's own controls construct. */
+export function createUncheckedSchema<Value>(): v.GenericSchema<Value> {
+  return v.custom<Value>(() => true);
 }

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { unwrapResponse } from '../../api/unwrapResponse';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { PageHeader } from '../../components/layout/PageHeader';
@@ -12,14 +12,17 @@ import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 import { emailSchema } from './credentialSchemas';
 import { FormEmailField } from './FormEmailField';
 
-const codeRequestSchema = z.object({ email: emailSchema });
+const codeRequestSchema = v.object({ email: emailSchema });
 
 export function ForgotPasswordScreen({
   navigation,
   route,
 }: StackScreenProps<'ForgotPassword'>): ReactElement {
   const api = useApiClient();
-  const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: route.params });
+  const form = useForm({
+    resolver: standardSchemaResolver(codeRequestSchema),
+    defaultValues: route.params,
+  });
 
   async function requestCode(body: { email: string }): Promise<void> {
     await unwrapResponse(api.POST('/auth/password-reset', { body }));

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { toLocalDate } from '../../../domain/dates/localDate.ts';
 import { canHoldAccount } from '../../../domain/profiles/age.ts';
 import { MAX_PERSON_NAME_LENGTH } from '../../../domain/profiles/profile.ts';
@@ -25,13 +25,19 @@ import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 import { emailSchema, newPasswordSchema, PASSWORD_RULE } from './credentialSchemas';
 import { FormEmailField } from './FormEmailField';
 
-const registrationSchema = z.object({
-  name: createOptionalTextSchema(MAX_PERSON_NAME_LENGTH).transform((name) => name || undefined),
+const registrationSchema = v.object({
+  name: v.pipe(
+    createOptionalTextSchema(MAX_PERSON_NAME_LENGTH),
+    v.transform((name) => name || undefined),
+  ),
   email: emailSchema,
   password: newPasswordSchema,
-  birthDate: createRequiredPastDateSchema().refine(
-    (birthDate) => canHoldAccount(birthDate, toLocalDate(new Date())),
-    translate('errors.codes.under_minimum_age'),
+  birthDate: v.pipe(
+    createRequiredPastDateSchema(),
+    v.check(
+      (birthDate) => canHoldAccount(birthDate, toLocalDate(new Date())),
+      translate('errors.codes.under_minimum_age'),
+    ),
   ),
 });
 
@@ -40,7 +46,7 @@ export function RegisterScreen({ navigation, route }: StackScreenProps<'Register
   const { apiUrl, links } = usePlatformServices();
   const { register } = useSessionActions();
   const form = useForm({
-    resolver: zodResolver(registrationSchema),
+    resolver: standardSchemaResolver(registrationSchema),
     defaultValues: { name: '', email: route.params.email, password: '', birthDate: null },
   });
   const { control, formState, getValues, setFocus, trigger } = form;
@@ -61,7 +67,7 @@ export function RegisterScreen({ navigation, route }: StackScreenProps<'Register
     <FormScreen
       title={translate('auth.register.title')}
       submitLabel={translate('auth.register.submit')}
-      hasFieldErrors={formState.isSubmitted && formState.errors.birthDate !== undefined}
+      fieldErrors={formState.isSubmitted ? formState.errors : {}}
       submitError={formState.errors.root?.message}
       onSubmit={createRequestSubmitter(form, register, { email_taken: 'email' })}
     >

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { unwrapResponse } from '../../api/unwrapResponse';
 import { Button } from '../../components/Button';
 import { FormPasswordField } from '../../components/forms/FormPasswordField';
@@ -17,7 +17,7 @@ import { showErrorToast } from '../shared/describeError';
 import { newPasswordSchema, oneTimeCodeSchema, PASSWORD_RULE } from './credentialSchemas';
 import { FormCodeField } from './FormCodeField';
 
-const resetSchema = z.object({ code: oneTimeCodeSchema, newPassword: newPasswordSchema });
+const resetSchema = v.object({ code: oneTimeCodeSchema, newPassword: newPasswordSchema });
 
 export function ResetPasswordScreen({
   navigation,
@@ -27,11 +27,14 @@ export function ResetPasswordScreen({
   const api = useApiClient();
   const { signIn } = useSessionActions();
   const form = useForm({
-    resolver: zodResolver(resetSchema),
+    resolver: standardSchemaResolver(resetSchema),
     defaultValues: { code: '', newPassword: '' },
   });
 
-  async function resetPassword({ code, newPassword }: z.output<typeof resetSchema>): Promise<void> {
+  async function resetPassword({
+    code,
+    newPassword,
+  }: v.InferOutput<typeof resetSchema>): Promise<void> {
     await unwrapResponse(
       api.POST('/auth/password-reset/confirm', { body: { email, code, newPassword } }),
     );

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -22,13 +22,13 @@ import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 import { currentPasswordSchema, emailSchema } from './credentialSchemas';
 import { FormEmailField } from './FormEmailField';
 
-const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+const signInSchema = v.object({ email: emailSchema, password: currentPasswordSchema });
 
 export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>): ReactElement {
   const session = useSession();
   const { signIn } = useSessionActions();
   const form = useForm({
-    resolver: zodResolver(signInSchema),
+    resolver: standardSchemaResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
   const { control, formState, getValues, reset, setFocus } = form;

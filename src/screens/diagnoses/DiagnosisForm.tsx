@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { DIAGNOSIS_LIMITS, type Diagnosis } from '../../../domain/diagnoses/diagnosis.ts';
 import {
   createOptionalTextSchema,
@@ -20,7 +20,7 @@ import { useToday } from '../../services/diary/useToday';
 import type { LocalRecord } from '../../storage/recordTypes';
 import { DeleteRecordButton } from '../records/DeleteRecordButton';
 
-const diagnosisSchema = z.object({
+const diagnosisSchema = v.object({
   name: createRequiredTextSchema(DIAGNOSIS_LIMITS.nameLength, translate('diagnoses.nameRequired')),
   diagnosedAt: optionalPastDateSchema,
   note: createOptionalTextSchema(DIAGNOSIS_LIMITS.noteLength),
@@ -38,7 +38,7 @@ export function DiagnosisForm({
   const { saveRecord } = useRecordWriter();
   const { name, diagnosedAt, note } = diagnosis ?? EMPTY_DIAGNOSIS;
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(diagnosisSchema),
+    resolver: standardSchemaResolver(diagnosisSchema),
     defaultValues: { name, diagnosedAt, note },
   });
   const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);

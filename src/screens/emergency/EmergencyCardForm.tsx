@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import {
@@ -24,7 +24,7 @@ export function EmergencyCardForm({ card }: { card?: EmergencyCard }): ReactElem
   const profile = useCurrentProfile();
   const { saveRecord } = useRecordWriter();
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(emergencyCardSchema),
+    resolver: standardSchemaResolver(emergencyCardSchema),
     defaultValues: {
       conditionDetails: card?.conditionDetails ?? '',
       sickDayPlan: card?.sickDayPlan ?? '',
@@ -44,7 +44,7 @@ export function EmergencyCardForm({ card }: { card?: EmergencyCard }): ReactElem
     <FormScreen
       title={translate('emergency.edit')}
       subtitle={profile.name}
-      hasFieldErrors={Object.keys(formState.errors).length > 0}
+      fieldErrors={formState.errors}
       onSubmit={handleSubmit(saveCard)}
     >
       <FormTextField

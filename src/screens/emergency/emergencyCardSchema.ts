@@ -1,26 +1,34 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { EMERGENCY_CARD_LIMITS, toDialString } from '../../../domain/profiles/emergencyCard.ts';
 import { createOptionalTextSchema } from '../../components/forms/fieldSchemas';
 import { translate } from '../../i18n/translate';
 
-const contactSchema = z
-  .object({
+const contactSchema = v.pipe(
+  v.object({
     name: createOptionalTextSchema(EMERGENCY_CARD_LIMITS.contactNameLength),
     phone: createOptionalTextSchema(EMERGENCY_CARD_LIMITS.phoneLength),
-  })
-  .refine(({ name, phone }) => name !== '' || phone === '', {
-    path: ['name'],
-    message: translate('emergency.editor.contactNameMissing'),
-  })
-  .refine(({ name, phone }) => toDialString(phone) !== null || name + phone === '', {
-    path: ['phone'],
-    message: translate('emergency.editor.contactPhoneInvalid'),
-  });
+  }),
+  v.forward(
+    v.check(
+      ({ name, phone }) => name !== '' || phone === '',
+      translate('emergency.editor.contactNameMissing'),
+    ),
+    ['name'],
+  ),
+  v.forward(
+    v.check(
+      ({ name, phone }) => toDialString(phone) !== null || name + phone === '',
+      translate('emergency.editor.contactPhoneInvalid'),
+    ),
+    ['phone'],
+  ),
+);
 
-export const emergencyCardSchema = z.object({
+export const emergencyCardSchema = v.object({
   conditionDetails: createOptionalTextSchema(EMERGENCY_CARD_LIMITS.conditionDetailsLength),
   sickDayPlan: createOptionalTextSchema(EMERGENCY_CARD_LIMITS.sickDayPlanLength),
-  contacts: z
-    .array(contactSchema)
-    .transform((contacts) => contacts.filter(({ name }) => name !== '')),
+  contacts: v.pipe(
+    v.array(contactSchema),
+    v.filterItems(({ name }) => name !== ''),
+  ),
 });

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
@@ -29,7 +29,7 @@ type MoodEntryFormProps = { entry?: LocalRecord<'mood-symptom-entries'>; date?: 
 export function MoodEntryForm({ entry, date }: MoodEntryFormProps): ReactElement {
   const { name } = useCurrentProfile();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(moodFormSchema),
+    resolver: standardSchemaResolver(moodFormSchema),
     defaultValues: entry ? toMoodFormValues(entry) : createMoodFormValues(new Date(), date),
   });
   const mood = useController({ control, name: 'mood' }).field;
@@ -42,13 +42,15 @@ export function MoodEntryForm({ entry, date }: MoodEntryFormProps): ReactElement
   // The error is attached to `mood`, which a change of another field does not revalidate.
   const hasContent = hasMoodSymptomContent({ mood: mood.value, symptoms: symptoms.value, note });
 
+  const { mood: contentError, ...fieldErrors } = errors;
+
   return (
     <FormScreen
       title={translate('mood.title')}
       subtitle={name}
       onSubmit={handleSubmit(saveMoodEntry)}
-      submitError={hasContent ? undefined : errors.mood?.message}
-      hasFieldErrors={Boolean(errors.symptoms ?? errors.note ?? errors.timing)}
+      submitError={hasContent ? undefined : contentError?.message}
+      fieldErrors={fieldErrors}
     >
       <AppText variant="title" role="heading" aria-level={2}>
         {translate('mood.question', { name })}

@@ -1,10 +1,11 @@
 import { toLocalDate, toLocalTime } from '../../../domain/dates/localDate.ts';
+import { parseFormValues } from '../../components/forms/testing/parseFormValues';
 import { createMoodFormValues, moodFormSchema, toMoodFormValues } from './moodForm';
 
 const NOW = new Date('2020-03-10T12:30:15Z');
 
 function parseForm(overrides: object) {
-  return moodFormSchema.safeParse({ ...createMoodFormValues(NOW), ...overrides });
+  return parseFormValues(moodFormSchema, { ...createMoodFormValues(NOW), ...overrides });
 }
 
 describe('createMoodFormValues', () => {
@@ -35,7 +36,7 @@ describe('moodFormSchema', () => {
     ['note', { note: 'a'.repeat(501) }],
     ['timing', { mood: 3, timing: { at: '2999-01-01T00:00:00.000Z', localDate: '2999-01-01' } }],
   ])('reports an error on %s', (field, overrides) => {
-    expect(parseForm(overrides).error?.issues).toMatchObject([{ path: [field] }]);
+    expect(parseForm(overrides).issues).toMatchObject([{ path: field }]);
   });
 
   it('keeps the date of an entry that was logged in another time zone', () => {
@@ -47,6 +48,6 @@ describe('moodFormSchema', () => {
       note: '',
     };
 
-    expect(moodFormSchema.parse(toMoodFormValues(entry))).toEqual(entry);
+    expect(parseForm(toMoodFormValues(entry)).data).toEqual(entry);
   });
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { isFutureInstant } from '../../../domain/dates/futureDates.ts';
 import { toInstant, toLocalDate, toLocalTime } from '../../../domain/dates/localDate.ts';
@@ -13,24 +13,30 @@ import { translate } from '../../i18n/translate';
 const { symptomCount, noteLength } = MOOD_SYMPTOM_LIMITS;
 
 /** `timing` holds the stored fields, so an edit from another time zone leaves them unchanged. */
-export const moodFormSchema = z
-  .object({
-    mood: z.number().nullable(),
-    symptoms: z
-      .array(z.object({ code: z.string(), severity: z.number() }))
-      .max(symptomCount, translate('mood.tooManySymptoms', { count: symptomCount })),
+export const moodFormSchema = v.pipe(
+  v.object({
+    mood: v.nullable(v.number()),
+    symptoms: v.pipe(
+      v.array(v.object({ code: v.string(), severity: v.number() })),
+      v.maxLength(symptomCount, translate('mood.tooManySymptoms', { count: symptomCount })),
+    ),
     note: createOptionalTextSchema(noteLength),
-    timing: z
-      .object({ at: z.string(), localDate: z.string() })
-      .refine(
+    timing: v.pipe(
+      v.object({ at: v.string(), localDate: v.string() }),
+      v.check(
         ({ at }) => !isFutureInstant(at, new Date()),
         translate('common.validation.futureDate'),
       ),
-  })
-  .refine(hasMoodSymptomContent, { path: ['mood'], error: translate('mood.contentRequired') })
-  .transform(({ timing, ...content }): MoodSymptomEntry => ({ ...content, ...timing }));
+    ),
+  }),
+  v.forward(
+    v.check((entry) => hasMoodSymptomContent(entry), translate('mood.contentRequired')),
+    ['mood'],
+  ),
+  v.transform(({ timing, ...content }): MoodSymptomEntry => ({ ...content, ...timing })),
+);
 
-type MoodFormValues = z.input<typeof moodFormSchema>;
+type MoodFormValues = v.InferInput<typeof moodFormSchema>;
 
 export function toMoodFormValues({
   mood,

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -49,7 +49,9 @@ export function ProfileForm({
   );
   const isOwner = !profile || profile.role === 'owner';
   const form = useForm({
-    resolver: zodResolver(createProfileFormSchema(isOwner ? user.birthDate : null, today)),
+    resolver: standardSchemaResolver(
+      createProfileFormSchema(isOwner ? user.birthDate : null, today),
+    ),
     defaultValues: initialValues,
   });
   const { isDirty, errors } = form.formState;
@@ -72,7 +74,7 @@ export function ProfileForm({
         title={title}
         subtitle={profile?.name}
         submitLabel={translate(hasIdentityFields ? 'profiles.editor.save' : 'common.save')}
-        hasFieldErrors={Object.keys(errors).length > 0}
+        fieldErrors={errors}
         onSubmit={form.handleSubmit(submitValues)}
       >
         {hasIdentityFields && <IdentityFields profile={profile} />}

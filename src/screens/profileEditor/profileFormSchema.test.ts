@@ -1,3 +1,4 @@
+import { parseFormValues } from '../../components/forms/testing/parseFormValues';
 import { changeBoundText, changeUnit, createLimitInput } from './limitInput';
 import { createProfileFormSchema, findLimitErrors } from './profileFormSchema';
 import { createProfileFormValues } from './profileFormValues';
@@ -21,8 +22,8 @@ function listInvalidFields(overrides, ownerBirthDate = '1990-01-01') {
     trackedNutrients: ['protein_g'],
     ...overrides,
   };
-  const { error } = createProfileFormSchema(ownerBirthDate, today).safeParse(values);
-  return error?.issues.map((issue) => issue.path.join('.')) ?? [];
+  const { issues } = parseFormValues(createProfileFormSchema(ownerBirthDate, today), values);
+  return issues.map(({ path }) => path);
 }
 
 it('accepts a profile without limits', () => {
@@ -33,6 +34,12 @@ it('requires a protein basis with a protein limit', () => {
   expect(listInvalidFields({ limits: { protein_g: typeBounds('', '12') } })).toEqual([
     'proteinBasis',
   ]);
+});
+
+it('marks a missing birth date and an invalid limit in one submission', () => {
+  expect(
+    listInvalidFields({ birthDate: null, limits: { protein_g: typeBounds('', 'x') } }),
+  ).toEqual(['limits.protein_g', 'birthDate']);
 });
 
 it('refuses a profile for a child under 13 whose owner is under 18', () => {

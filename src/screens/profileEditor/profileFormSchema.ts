@@ -1,12 +1,14 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { canOwnProfile } from '../../../domain/profiles/age.ts';
 import { CONDITIONS } from '../../../domain/profiles/conditions.ts';
 import { areLimitBoundsOrdered, isValidLimitBound } from '../../../domain/profiles/limitSet.ts';
 import { MAX_PERSON_NAME_LENGTH } from '../../../domain/profiles/profile.ts';
+import { checkFields, listFieldIssues, type FieldIssue } from '../../components/forms/checkFields';
 import {
   createRequiredPastDateSchema,
   createRequiredTextSchema,
+  createUncheckedSchema,
   readNumberField,
 } from '../../components/forms/fieldSchemas';
 import { translate } from '../../i18n/translate';
@@ -38,46 +40,46 @@ export function findLimitErrors(input: LimitInput): LimitErrors {
   };
 }
 
-function checkLimits(values: ProfileFormValues, context: z.RefinementCtx): void {
-  for (const nutrient of values.trackedNutrients) {
-    const message = Object.values(findLimitErrors(values.limits[nutrient])).find(Boolean);
-    if (message) context.addIssue({ code: 'custom', path: ['limits', nutrient], message });
-  }
+function findLimitIssues({ trackedNutrients, limits }: ProfileFormValues): FieldIssue[] {
+  return trackedNutrients.flatMap((nutrient) => {
+    const message = Object.values(findLimitErrors(limits[nutrient])).find(Boolean);
+    return message ? [{ path: `limits.${nutrient}`, message }] : [];
+  });
+}
+
+function findProteinBasisIssues(values: ProfileFormValues): FieldIssue[] {
   const { limits, proteinBasis } = readLimitSet(values);
-  if (limits.protein_g && proteinBasis === null) {
-    context.addIssue({
-      code: 'custom',
-      path: ['proteinBasis'],
-      message: translate('limits.proteinBasis.missing'),
-    });
-  }
+  if (!limits.protein_g || proteinBasis !== null) return [];
+  return [{ path: 'proteinBasis', message: translate('limits.proteinBasis.missing') }];
 }
 
 /** `ownerBirthDate` is null when someone else owns the profile; the server then checks the ages. */
 export function createProfileFormSchema(
   ownerBirthDate: LocalDate | null,
   today: LocalDate,
-): z.ZodType<ValidProfileFormValues, ProfileFormValues> {
-  const identitySchema = z.looseObject({
+): v.GenericSchema<ProfileFormValues, ValidProfileFormValues> {
+  const identitySchema = v.object({
     name: createRequiredTextSchema(
       MAX_PERSON_NAME_LENGTH,
       translate('profiles.editor.nameMissing'),
     ),
-    birthDate: createRequiredPastDateSchema().refine(
-      (patient) =>
-        ownerBirthDate === null || canOwnProfile({ owner: ownerBirthDate, patient }, today),
-      translate('profiles.editor.adultRequired'),
+    birthDate: v.pipe(
+      createRequiredPastDateSchema(),
+      v.check(
+        (patient) =>
+          ownerBirthDate === null || canOwnProfile({ owner: ownerBirthDate, patient }, today),
+        translate('profiles.editor.adultRequired'),
+      ),
     ),
-    condition: z.enum(CONDITIONS, translate('profiles.editor.conditionMissing')),
+    condition: v.picklist(CONDITIONS, translate('profiles.editor.conditionMissing')),
   });
 
-  return z.custom<ProfileFormValues>().transform((values, context) => {
-    checkLimits(values, context);
-    const identity = identitySchema.safeParse(values);
-    if (identity.success) return { ...values, ...identity.data };
-    for (const { path, message } of identity.error.issues) {
-      context.addIssue({ code: 'custom', path, message });
-    }
-    return z.NEVER;
-  });
+  // The identity is parsed apart from the limits, so that one submission reports the errors of both.
+  return v.pipe(
+    createUncheckedSchema<ProfileFormValues>(),
+    checkFields(findLimitIssues),
+    checkFields(findProteinBasisIssues),
+    checkFields((values) => listFieldIssues(identitySchema, values)),
+    v.transform((values) => ({ ...values, ...v.parse(identitySchema, values) })),
+  );
 }

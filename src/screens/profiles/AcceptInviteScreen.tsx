@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { unwrapResponse } from '../../api/unwrapResponse';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { PageHeader } from '../../components/layout/PageHeader';
@@ -15,14 +15,14 @@ import { oneTimeCodeSchema } from '../auth/credentialSchemas';
 import { FormCodeField } from '../auth/FormCodeField';
 import { describeError } from '../shared/describeError';
 
-const inviteSchema = z.object({ code: oneTimeCodeSchema });
+const inviteSchema = v.object({ code: oneTimeCodeSchema });
 
 export function AcceptInviteScreen({ navigation }: StackScreenProps<'AcceptInvite'>): ReactElement {
   const api = useApiClient();
   const { refreshProfiles } = useProfileActions();
   const syncNow = useSyncNow();
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(inviteSchema),
+    resolver: standardSchemaResolver(inviteSchema),
     defaultValues: { code: '' },
   });
 

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { MAX_PERSON_NAME_LENGTH } from '../../../domain/profiles/profile.ts';
 import { unwrapResponse } from '../../api/unwrapResponse';
 import { createRequiredTextSchema } from '../../components/forms/fieldSchemas';
@@ -15,7 +15,7 @@ import { useSessionActions } from '../../services/session/useSessionActions';
 import { useSyncNow } from '../../services/sync/useSyncNow';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 
-const nameSchema = z.object({
+const nameSchema = v.object({
   name: createRequiredTextSchema(MAX_PERSON_NAME_LENGTH, translate('profiles.editor.nameMissing')),
 });
 
@@ -25,7 +25,7 @@ export function ChangeNameScreen(): ReactElement {
   const { updateSession } = useSessionActions();
   const syncNow = useSyncNow();
   const form = useForm({
-    resolver: zodResolver(nameSchema),
+    resolver: standardSchemaResolver(nameSchema),
     defaultValues: { name: user.name ?? '' },
   });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);

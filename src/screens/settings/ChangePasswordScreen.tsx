@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { unwrapResponse } from '../../api/unwrapResponse';
 import { Banner } from '../../components/Banner';
 import { FormPasswordField } from '../../components/forms/FormPasswordField';
@@ -13,7 +13,7 @@ import { useApiClient } from '../../services/session/useApiClient';
 import { currentPasswordSchema, newPasswordSchema, PASSWORD_RULE } from '../auth/credentialSchemas';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 
-const passwordChangeSchema = z.object({
+const passwordChangeSchema = v.object({
   currentPassword: currentPasswordSchema,
   newPassword: newPasswordSchema,
 });
@@ -21,12 +21,12 @@ const passwordChangeSchema = z.object({
 export function ChangePasswordScreen(): ReactElement {
   const api = useApiClient();
   const form = useForm({
-    resolver: zodResolver(passwordChangeSchema),
+    resolver: standardSchemaResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
 
-  async function changePassword(body: z.output<typeof passwordChangeSchema>): Promise<void> {
+  async function changePassword(body: v.InferOutput<typeof passwordChangeSchema>): Promise<void> {
     await unwrapResponse(api.PUT('/account/password', { body }));
     showToast({ message: translate('settings.password.saved') });
     leaveScreen();

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { DELETION_CONFIRMATION } from '../../../domain/accounts/deletionConfirmation.ts';
 import { unwrapResponse } from '../../api/unwrapResponse';
 import { Banner } from '../../components/Banner';
@@ -18,7 +18,7 @@ import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 import { deletionConfirmationSchema, FormDeletionField } from './FormDeletionField';
 import { OwnedProfiles } from './OwnedProfiles';
 
-const accountDeletionSchema = z.object({
+const accountDeletionSchema = v.object({
   password: currentPasswordSchema,
   confirmation: deletionConfirmationSchema,
 });
@@ -28,7 +28,7 @@ export function DeleteAccountScreen(): ReactElement {
   const { signOut } = useSessionActions();
   const syncNow = useSyncNow();
   const form = useForm({
-    resolver: zodResolver(accountDeletionSchema),
+    resolver: standardSchemaResolver(accountDeletionSchema),
     defaultValues: { password: '', confirmation: '' },
   });
 

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { unwrapResponse } from '../../api/unwrapResponse';
 import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -18,7 +18,7 @@ import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 import { ExportRow } from './ExportRow';
 import { deletionConfirmationSchema, FormDeletionField } from './FormDeletionField';
 
-const profileDeletionSchema = z.object({ confirmation: deletionConfirmationSchema });
+const profileDeletionSchema = v.object({ confirmation: deletionConfirmationSchema });
 
 export function DeleteProfileScreen({
   navigation,
@@ -30,7 +30,7 @@ export function DeleteProfileScreen({
   const { eraseProfile } = useProfileActions();
   const syncNow = useSyncNow();
   const form = useForm({
-    resolver: zodResolver(profileDeletionSchema),
+    resolver: standardSchemaResolver(profileDeletionSchema),
     defaultValues: { confirmation: '' },
   });
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import {
   DELETION_CONFIRMATION,
   isDeletionConfirmed,
@@ -10,7 +10,10 @@ import { translate } from '../../i18n/translate';
 
 const INSTRUCTION = translate('settings.deletion.confirmation', { word: DELETION_CONFIRMATION });
 
-export const deletionConfirmationSchema = z.string().refine(isDeletionConfirmed, INSTRUCTION);
+export const deletionConfirmationSchema = v.pipe(
+  v.string(),
+  v.check(isDeletionConfirmed, INSTRUCTION),
+);
 
 /** Takes the typed confirmation of a deletion. */
 export function FormDeletionField<Values extends FieldValues, Output>(

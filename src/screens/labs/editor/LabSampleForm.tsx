@@ -76,7 +76,7 @@ export function LabSampleForm({
       title={title}
       subtitle={profile.name}
       onSubmit={form.handleSubmit(saveSample)}
-      hasFieldErrors={Object.keys(formState.errors).length > 0}
+      fieldErrors={formState.errors}
     >
       <FormDateField
         control={control}

@@ -1,3 +1,4 @@
+import { parseFormValues } from '../../../components/forms/testing/parseFormValues';
 import { labFormSchema, type LabFormValues, type MeasurementValues } from './labForm';
 
 const MEASUREMENT = {
@@ -13,7 +14,7 @@ function parseForm(
   measurements: Partial<MeasurementValues>[],
   sample: Partial<LabFormValues> = {},
 ) {
-  return labFormSchema.safeParse({
+  return parseFormValues(labFormSchema, {
     takenAt: '2020-03-10',
     specimen: 'plasma',
     note: '',
@@ -51,12 +52,12 @@ describe('labFormSchema', () => {
     ['unit', { unit: '' }, /Choose a unit/],
     ['rangeHigh', { rangeLow: '360', rangeHigh: '120' }, /can’t be below/],
   ])('reports an error on %s for %j', (field, overrides, expectedMessage) => {
-    expect(parseForm([overrides]).error?.issues).toMatchObject([
-      { path: ['measurements', 0, field], message: expect.stringMatching(expectedMessage) },
+    expect(parseForm([overrides]).issues).toMatchObject([
+      { path: `measurements.0.${field}`, message: expect.stringMatching(expectedMessage) },
     ]);
   });
 
   it.each([null, '2999-01-01'])('refuses the sample date %s', (takenAt) => {
-    expect(parseForm([{}], { takenAt }).error?.issues).toMatchObject([{ path: ['takenAt'] }]);
+    expect(parseForm([{}], { takenAt }).issues).toMatchObject([{ path: 'takenAt' }]);
   });
 });

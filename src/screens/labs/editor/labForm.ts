@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { isBodyMeasurement } from '../../../../domain/labs/analytes.ts';
 import {
   LAB_COMPARATORS,
@@ -35,23 +35,26 @@ export function splitValueText(text: string): {
   return { comparator, numberText: trimmedText.slice(comparator?.length ?? 0) };
 }
 
-const numberSchema = createRequiredNumberSchema(translate('labs.editor.valueRequired')).refine(
-  isWithinValueLimit,
-  TOO_LARGE_MESSAGE,
+const numberSchema = v.pipe(
+  createRequiredNumberSchema(translate('labs.editor.valueRequired')),
+  v.check((value) => isWithinValueLimit(value), TOO_LARGE_MESSAGE),
 );
 
-const valueSchema = z.string().transform((text, context) => {
-  const { comparator, numberText } = splitValueText(text);
-  const parsed = numberSchema.safeParse(numberText);
-  if (parsed.success) return { comparator, value: parsed.data };
-  for (const { message } of parsed.error.issues) context.addIssue(message);
-  return z.NEVER;
-});
+const valueSchema = v.pipe(
+  v.string(),
+  v.rawTransform(({ dataset, addIssue, NEVER }) => {
+    const { comparator, numberText } = splitValueText(dataset.value);
+    const parsed = v.safeParse(numberSchema, numberText);
+    if (parsed.success) return { comparator, value: parsed.output };
+    addIssue({ message: parsed.issues[0].message });
+    return NEVER;
+  }),
+);
 
-const boundSchema = optionalNumberSchema.refine(isWithinValueLimit, TOO_LARGE_MESSAGE);
+const boundSchema = v.pipe(optionalNumberSchema, v.check(isWithinValueLimit, TOO_LARGE_MESSAGE));
 
-const measurementSchema = z
-  .object({
+const measurementSchema = v.pipe(
+  v.object({
     analyte: createRequiredTextSchema(
       LAB_RESULT_LIMITS.analyteLength,
       translate('labs.editor.chooseAnalyte'),
@@ -64,27 +67,28 @@ const measurementSchema = z
     rangeLow: boundSchema,
     rangeHigh: boundSchema,
     /** The range before the last unit change; null when the unit has not changed. */
-    originalRange: z
-      .object({ unit: z.string(), rangeLow: z.string(), rangeHigh: z.string() })
-      .nullable(),
-  })
-  .refine(
-    ({ rangeLow, rangeHigh }) => rangeLow === null || rangeHigh === null || rangeLow <= rangeHigh,
-    {
-      path: ['rangeHigh'],
-      error: translate('labs.editor.rangeOrder'),
-    },
-  );
+    originalRange: v.nullable(
+      v.object({ unit: v.string(), rangeLow: v.string(), rangeHigh: v.string() }),
+    ),
+  }),
+  v.forward(
+    v.check(
+      ({ rangeLow, rangeHigh }) => rangeLow === null || rangeHigh === null || rangeLow <= rangeHigh,
+      translate('labs.editor.rangeOrder'),
+    ),
+    ['rangeHigh'],
+  ),
+);
 
 /** One form holds one sample, and yields one result per analyte. */
-export const labFormSchema = z
-  .object({
+export const labFormSchema = v.pipe(
+  v.object({
     takenAt: createRequiredPastDateSchema(translate('labs.editor.takenAtRequired')),
-    specimen: z.enum(SPECIMENS).nullable(),
+    specimen: v.nullable(v.picklist(SPECIMENS)),
     note: createOptionalTextSchema(LAB_RESULT_LIMITS.noteLength),
-    measurements: z.array(measurementSchema),
-  })
-  .transform(({ measurements, specimen, ...sample }): LabResult[] =>
+    measurements: v.array(measurementSchema),
+  }),
+  v.transform(({ measurements, specimen, ...sample }): LabResult[] =>
     measurements.map(({ analyte, value, unit, rangeLow, rangeHigh }) => ({
       ...sample,
       ...value,
@@ -94,7 +98,8 @@ export const labFormSchema = z
       rangeHigh,
       specimen: isBodyMeasurement(analyte) ? null : specimen,
     })),
-  );
+  ),
+);
 
-export type LabFormValues = z.input<typeof labFormSchema>;
-export type MeasurementValues = z.input<typeof measurementSchema>;
+export type LabFormValues = v.InferInput<typeof labFormSchema>;
+export type MeasurementValues = v.InferInput<typeof measurementSchema>;

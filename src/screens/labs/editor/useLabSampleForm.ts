@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useFieldArray, useForm, type UseFormReturn } from 'react-hook-form';
 import { getAnalyteKey, listAnalyteCodes } from '../../../../domain/labs/analytes.ts';
 import type { LabResult, Specimen } from '../../../../domain/labs/labResult.ts';
@@ -39,7 +39,7 @@ export function useLabSampleForm(
 ): LabSampleFormState {
   const { condition } = useCurrentProfile();
   const form = useForm({
-    resolver: zodResolver(labFormSchema),
+    resolver: standardSchemaResolver(labFormSchema),
     defaultValues: editedResult
       ? toSampleValues(editedResult)
       : createSampleValues(initialAnalyte, history),

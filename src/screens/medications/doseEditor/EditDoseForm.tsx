@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { DOSE_STATUSES } from '../../../../domain/medications/doseEntry.ts';
@@ -35,7 +35,7 @@ export function EditDoseForm({ entry }: { entry: StoredDoseEntry }): ReactElemen
   const describeDoseEntry = useDescribeDoseEntry();
   const { saveRecord, deleteRecord } = useRecordWriter();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(doseFormSchema),
+    resolver: standardSchemaResolver(doseFormSchema),
     defaultValues: getDoseEntryValues(entry),
   });
   const { isDirty, dirtyFields, errors } = formState;
@@ -66,7 +66,7 @@ export function EditDoseForm({ entry }: { entry: StoredDoseEntry }): ReactElemen
       title={translate('medications.doseEditor.editTitle')}
       subtitle={profile.name}
       onSubmit={handleSubmit(saveDose)}
-      hasFieldErrors={Object.keys(errors).length > 0}
+      fieldErrors={errors}
     >
       <PageHeader
         title={medicationName}

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { LocalDate } from '../../../../domain/dates/dateTypes.ts';
@@ -39,7 +39,7 @@ export function NewDoseForm(props: NewDoseFormProps): ReactElement {
     day.medications.find(({ id }) => id === medicationId);
 
   const { control, handleSubmit, setValue, setError, formState } = useForm({
-    resolver: zodResolver(doseFormSchema),
+    resolver: standardSchemaResolver(doseFormSchema),
     defaultValues: getNewDoseValues(
       medications.length === 1 ? medications[0] : findMedication(initialMedicationId),
       date,
@@ -71,7 +71,7 @@ export function NewDoseForm(props: NewDoseFormProps): ReactElement {
       title={translate('medications.doseEditor.addTitle')}
       subtitle={profile.name}
       onSubmit={handleSubmit(saveDose)}
-      hasFieldErrors={Object.keys(formState.errors).length > 0}
+      fieldErrors={formState.errors}
     >
       <Card>
         <RadioChipField

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { LocalDate } from '../../../../domain/dates/dateTypes.ts';
 import { isFutureInstant } from '../../../../domain/dates/futureDates.ts';
 import { toInstant, toLocalDate, toLocalTime } from '../../../../domain/dates/localDate.ts';
@@ -15,24 +15,28 @@ import {
 } from '../../../components/forms/fieldSchemas';
 import { translate } from '../../../i18n/translate';
 
-export const doseFormSchema = z.object({
-  medicationId: z.string().min(1, translate('medications.doseEditor.chooseMedication')),
-  scheduledTime: z.string().nullable(),
-  status: z.enum(DOSE_STATUSES),
+export const doseFormSchema = v.object({
+  medicationId: v.pipe(
+    v.string(),
+    v.nonEmpty(translate('medications.doseEditor.chooseMedication')),
+  ),
+  scheduledTime: v.nullable(v.string()),
+  status: v.picklist(DOSE_STATUSES),
   dose: createRequiredTextSchema(
     MEDICATION_LIMITS.doseLength,
     translate('medications.editor.doseRequired'),
   ),
-  recordedAt: z
-    .object({ date: z.string(), time: z.string() })
-    .refine(
+  recordedAt: v.pipe(
+    v.object({ date: v.string(), time: v.string() }),
+    v.check(
       ({ date, time }) => !isFutureInstant(toInstant(date, time), new Date()),
       translate('common.validation.futureDate'),
     ),
+  ),
   note: createOptionalTextSchema(MEDICATION_LIMITS.noteLength),
 });
 
-export type DoseFormValues = z.infer<typeof doseFormSchema>;
+export type DoseFormValues = v.InferOutput<typeof doseFormSchema>;
 
 export function getDoseOnDate(medication: Medication, date: LocalDate): string {
   return findRevisionOnDate(medication, date)?.dose ?? medication.dose;

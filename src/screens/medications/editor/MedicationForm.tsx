@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { applyMedicationDraft } from '../../../../domain/medications/medicationEdits.ts';
@@ -33,7 +33,7 @@ export function MedicationForm({ medication }: { medication?: StoredMedication }
   const saveMedication = useSaveMedication();
   const { medicationIds, setMedicationReminder } = useReminderSettings();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(medicationFormSchema),
+    resolver: standardSchemaResolver(medicationFormSchema),
     defaultValues: getMedicationFormValues(medication, {
       today,
       hasReminder: !medication || medicationIds.includes(medication.id),
@@ -66,7 +66,7 @@ export function MedicationForm({ medication }: { medication?: StoredMedication }
       title={translate(medication ? 'medications.editor.editTitle' : 'medications.editor.addTitle')}
       subtitle={profile.name}
       onSubmit={handleSubmit(saveForm)}
-      hasFieldErrors={Object.keys(formState.errors).length > 0}
+      fieldErrors={formState.errors}
     >
       <Card>
         <NameField control={control} condition={profile.condition} />

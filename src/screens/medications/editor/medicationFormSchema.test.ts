@@ -1,11 +1,12 @@
 import { buildMedication } from '../../../../domain/medications/testing/medicationFactories.ts';
+import { parseFormValues } from '../../../components/forms/testing/parseFormValues';
 import { getMedicationFormValues, medicationFormSchema } from './medicationFormSchema';
 
 const OPTIONS = { today: '2026-01-10', hasReminder: false };
 
 function parseForm({ timing = {}, period = {} }, medication = buildMedication()) {
   const values = getMedicationFormValues(medication, OPTIONS);
-  return medicationFormSchema.safeParse({
+  return parseFormValues(medicationFormSchema, {
     ...values,
     timing: { ...values.timing, ...timing },
     period: { ...values.period, ...period },
@@ -31,16 +32,14 @@ describe('medicationFormSchema', () => {
     ['period.stopDate', { period: { startDate: null, stopDate: '2020-01-01' } }],
     ['period.startDate', { period: { active: false, startDate: '2999-01-01' } }],
   ])('reports an error on %s for %j', (expectedPath, overrides) => {
-    const { error } = parseForm(overrides);
+    const { issues } = parseForm(overrides);
 
-    expect(error.issues.map(({ path }) => path.join('.'))).toEqual([expectedPath]);
+    expect(issues.map(({ path }) => path)).toEqual([expectedPath]);
   });
 
   it('asks for a schedule when the medication has only schedule text', () => {
-    const { error } = parseForm({}, buildMedication({ revisions: [] }));
+    const { issues } = parseForm({}, buildMedication({ revisions: [] }));
 
-    expect(error.issues).toMatchObject([
-      { path: ['timing', 'kind'], message: 'Choose a schedule' },
-    ]);
+    expect(issues).toMatchObject([{ path: 'timing.kind', message: 'Choose a schedule' }]);
   });
 });

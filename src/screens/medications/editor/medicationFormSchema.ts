@@ -1,10 +1,11 @@
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { LocalDate } from '../../../../domain/dates/dateTypes.ts';
 import { toLocalDate } from '../../../../domain/dates/localDate.ts';
 import { MEDICATION_LIMITS, type Medication } from '../../../../domain/medications/medication.ts';
 import type { MedicationDraft } from '../../../../domain/medications/medicationEdits.ts';
 import { getMedicationStatus } from '../../../../domain/medications/medicationStatus.ts';
+import { checkFields, type FieldIssue } from '../../../components/forms/checkFields';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
@@ -13,31 +14,36 @@ import { translate } from '../../../i18n/translate';
 import { formatTiming } from '../../../services/medications/formatSchedule';
 import { getTimingValues, timingSchema } from './timingSchema';
 
-const periodSchema = z
-  .object({
-    active: z.boolean(),
-    startDate: z.string().nullable(),
-    stopDate: z.string().nullable(),
-  })
-  .superRefine(({ active, startDate, stopDate }, context) => {
-    const today = toLocalDate(new Date());
-    const addError = (field: string, message: string): void =>
-      context.addIssue({ code: 'custom', path: [field], message });
+type Period = Pick<Medication, 'active' | 'startDate' | 'stopDate'>;
 
-    if (!active && startDate !== null && startDate > today) {
-      addError('startDate', translate('medications.editor.stoppedBeforeStart'));
-    } else if (stopDate === null) {
-      return;
-    } else if (startDate !== null && stopDate < startDate) {
-      addError('stopDate', translate('medications.editor.stopBeforeStart'));
-    } else if (!active && stopDate > today) {
-      addError('stopDate', translate('medications.editor.stoppedInFuture'));
-    } else if (active && stopDate < today) {
-      addError('stopDate', translate('medications.editor.activeAfterStop'));
-    }
-  });
+function findPeriodIssues({ active, startDate, stopDate }: Period): FieldIssue[] {
+  const today = toLocalDate(new Date());
+  if (!active && startDate !== null && startDate > today) {
+    return [{ path: 'startDate', message: translate('medications.editor.stoppedBeforeStart') }];
+  }
+  if (stopDate === null) return [];
+  if (startDate !== null && stopDate < startDate) {
+    return [{ path: 'stopDate', message: translate('medications.editor.stopBeforeStart') }];
+  }
+  if (!active && stopDate > today) {
+    return [{ path: 'stopDate', message: translate('medications.editor.stoppedInFuture') }];
+  }
+  if (active && stopDate < today) {
+    return [{ path: 'stopDate', message: translate('medications.editor.activeAfterStop') }];
+  }
+  return [];
+}
 
-export const medicationFormSchema = z.object({
+const periodSchema = v.pipe(
+  v.object({
+    active: v.boolean(),
+    startDate: v.nullable(v.string()),
+    stopDate: v.nullable(v.string()),
+  }),
+  checkFields(findPeriodIssues),
+);
+
+export const medicationFormSchema = v.object({
   name: createRequiredTextSchema(
     MEDICATION_LIMITS.nameLength,
     translate('medications.editor.nameRequired'),
@@ -50,12 +56,12 @@ export const medicationFormSchema = z.object({
   period: periodSchema,
   note: createOptionalTextSchema(MEDICATION_LIMITS.noteLength),
   /** Null until the user chooses; the editor then applies its default. */
-  changeStart: z.enum(['today', 'tomorrow']).nullable(),
-  hasReminder: z.boolean(),
+  changeStart: v.nullable(v.picklist(['today', 'tomorrow'])),
+  hasReminder: v.boolean(),
 });
 
-type MedicationFormValues = z.input<typeof medicationFormSchema>;
-export type MedicationFormOutput = z.output<typeof medicationFormSchema>;
+type MedicationFormValues = v.InferInput<typeof medicationFormSchema>;
+export type MedicationFormOutput = v.InferOutput<typeof medicationFormSchema>;
 export type MedicationFormControl = Control<MedicationFormValues, unknown, MedicationFormOutput>;
 
 export function getMedicationFormValues(

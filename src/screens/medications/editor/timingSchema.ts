@@ -1,11 +1,14 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { LocalDate } from '../../../../domain/dates/dateTypes.ts';
 import {
   MEDICATION_LIMITS,
   type DoseTiming,
   type Medication,
 } from '../../../../domain/medications/medication.ts';
-import { createRequiredNumberSchema } from '../../../components/forms/fieldSchemas';
+import {
+  createRequiredNumberSchema,
+  createUncheckedSchema,
+} from '../../../components/forms/fieldSchemas';
 import { translate } from '../../../i18n/translate';
 
 export const TIMING_KINDS = ['daily', 'weekdays', 'interval', 'asNeeded'] as const;
@@ -14,25 +17,30 @@ const INTERVAL_MESSAGE = translate('medications.editor.intervalInvalid', {
   maximum: MEDICATION_LIMITS.intervalDays,
 });
 
-export const intervalDaysSchema = createRequiredNumberSchema(INTERVAL_MESSAGE).refine(
-  (dayCount) =>
-    Number.isInteger(dayCount) && dayCount >= 1 && dayCount <= MEDICATION_LIMITS.intervalDays,
-  INTERVAL_MESSAGE,
+export const intervalDaysSchema = v.pipe(
+  createRequiredNumberSchema(INTERVAL_MESSAGE),
+  v.check(
+    (dayCount) =>
+      Number.isInteger(dayCount) && dayCount >= 1 && dayCount <= MEDICATION_LIMITS.intervalDays,
+    INTERVAL_MESSAGE,
+  ),
 );
 
-const timesSchema = z
-  .array(z.string().nullable())
-  .transform((times) => times.filter((time) => time !== null).sort())
-  .refine((times) => times.length > 0, translate('medications.editor.timeRequired'))
-  .refine(
+const timesSchema = v.pipe(
+  v.array(v.nullable(v.string())),
+  v.transform((times) => times.filter((time) => time !== null).sort()),
+  v.nonEmpty(translate('medications.editor.timeRequired')),
+  v.check(
     (times) => new Set(times).size === times.length,
     translate('medications.editor.timeRepeated'),
-  );
+  ),
+);
 
-const weekdaysSchema = z
-  .array(z.number())
-  .min(1, translate('medications.editor.weekdaysRequired'))
-  .transform((weekdays) => [...weekdays].sort());
+const weekdaysSchema = v.pipe(
+  v.array(v.number()),
+  v.nonEmpty(translate('medications.editor.weekdaysRequired')),
+  v.sortItems(),
+);
 
 /** The form keeps the fields of every kind, so that switching kinds loses no input. */
 type TimingValues = {
@@ -44,26 +52,25 @@ type TimingValues = {
   firstDate: LocalDate;
 };
 
-export const timingSchema: z.ZodType<DoseTiming, TimingValues> = z
-  .custom<TimingValues>()
-  .transform((values): unknown => values)
-  .pipe(
-    z.discriminatedUnion(
-      'kind',
-      [
-        z.object({ kind: z.literal('daily'), times: timesSchema }),
-        z.object({ kind: z.literal('weekdays'), times: timesSchema, weekdays: weekdaysSchema }),
-        z.object({
-          kind: z.literal('interval'),
-          times: timesSchema,
-          intervalDays: intervalDaysSchema,
-          firstDate: z.string(),
-        }),
-        z.object({ kind: z.literal('asNeeded') }),
-      ],
-      translate('medications.editor.scheduleRequired'),
-    ),
-  );
+export const timingSchema: v.GenericSchema<TimingValues, DoseTiming> = v.pipe(
+  createUncheckedSchema<TimingValues>(),
+  v.transform((values): unknown => values),
+  v.variant(
+    'kind',
+    [
+      v.object({ kind: v.literal('daily'), times: timesSchema }),
+      v.object({ kind: v.literal('weekdays'), times: timesSchema, weekdays: weekdaysSchema }),
+      v.object({
+        kind: v.literal('interval'),
+        times: timesSchema,
+        intervalDays: intervalDaysSchema,
+        firstDate: v.string(),
+      }),
+      v.object({ kind: v.literal('asNeeded') }),
+    ],
+    translate('medications.editor.scheduleRequired'),
+  ),
+);
 
 /** No time is prefilled, and no kind for a medication whose schedule is only text. */
 export function getTimingValues(

@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
 import type { LocalDate } from '../../../../domain/dates/dateTypes.ts';
 import {
   hasRegimenChanged,
@@ -26,9 +27,9 @@ export function useChangeStart(
     control,
     name: ['dose', 'timing', 'period.active', 'changeStart'],
   });
-  const timing = timingSchema.safeParse(timingValues).data;
+  const { success: isTimingValid, output: timing } = v.safeParse(timingSchema, timingValues);
 
-  if (!medication || !timing || !active) return null;
+  if (!medication || !isTimingValid || !active) return null;
   if (!hasRegimenChanged(medication, { dose: dose.trim(), timing, active })) return null;
 
   const repeatsGivenDose = wouldRepeatGivenDose(medication.id, timing, todayEntries);

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { SampleSchedule } from '../../../../domain/medications/reminderPlan.ts';
@@ -29,7 +29,7 @@ export function BloodSampleReminderScreen(): ReactElement {
   const { reminders } = usePlatformServices();
   const { sampleSchedule, setSampleSchedule } = useReminderSettings();
   const { control, handleSubmit, reset, formState } = useForm({
-    resolver: zodResolver(sampleFormSchema),
+    resolver: standardSchemaResolver(sampleFormSchema),
     defaultValues: getSampleFormValues(sampleSchedule, new Date()),
   });
   const { field: enabledField } = useController({ control, name: 'isEnabled' });
@@ -56,7 +56,7 @@ export function BloodSampleReminderScreen(): ReactElement {
       title={translate('reminders.sample.title')}
       subtitle={profile.name}
       onSubmit={handleSubmit(saveReminder)}
-      hasFieldErrors={Object.keys(formState.errors).length > 0}
+      fieldErrors={formState.errors}
     >
       {sampleSchedule && <ReminderStatusBanner />}
       <ReminderSwitch

@@ -1,10 +1,11 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { LocalDate, LocalTime } from '../../../../domain/dates/dateTypes.ts';
 import { toInstant } from '../../../../domain/dates/localDate.ts';
 import {
   getNextSampleDate,
   type SampleSchedule,
 } from '../../../../domain/medications/reminderPlan.ts';
+import { createUncheckedSchema } from '../../../components/forms/fieldSchemas';
 import { translate } from '../../../i18n/translate';
 import { intervalDaysSchema } from '../editor/timingSchema';
 
@@ -15,26 +16,29 @@ export type SampleFormValues = {
   time: LocalTime | null;
 };
 
-const scheduleSchema = z
-  .object({
-    isEnabled: z.literal(true),
+const scheduleSchema = v.pipe(
+  v.object({
+    isEnabled: v.literal(true),
     intervalDays: intervalDaysSchema,
-    firstDate: z.string(translate('common.chooseDate')),
-    time: z.string(translate('common.chooseTime')),
-  })
-  .refine(({ firstDate, time }) => Date.parse(toInstant(firstDate, time)) > Date.now(), {
-    path: ['firstDate'],
-    message: translate('reminders.sample.pastDate'),
-  });
+    firstDate: v.string(translate('common.chooseDate')),
+    time: v.string(translate('common.chooseTime')),
+  }),
+  v.forward(
+    v.check(
+      ({ firstDate, time }) => Date.parse(toInstant(firstDate, time)) > Date.now(),
+      translate('reminders.sample.pastDate'),
+    ),
+    ['firstDate'],
+  ),
+);
 
-export type SampleFormOutput = z.output<typeof scheduleSchema> | { isEnabled: false };
+export type SampleFormOutput = v.InferOutput<typeof scheduleSchema> | { isEnabled: false };
 
-export const sampleFormSchema: z.ZodType<SampleFormOutput, SampleFormValues> = z
-  .custom<SampleFormValues>()
-  .transform((values): unknown => values)
-  .pipe(
-    z.discriminatedUnion('isEnabled', [scheduleSchema, z.object({ isEnabled: z.literal(false) })]),
-  );
+export const sampleFormSchema: v.GenericSchema<SampleFormValues, SampleFormOutput> = v.pipe(
+  createUncheckedSchema<SampleFormValues>(),
+  v.transform((values): unknown => values),
+  v.variant('isEnabled', [scheduleSchema, v.object({ isEnabled: v.literal(false) })]),
+);
 
 /** No interval is prefilled, since the clinic decides how often samples are taken. */
 export function getSampleFormValues(schedule: SampleSchedule | null, now: Date): SampleFormValues {

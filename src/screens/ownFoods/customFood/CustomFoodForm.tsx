@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { CustomFood } from '../../../../domain/foods/customFood.ts';
@@ -37,7 +37,7 @@ export function CustomFoodForm({ record, route, navigation }: CustomFoodFormProp
   const otherFoods = [...customFoods].filter(({ id }) => id !== record?.id);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: record ? createFoodValues(record) : createBlankValues(route.params),
-    resolver: zodResolver(createCustomFoodSchema(otherFoods)),
+    resolver: standardSchemaResolver(createCustomFoodSchema(otherFoods)),
   });
   const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);
 
@@ -54,7 +54,7 @@ export function CustomFoodForm({ record, route, navigation }: CustomFoodFormProp
       title={translate(`ownFoods.food.${record ? 'editTitle' : 'newTitle'}`)}
       subtitle={profile.name}
       onSubmit={handleSubmit(saveFood)}
-      hasFieldErrors={Object.keys(formState.errors).length > 0}
+      fieldErrors={formState.errors}
     >
       {barcode ? (
         <Banner icon="barcode-outline" message={translate('ownFoods.food.unknownBarcode')} />

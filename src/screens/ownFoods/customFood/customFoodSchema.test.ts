@@ -1,5 +1,6 @@
 import { calculatePortionNutrients } from '../../../../domain/foods/portion.ts';
 import { buildCustomFood } from '../../../../domain/foods/testing/foodFactories.ts';
+import { parseFormValues } from '../../../components/forms/testing/parseFormValues';
 import { createCustomFoodSchema } from './customFoodSchema';
 import { createBlankValues, createFoodValues } from './customFoodValues';
 
@@ -9,7 +10,7 @@ function buildValues(amounts, fields = {}) {
 }
 
 function parseValues(values, otherFoods = []) {
-  return createCustomFoodSchema(otherFoods).safeParse(values);
+  return parseFormValues(createCustomFoodSchema(otherFoods), values);
 }
 
 describe('createCustomFoodSchema', () => {
@@ -49,18 +50,18 @@ describe('createCustomFoodSchema', () => {
     ['servingSize', {}, { servingSize: '0' }, /above 0/],
     ['barcode', {}, { barcode: '042563008124' }, /Check the digits/],
   ])('marks %s for %j %j', (path, amounts, fields, message) => {
-    const [issue] = parseValues(buildValues(amounts, fields)).error.issues;
+    const [issue] = parseValues(buildValues(amounts, fields)).issues;
 
-    expect(issue.path.join('.')).toBe(path);
+    expect(issue.path).toBe(path);
     expect(issue.message).toMatch(message);
   });
 
   it('refuses the barcode of another own food', () => {
     const otherFood = buildCustomFood({}, { name: 'Rolls', barcode: '00042563008123' });
 
-    const { error } = parseValues(buildValues({}, { barcode: '042563008123' }), [otherFood]);
+    const { issues } = parseValues(buildValues({}, { barcode: '042563008123' }), [otherFood]);
 
-    expect(error.issues[0].message).toBe('Rolls already has this barcode');
+    expect(issues[0].message).toBe('Rolls already has this barcode');
   });
 });
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { normalizeBarcode } from '../../../../domain/foods/barcode.ts';
 import { LABEL_BASES, type CustomFood } from '../../../../domain/foods/customFood.ts';
 import { findNutrientIssues } from '../../../../domain/foods/customFoodIssues.ts';
@@ -10,6 +10,7 @@ import {
 } from '../../../../domain/foods/food.ts';
 import { convertToPer100g } from '../../../../domain/foods/nutrientAmounts.ts';
 import { NUTRIENT_KEYS } from '../../../../domain/nutrition/nutrients.ts';
+import { checkFields, type FieldIssue } from '../../../components/forms/checkFields';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
@@ -22,32 +23,37 @@ import type { CustomFoodValues } from './customFoodValues';
 
 const MAX_SERVING_LABEL_LENGTH = 30;
 
-const fieldsSchema = z
-  .object({
+const fieldsSchema = v.pipe(
+  v.object({
     name: createRequiredTextSchema(MAX_FOOD_NAME_LENGTH, translate('ownFoods.nameMissing')),
     brand: createOptionalTextSchema(MAX_FOOD_NAME_LENGTH),
-    barcode: z
-      .string()
-      .trim()
-      .refine(
-        (text) => text === '' || normalizeBarcode(text),
+    barcode: v.pipe(
+      v.string(),
+      v.trim(),
+      v.check(
+        (text) => text === '' || normalizeBarcode(text) !== null,
         translate('logging.barcode.invalid'),
       ),
-    isFormula: z.boolean(),
-    labelBasis: z.enum(LABEL_BASES),
-    baseUnit: z.enum(BASE_UNITS),
+    ),
+    isFormula: v.boolean(),
+    labelBasis: v.picklist(LABEL_BASES),
+    baseUnit: v.picklist(BASE_UNITS),
     servingSize: createOptionalAmountSchema(MAX_PORTION_GRAMS),
     servingLabel: createOptionalTextSchema(MAX_SERVING_LABEL_LENGTH),
-    amounts: z.record(z.enum(NUTRIENT_KEYS), optionalNumberSchema),
-    foodGroup: z.enum(FOOD_GROUPS),
-    hasAspartame: z.boolean(),
-  })
-  .refine(({ labelBasis, servingSize }) => labelBasis === 'per100' || servingSize !== null, {
-    path: ['servingSize'],
-    error: translate('ownFoods.food.servingSizeMissing'),
-  });
+    amounts: v.object(v.entriesFromList(NUTRIENT_KEYS, optionalNumberSchema)),
+    foodGroup: v.picklist(FOOD_GROUPS),
+    hasAspartame: v.boolean(),
+  }),
+  v.forward(
+    v.check(
+      ({ labelBasis, servingSize }) => labelBasis === 'per100' || servingSize !== null,
+      translate('ownFoods.food.servingSizeMissing'),
+    ),
+    ['servingSize'],
+  ),
+);
 
-function createCustomFood(fields: z.output<typeof fieldsSchema>): CustomFood {
+function createCustomFood(fields: v.InferOutput<typeof fieldsSchema>): CustomFood {
   const { amounts, isFormula, labelBasis, servingSize } = fields;
   const labelAmounts = isFormula
     ? { ...amounts, protein_g: 0, protein_equivalent_g: amounts.protein_g }
@@ -67,26 +73,29 @@ function createCustomFood(fields: z.output<typeof fieldsSchema>): CustomFood {
   };
 }
 
+function findAmountIssues(food: CustomFood): FieldIssue[] {
+  return findNutrientIssues(food).map(({ nutrient, code }) => ({
+    path: `amounts.${nutrient === 'protein_equivalent_g' ? 'protein_g' : nutrient}`,
+    message: translate(`ownFoods.food.issues.${code}`, { nutrient: formatNutrientName(nutrient) }),
+  }));
+}
+
+function findBarcodeIssues(food: CustomFood, otherFoods: readonly CustomFood[]): FieldIssue[] {
+  const duplicate = otherFoods.find(({ barcode }) => barcode && barcode === food.barcode);
+  if (!duplicate) return [];
+  return [
+    { path: 'barcode', message: translate('ownFoods.food.barcodeInUse', { name: duplicate.name }) },
+  ];
+}
+
 /** `otherFoods` are the profile's other custom foods, whose barcodes cannot be used again. */
 export function createCustomFoodSchema(
   otherFoods: readonly CustomFood[],
-): z.ZodType<CustomFood, CustomFoodValues> {
-  return fieldsSchema.transform((fields, context) => {
-    const food = createCustomFood(fields);
-    for (const { nutrient, code } of findNutrientIssues(food)) {
-      context.addIssue({
-        code: 'custom',
-        path: ['amounts', nutrient === 'protein_equivalent_g' ? 'protein_g' : nutrient],
-        message: translate(`ownFoods.food.issues.${code}`, {
-          nutrient: formatNutrientName(nutrient),
-        }),
-      });
-    }
-    const duplicate = otherFoods.find(({ barcode }) => barcode && barcode === food.barcode);
-    if (duplicate) {
-      const message = translate('ownFoods.food.barcodeInUse', { name: duplicate.name });
-      context.addIssue({ code: 'custom', path: ['barcode'], message });
-    }
-    return food;
-  });
+): v.GenericSchema<CustomFoodValues, CustomFood> {
+  return v.pipe(
+    fieldsSchema,
+    v.transform(createCustomFood),
+    checkFields(findAmountIssues),
+    checkFields((food) => findBarcodeIssues(food, otherFoods)),
+  );
 }

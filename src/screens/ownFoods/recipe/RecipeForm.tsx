@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { CustomRecipe, RecipeIngredient } from '../../../../domain/foods/customRecipe.ts';
@@ -27,7 +27,7 @@ export function RecipeForm({ record, route, navigation }: RecipeFormProps): Reac
   const { saveRecord } = useRecordWriter();
   const { control, handleSubmit, formState, getValues } = useForm({
     defaultValues: createRecipeValues(record),
-    resolver: zodResolver(recipeSchema),
+    resolver: standardSchemaResolver(recipeSchema),
   });
   const { field, fieldState } = useController({ control, name: 'ingredients' });
   const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);
@@ -54,7 +54,7 @@ export function RecipeForm({ record, route, navigation }: RecipeFormProps): Reac
       title={translate(`ownFoods.recipe.${record ? 'editTitle' : 'newTitle'}`)}
       subtitle={profile.name}
       onSubmit={handleSubmit(saveRecipe)}
-      hasFieldErrors={Object.keys(formState.errors).length > 0}
+      fieldErrors={formState.errors}
     >
       <FormTextField control={control} name="name" label={translate('ownFoods.name')} />
       <IngredientList

@@ -1,4 +1,5 @@
 import { buildSnapshot } from '../../../../domain/foods/testing/foodFactories.ts';
+import { parseFormValues } from '../../../components/forms/testing/parseFormValues';
 import { createRecipeValues, recipeSchema } from './recipeSchema';
 
 const values = {
@@ -9,7 +10,10 @@ const values = {
 
 describe('recipeSchema', () => {
   it('reads an empty cooked weight as null', () => {
-    expect(recipeSchema.parse(values)).toMatchObject({ servingCount: 1, finalAmount: null });
+    expect(parseFormValues(recipeSchema, values).data).toMatchObject({
+      servingCount: 1,
+      finalAmount: null,
+    });
   });
 
   it.each([
@@ -18,8 +22,8 @@ describe('recipeSchema', () => {
     ['finalAmount', { baseUnit: 'ml' }],
     ['finalAmount', { finalAmount: '1.2' }],
   ])('marks %s for %j', (fieldName, change) => {
-    const { error } = recipeSchema.safeParse({ ...values, ...change });
+    const { issues } = parseFormValues(recipeSchema, { ...values, ...change });
 
-    expect(error.issues.map(({ path }) => path)).toEqual([[fieldName]]);
+    expect(issues.map(({ path }) => path)).toEqual([fieldName]);
   });
 });

@@ -1,11 +1,12 @@
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { CustomRecipe, RecipeIngredient } from '../../../../domain/foods/customRecipe.ts';
 import { BASE_UNITS, MAX_FOOD_NAME_LENGTH, type BaseUnit } from '../../../../domain/foods/food.ts';
 import { isFinalAmountPossible } from '../../../../domain/foods/recipeNutrients.ts';
 import {
   createRequiredNumberSchema,
   createRequiredTextSchema,
+  createUncheckedSchema,
 } from '../../../components/forms/fieldSchemas';
 import { formatNumberInput } from '../../../i18n/formatNumber';
 import { translate } from '../../../i18n/translate';
@@ -27,27 +28,35 @@ type RecipeValues = {
 
 export type RecipeFieldsProps = { control: Control<RecipeValues, unknown, CustomRecipe> };
 
-export const recipeSchema: z.ZodType<CustomRecipe, RecipeValues> = z
-  .object({
+export const recipeSchema: v.GenericSchema<RecipeValues, CustomRecipe> = v.pipe(
+  v.object({
     name: createRequiredTextSchema(MAX_FOOD_NAME_LENGTH, translate('ownFoods.nameMissing')),
-    ingredients: z
-      .array(z.custom<RecipeIngredient>())
-      .min(1, translate('ownFoods.recipe.ingredientsMissing')),
-    servingCount: createRequiredNumberSchema(SERVING_COUNT_MESSAGE).refine(
-      (count) => count >= 1 && count <= MAX_SERVING_COUNT,
-      SERVING_COUNT_MESSAGE,
+    ingredients: v.pipe(
+      v.array(createUncheckedSchema<RecipeIngredient>()),
+      v.nonEmpty(translate('ownFoods.recipe.ingredientsMissing')),
+    ),
+    servingCount: v.pipe(
+      createRequiredNumberSchema(SERVING_COUNT_MESSAGE),
+      v.check((count) => count >= 1 && count <= MAX_SERVING_COUNT, SERVING_COUNT_MESSAGE),
     ),
     finalAmount: createOptionalAmountSchema(MAX_FINAL_AMOUNT),
-    baseUnit: z.enum(BASE_UNITS),
-  })
-  .refine(({ baseUnit, finalAmount }) => baseUnit === 'g' || finalAmount !== null, {
-    path: ['finalAmount'],
-    error: translate('ownFoods.recipe.finalVolumeMissing'),
-  })
-  .refine(isFinalAmountPossible, {
-    path: ['finalAmount'],
-    error: translate('ownFoods.recipe.finalAmountTooSmall'),
-  });
+    baseUnit: v.picklist(BASE_UNITS),
+  }),
+  v.forward(
+    v.check(
+      ({ baseUnit, finalAmount }) => baseUnit === 'g' || finalAmount !== null,
+      translate('ownFoods.recipe.finalVolumeMissing'),
+    ),
+    ['finalAmount'],
+  ),
+  v.forward(
+    v.check(
+      (recipe) => isFinalAmountPossible(recipe),
+      translate('ownFoods.recipe.finalAmountTooSmall'),
+    ),
+    ['finalAmount'],
+  ),
+);
 
 export function createRecipeValues(recipe?: CustomRecipe): RecipeValues {
   return {
