@@ -1,5 +1,5 @@
--- The sync metadata of every record. A deleted record keeps this row, as its tombstone, and loses
--- the row in its collection's table.
+-- The change feed: the latest version of every record. A deleted record keeps this row, as its
+-- tombstone, and loses the row in its collection's table.
 CREATE TABLE record_versions (
   profile_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
   collection text NOT NULL,
@@ -7,11 +7,13 @@ CREATE TABLE record_versions (
   version bigint NOT NULL,
   -- The version that this content had before a restore lost it. NULL after an ordinary write.
   recovered_version bigint,
-  is_deleted boolean NOT NULL,
   author_user_id uuid REFERENCES users ON DELETE SET NULL,
   updated_by_user_id uuid REFERENCES users ON DELETE SET NULL,
   created_at timestamptz NOT NULL DEFAULT now(),
   updated_at timestamptz NOT NULL DEFAULT now(),
+  -- The row of the collection's table as the API states it, written by the same statement, so that
+  -- a pull reads one table and serializes no field. NULL in a tombstone.
+  fields_json text,
   PRIMARY KEY (profile_id, collection, id),
   UNIQUE (profile_id, version)
 );

@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
@@ -13,8 +14,13 @@ import { sendErrorResponse } from './errorHandler.ts';
 import { HttpError } from './HttpError.ts';
 import { createInstanceRateLimiter } from './rateLimits.ts';
 
-// Below this size, compressing costs the server more time than it saves the phone.
-const COMPRESSION_THRESHOLD_BYTES = 64 * 1024;
+const COMPRESSION_OPTIONS = {
+  // Below this size, compressing costs the server more time than it saves the phone.
+  threshold: 64 * 1024,
+  // These levels shrink a full pull page to under a tenth, in a third of the time of the defaults.
+  level: 2,
+  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 /** Allows browser pages on loopback and on the development host, such as the app's preview. */
 function createDevelopmentCors(): RequestHandler {
@@ -52,7 +58,7 @@ export function createApp(
 
   app.use(createRequestLogger(logger), helmet());
   if (config.NODE_ENV !== 'production') app.use(createDevelopmentCors());
-  app.use(createRequestLimiter(config), compression({ threshold: COMPRESSION_THRESHOLD_BYTES }));
+  app.use(createRequestLimiter(config), compression(COMPRESSION_OPTIONS));
 
   for (const route of routes) {
     const bodyParsers = route.body ? [createBodyParser(route.bodyType)] : [];

@@ -15,7 +15,8 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     quietReqLogger: true,
     quietResLogger: true,
     wrapSerializers: false,
-    serializers: { err: serializeError },
+    // Without a serializer, each request is stringified with its socket, although it is never logged.
+    serializers: { err: serializeError, req: () => undefined },
     customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
     customSuccessObject: (request, response, { responseTime }) =>
       describeRequest(request, response, responseTime),

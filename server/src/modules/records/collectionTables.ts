@@ -13,7 +13,7 @@ export const COLLECTION_TABLES = mapCollections((collection) => {
   return {
     table: toSnakeCase(collection),
     columns,
-    /** Selects the fields as the API states them, in rows and in JSON alike. */
+    /** Selects the fields as the API states them. PostgreSQL formats instants faster than Node. */
     selectList: selectedFields.join(', '),
     dateColumn: dateField && toSnakeCase(dateField),
   };

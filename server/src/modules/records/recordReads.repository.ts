@@ -93,7 +93,7 @@ export async function findTombstone(
 ): Promise<Tombstone | undefined> {
   const { rows } = await database.query<Tombstone>(
     `SELECT id, version, true AS deleted FROM record_versions
-     WHERE profile_id = $1 AND collection = $2 AND id = $3 AND is_deleted`,
+     WHERE profile_id = $1 AND collection = $2 AND id = $3 AND fields_json IS NULL`,
     [profileId, collection, id],
   );
   return rows[0];

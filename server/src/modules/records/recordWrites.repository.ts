@@ -30,11 +30,11 @@ const ASSIGN_VERSION_CLAUSE = `
     RETURNING change_counter
   ),
   metadata AS (
-    INSERT INTO record_versions (profile_id, collection, id, version, is_deleted,
+    INSERT INTO record_versions (profile_id, collection, id, version, fields_json,
       recovered_version, author_user_id, updated_by_user_id)
     SELECT $1, $4, $5, change_counter, $6, $7, $2, $2 FROM counter
     ON CONFLICT (profile_id, collection, id) DO UPDATE
-    SET version = excluded.version, is_deleted = excluded.is_deleted,
+    SET version = excluded.version, fields_json = excluded.fields_json,
         recovered_version = excluded.recovered_version,
         updated_by_user_id = excluded.updated_by_user_id, updated_at = now()
     WHERE excluded.recovered_version IS NULL OR excluded.recovered_version
@@ -42,9 +42,9 @@ const ASSIGN_VERSION_CLAUSE = `
     RETURNING ${METADATA_COLUMNS}
   )`;
 
-function listVersionParameters(write: RecordWrite, isDeleted: boolean): unknown[] {
+function listVersionParameters(write: RecordWrite, fieldsJson: string | null): unknown[] {
   const { profileId, userId, idempotencyKey, collection, id, recoveredVersion } = write;
-  return [profileId, userId, idempotencyKey, collection, id, isDeleted, recoveredVersion];
+  return [profileId, userId, idempotencyKey, collection, id, fieldsJson, recoveredVersion];
 }
 
 const UPSERT_STATEMENTS = mapCollections((collection) => {
@@ -69,11 +69,14 @@ export async function upsertRecord<Name extends CollectionName>(
 ): Promise<SyncedRecord<Name> | undefined> {
   const fieldValues: Record<string, unknown> = fields;
   const { columns } = COLLECTION_TABLES[write.collection];
-  const row = Object.fromEntries(columns.map(({ field, column }) => [column, fieldValues[field]]));
+  const serializeFields = (key: 'field' | 'column') =>
+    JSON.stringify(
+      Object.fromEntries(columns.map((names) => [names[key], fieldValues[names.field] ?? null])),
+    );
   const { rows } = await database.query<RecordMetadata>({
     name: `upsertRecord:${write.collection}`,
     text: UPSERT_STATEMENTS[write.collection],
-    values: [...listVersionParameters(write, false), JSON.stringify(row)],
+    values: [...listVersionParameters(write, serializeFields('field')), serializeFields('column')],
   });
   return rows[0] && { ...fields, ...rows[0] };
 }
@@ -86,7 +89,7 @@ export async function replaceWithTombstone(
   const { rows } = await client.query<Tombstone>({
     name: 'replaceWithTombstone',
     text: `${ASSIGN_VERSION_CLAUSE} SELECT id, version, true AS deleted FROM metadata`,
-    values: listVersionParameters(write, true),
+    values: listVersionParameters(write, null),
   });
   if (!rows[0]) return undefined;
 

@@ -1,10 +1,9 @@
+import { formatInstantSql } from '../../db/formatInstantSql.ts';
 import type { Queryable } from '../../db/pool.ts';
 import { createNonMemberError, type MemberCaller } from '../../http/authorize.ts';
 import { MEMBERS_SUBQUERY } from '../members/members.repository.ts';
 import { PROFILE_COLUMNS, PROFILE_SOURCE } from '../profiles/profiles.repository.ts';
 import type { Profile } from '../profiles/profiles.schemas.ts';
-import { COLLECTION_NAMES } from '../records/collections.ts';
-import { COLLECTION_TABLES, METADATA_COLUMNS } from '../records/collectionTables.ts';
 import type { ChangesPage } from './sync.schemas.ts';
 
 type SyncState = Profile &
@@ -34,33 +33,35 @@ export async function getSyncState(
   return rows[0];
 }
 
-// Only the branch of a row's own collection runs. A tombstone has no row there, and gives null.
-const RECORD_BRANCHES = COLLECTION_NAMES.map((collection) => {
-  const { table, selectList } = COLLECTION_TABLES[collection];
-  return `WHEN '${collection}' THEN (
-    SELECT row_to_json(record) FROM (
-      SELECT ${selectList}, ${METADATA_COLUMNS} FROM ${table} AS fields
-      WHERE fields.profile_id = $1 AND fields.id = record_versions.id
-    ) AS record)`;
-});
+// `format` is faster than the JSON functions. No value needs escaping: each is a UUID, a number, an
+// instant, a collection name or stored JSON.
+const RECORD_JSON = `format(
+  '{"id":"%s","profileId":"%s","version":%s,"authorUserId":%s,"updatedByUserId":%s,'
+  '"createdAt":"%s","updatedAt":"%s",%s',
+  id, profile_id, version,
+  coalesce('"' || author_user_id || '"', 'null'),
+  coalesce('"' || updated_by_user_id || '"', 'null'),
+  ${formatInstantSql('created_at')}, ${formatInstantSql('updated_at')},
+  right(fields_json, -1))`;
 
 const LIST_CHANGES_STATEMENT = `
-  SELECT version, row_to_json(change)::text AS json FROM (
-    SELECT collection, id, version, CASE collection ${RECORD_BRANCHES.join(' ')} END AS record
-    FROM record_versions
-    WHERE profile_id = $1 AND version > $2 AND version <= $3 ORDER BY version LIMIT $4
-  ) AS change ORDER BY version`;
+  SELECT format(
+    '{"collection":"%s","id":"%s","version":%s,"record":%s}',
+    collection, id, version, CASE WHEN fields_json IS NULL THEN 'null' ELSE ${RECORD_JSON} END
+  ) AS json
+  FROM record_versions
+  WHERE profile_id = $1 AND version > $2 AND version <= $3 ORDER BY version LIMIT $4`;
 
 /** Returns each `Change` as JSON text, which a response can hold without parsing it. */
 export async function listSerializedChanges(
   database: Queryable,
   profileId: string,
   page: { afterVersion: number; lastVersion: number; limit: number },
-): Promise<{ version: number; json: string }[]> {
-  const { rows } = await database.query<{ version: number; json: string }>({
+): Promise<string[]> {
+  const { rows } = await database.query<{ json: string }>({
     name: 'listSerializedChanges',
     text: LIST_CHANGES_STATEMENT,
     values: [profileId, page.afterVersion, page.lastVersion, page.limit],
   });
-  return rows;
+  return rows.map(({ json }) => json);
 }

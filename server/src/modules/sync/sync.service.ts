@@ -1,5 +1,6 @@
 import type { Queryable } from '../../db/pool.ts';
 import type { MemberCaller } from '../../http/authorize.ts';
+import { encodeUtf8 } from '../../http/encodeUtf8.ts';
 import { getSyncState, listSerializedChanges } from './sync.repository.ts';
 import type { ChangesPage } from './sync.schemas.ts';
 
@@ -24,16 +25,17 @@ export async function pullChanges(
   const page = { afterVersion: cursorVersion ?? 0, lastVersion: changeCounter, limit: limit + 1 };
   const changes =
     cursorVersion === changeCounter ? [] : await listSerializedChanges(database, profile.id, page);
-  const nextPageVersion = changes[limit]?.version;
+  const nextChange = changes[limit];
+  const lastVersion = nextChange ? JSON.parse(nextChange).version - 1 : changeCounter;
 
   const summary: Omit<ChangesPage, 'items'> = {
     profile,
     members,
     authors,
-    cursor: `${epoch}.${nextPageVersion === undefined ? changeCounter : nextPageVersion - 1}`,
-    hasMore: nextPageVersion !== undefined,
+    cursor: `${epoch}.${lastVersion}`,
+    hasMore: nextChange !== undefined,
     isReset: cursorVersion === null,
   };
-  const items = changes.slice(0, limit).map(({ json }) => json);
-  return Buffer.from(`{"items":[${items.join(',')}],${JSON.stringify(summary).slice(1)}`);
+  const items = changes.slice(0, limit).map((json, index) => (index === 0 ? json : `,${json}`));
+  return encodeUtf8(['{"items":[', ...items, '],', JSON.stringify(summary).slice(1)]);
 }
