@@ -22,3 +22,6 @@ jest.mock('expo-crypto', () => {
   const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
   return { randomUUID, getRandomBytes: randomBytes };
 });
+
+// The app loads its fonts before the first screen. Without this, a lone icon would load its own.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));

@@ -4,9 +4,11 @@ import {
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
+  type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { hideNeutralToast } from '../components/overlays/toastStore';
 import { useColors, useThemeName } from '../design/theme';
 import { useNavigationRequestStore } from '../state/navigationRequestStore';
 import { ACCOUNT_SCREENS, PROFILE_SCREENS, SIGNED_OUT_SCREENS } from './stackScreens';
@@ -28,6 +30,7 @@ export function AppNavigator(props: AppNavigatorProps): ReactElement {
   const baseTheme = useThemeName() === 'dark' ? DarkTheme : DefaultTheme;
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
+  const stackDepthRef = useRef(1);
   const request = useNavigationRequestStore((state) => state.request);
 
   useEffect(() => {
@@ -36,12 +39,20 @@ export function AppNavigator(props: AppNavigatorProps): ReactElement {
     navigation.dispatch(CommonActions.navigate(request.name, request.params));
   }, [isReady, navigation, props.profileId, request]);
 
+  // Going back keeps the toast, since it holds the Undo of what the closed screen saved.
+  function hideToastOnPush(state: NavigationState | undefined): void {
+    const stackDepth = state?.routes.length ?? 1;
+    if (stackDepth > stackDepthRef.current) hideNeutralToast();
+    stackDepthRef.current = stackDepth;
+  }
+
   const screens: [string, ComponentType][] = Object.entries(selectScreens(props));
 
   return (
     <NavigationContainer
       ref={navigation}
       onReady={() => setIsReady(true)}
+      onStateChange={hideToastOnPush}
       documentTitle={{ enabled: false }}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } }}
     >

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { Backdrop } from './Backdrop';
 import { ToastHost } from './ToastHost';
+import { hideNeutralToast } from './toastStore';
 
 type SheetProps = {
   title: string;
@@ -25,6 +26,8 @@ type SheetProps = {
 export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  useEffect(hideNeutralToast, []);
 
   return (
     <Modal

@@ -30,3 +30,8 @@ export function showToast(toast: Toast): void {
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
+
+/** For a newly opened screen or sheet, whose controls the toast would cover. An error stays. */
+export function hideNeutralToast(): void {
+  if (useToastStore.getState().toast?.tone !== 'error') hideToast();
+}
