@@ -38,13 +38,13 @@ export function isOverLimit({ status }: NutrientProgress): boolean {
   return status !== null && status.excessAmount !== null;
 }
 
-/** Returns `trackedNutrients`, followed by protein equivalent once the day has formula. */
+/** Returns `trackedNutrients`, followed by protein equivalent if `entries` contain formula. */
 export function listDisplayedNutrients(
-  day: DaySummary,
+  { entries }: Pick<DaySummary, 'entries'>,
   trackedNutrients: readonly TrackedNutrientKey[],
 ): TrackedNutrientKey[] {
   const nutrients = new Set(trackedNutrients);
-  const hasFormula = day.entries.some((entry) => containsMedicalFormula(entry.nutrients));
+  const hasFormula = entries.some((entry) => containsMedicalFormula(entry.nutrients));
   if (hasFormula) nutrients.add('protein_equivalent_g');
   return [...nutrients];
 }

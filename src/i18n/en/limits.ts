@@ -13,9 +13,10 @@ export const limits = {
   stopTrackingDetail: 'Past days keep their limits.',
   addNutrient: 'Track formula or another nutrient',
   addNutrientTitle: 'Track another nutrient',
+  formulaTitle: 'Formula (protein equivalent)',
   nutrientHints: {
     protein_g: 'The protein in food, also called intact or whole protein.',
-    protein_equivalent_g: 'The protein in medical formula.',
+    protein_equivalent_g: 'The protein in medical formula. A daily amount to reach is a minimum.',
     total_protein_g: 'Protein from food and medical formula together.',
   },
   unitLabel: '%{nutrient} unit',

@@ -63,6 +63,7 @@ export const profiles = {
   editor: {
     newTitle: 'New profile',
     editTitle: 'Edit profile',
+    ownProfile: 'This profile is for me',
     name: 'Name',
     nameMissing: 'Enter a name',
     birthDate: 'Birth date',
@@ -78,6 +79,7 @@ export const profiles = {
     editDetail: 'Name, birth date and condition',
     noLimits: 'No limits yet',
     limitsFrom: 'From %{date}',
+    primaryLimit: '%{nutrient} %{limit}, from %{date}',
     emergencyCardDetail: 'Clinic plan and contacts, offline',
     ownFoods: 'My foods',
     ownFoodsDetail: 'Custom foods, formula and recipes',

@@ -17,7 +17,7 @@ export const today = {
     inTotal: '%{unit} in total',
     showFoods: 'Shows the foods that contributed most',
     uncounted: 'Not counted: %{amounts}',
-    estimates: 'Totals include estimates from protein',
+    estimates: 'Worked out partly from protein',
     incompleteFoods: {
       one: '1 food has unknown values',
       other: '%{count} foods have unknown values',
@@ -30,7 +30,8 @@ export const today = {
     title: 'Getting %{name}’s diary',
     message: 'Totals appear once it is all on this phone. You can log in the meantime.',
     interruptedTitle: '%{name}’s diary isn’t on this phone yet',
-    interruptedMessage: 'Totals appear after the first sync. Anything you log now is kept.',
+    offlineMessage:
+      'You’re offline. Totals appear when you reconnect. Anything you log now is kept.',
   },
   quickActions: { food: 'Food', mood: 'Mood/Symptom', medication: 'Medication' },
   empty: {

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout/Row';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
@@ -15,11 +14,13 @@ import { combineQueries } from '../../services/data/localQuery';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useRecords } from '../../services/data/useRecords';
 import { useToday } from '../../services/diary/useToday';
+import { useMedications } from '../../services/medications/useDayDoses';
 import { useHasCompletedFirstPull } from '../../services/sync/useHasCompletedFirstPull';
 import { QueryScreen } from '../shared/QueryScreen';
 import { SyncBanner } from '../shared/SyncBanner';
 import { buildEmergencyCardContent, formatEmergencyCardText } from './emergencyCardContent';
 import { EmergencyCardView } from './EmergencyCardView';
+import { EmptyEmergencyCard } from './EmptyEmergencyCard';
 
 export function EmergencyCardScreen({
   navigation,
@@ -30,14 +31,10 @@ export function EmergencyCardScreen({
   const hasCompletedFirstPull = useHasCompletedFirstPull();
   const query = combineQueries({
     cards: useRecords('emergency-cards'),
-    medications: useRecords('medications'),
+    medications: useMedications(),
     diagnoses: useRecords('diagnoses'),
   });
   const title = translate('emergency.title');
-
-  function openEditor(): void {
-    navigation.navigate('EmergencyCardEditor');
-  }
 
   return (
     <QueryScreen title={title} query={query}>
@@ -52,7 +49,7 @@ export function EmergencyCardScreen({
                   <IconButton
                     icon="create-outline"
                     label={translate('emergency.edit')}
-                    onPress={openEditor}
+                    onPress={() => navigation.navigate('EmergencyCardEditor')}
                   />
                 }
               />
@@ -76,17 +73,7 @@ export function EmergencyCardScreen({
                 <SyncBadge syncState={card.syncState} />
               </Row>
             ) : (
-              <EmptyState
-                icon="call-outline"
-                tone="error"
-                title={translate('emergency.emptyTitle')}
-                message={translate('emergency.emptyMessage')}
-                action={{
-                  label: translate('emergency.emptyAction'),
-                  icon: 'create-outline',
-                  onPress: openEditor,
-                }}
-              />
+              hasCompletedFirstPull && <EmptyEmergencyCard />
             )}
           </ScreenLayout>
         );

@@ -53,13 +53,13 @@ export function buildEmergencyCardContent(
     },
     { title: translate('emergency.diagnoses'), lines: diagnoses.map(({ name }) => name) },
   ];
+  const ageText = joinDetails(
+    formatAge(profile.birthDate, today),
+    translate('emergency.born', { date: formatDate(profile.birthDate, 'dayMonthYear') }),
+  );
   return {
     name: profile.name,
-    summary: joinDetails(
-      translate(`emergency.conditionNames.${profile.condition}`),
-      formatAge(profile.birthDate, today),
-      translate('emergency.born', { date: formatDate(profile.birthDate, 'dayMonthYear') }),
-    ),
+    summary: [translate(`emergency.conditionNames.${profile.condition}`), ageText].join('\n'),
     conditionDetails: card?.conditionDetails ?? '',
     contacts: card?.contacts ?? [],
     sections: sections.filter(({ lines }) => lines.length > 0),

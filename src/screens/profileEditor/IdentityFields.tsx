@@ -18,6 +18,7 @@ import { useIsLargeTextLayout } from '../../components/useIsLargeTextLayout';
 import { formatConditionName } from '../../i18n/formatProfile';
 import { translate } from '../../i18n/translate';
 import { useToday } from '../../services/diary/useToday';
+import { OwnIdentityChip } from './OwnIdentityChip';
 import type { ProfileFormValues } from './profileFormValues';
 import { useProfileField } from './useProfileField';
 
@@ -39,6 +40,7 @@ export function IdentityFields({ profile }: { profile?: ProfileFields }): ReactE
 
   return (
     <>
+      {!profile && <OwnIdentityChip />}
       <Row align="flex-start" wrap>
         <FormTextField
           control={control}

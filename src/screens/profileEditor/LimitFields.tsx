@@ -7,10 +7,9 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ActionSheet, type SheetAction } from '../../components/overlays/ActionSheet';
 import { SectionLabel } from '../../components/SectionLabel';
-import { formatNutrientName } from '../../i18n/formatNutrient';
 import { translate } from '../../i18n/translate';
-import { describeNutrient } from './describeNutrient';
 import { NutrientLimitCard } from './NutrientLimitCard';
+import { describeNutrient, formatNutrientTitle } from './nutrientText';
 import { useProfileField } from './useProfileField';
 
 // Formula is the nutrient that families add most often.
@@ -78,7 +77,7 @@ export function LimitFields(): ReactElement | null {
           title={translate('limits.addNutrientTitle')}
           onClose={() => setIsAdding(false)}
           actions={untrackedNutrients.map((nutrient) => ({
-            label: formatNutrientName(nutrient),
+            label: formatNutrientTitle(nutrient),
             description: describeNutrient(nutrient),
             onPress: () => setTrackedNutrients([...trackedNutrients, nutrient]),
           }))}

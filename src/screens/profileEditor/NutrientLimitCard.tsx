@@ -8,12 +8,11 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout/Row';
 import { ActionSheet, type SheetAction } from '../../components/overlays/ActionSheet';
 import { SPACING } from '../../design/tokens';
-import { formatNutrientName } from '../../i18n/formatNutrient';
 import { translate } from '../../i18n/translate';
 import { BoundFields } from './BoundFields';
-import { describeNutrient } from './describeNutrient';
 import { ExchangeFields } from './ExchangeFields';
 import { isExchangeSizeMissing, readLimit } from './limitInput';
+import { describeNutrient, formatNutrientTitle } from './nutrientText';
 import { findLimitErrors } from './profileFormSchema';
 import { ProteinBasisField } from './ProteinBasisField';
 import { useProfileField } from './useProfileField';
@@ -31,7 +30,7 @@ export function NutrientLimitCard({
 }: NutrientLimitCardProps): ReactElement {
   const { value: input, setValue: setInput, error } = useProfileField(`limits.${nutrient}`);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const name = formatNutrientName(nutrient);
+  const name = formatNutrientTitle(nutrient);
   const description = nutrient === 'protein_g' ? undefined : describeNutrient(nutrient);
   const errors = error ? findLimitErrors(input) : {};
 

@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
-import { LAB_DISPLAY_UNITS, WEIGHT_UNITS } from '../../../domain/profiles/profile.ts';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Field } from '../../components/forms/Field';
 import { ListCard } from '../../components/ListCard';
 import { SectionLabel } from '../../components/SectionLabel';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { translate } from '../../i18n/translate';
+import { UnitChoices } from '../settings/UnitChoices';
 import { useProfileField } from './useProfileField';
 
 export function UnitFields(): ReactElement {
@@ -18,25 +14,12 @@ export function UnitFields(): ReactElement {
   return (
     <>
       <SectionLabel label={translate('limits.units.section')} />
-      <Card>
-        <Field label={translate('limits.units.weight')}>
-          <SegmentedControl
-            label={translate('limits.units.weight')}
-            options={WEIGHT_UNITS.map((unit) => ({ value: unit, label: unit }))}
-            value={weightUnit.value}
-            onChange={weightUnit.setValue}
-          />
-        </Field>
-        <Field label={translate('limits.units.lab')}>
-          <SegmentedControl
-            label={translate('limits.units.lab')}
-            options={LAB_DISPLAY_UNITS.map((unit) => ({ value: unit, label: unit }))}
-            value={labUnit.value}
-            onChange={labUnit.setValue}
-          />
-        </Field>
-        <AppText variant="caption">{translate('limits.units.hint')}</AppText>
-      </Card>
+      <UnitChoices
+        weightUnit={weightUnit.value}
+        labUnit={labUnit.value}
+        onChangeWeightUnit={weightUnit.setValue}
+        onChangeLabUnit={labUnit.setValue}
+      />
       {estimatePolicy.value !== 'unset' && (
         <ListCard>
           <SwitchRow

@@ -1,12 +1,17 @@
 import type { DeviceLink } from '../../../domain/activity/deviceLink.ts';
-import type { LimitSet } from '../../../domain/profiles/limitSet.ts';
+import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
+import { findLimitSetOnDate, type LimitSet } from '../../../domain/profiles/limitSet.ts';
+import { getPrimaryNutrient, type ProfileFields } from '../../../domain/profiles/profile.ts';
 import type { IconName } from '../../components/Icon';
 import type { Tone } from '../../design/colors';
 import { formatDate, formatTimestamp } from '../../i18n/formatDate';
+import { formatNutrientShortName } from '../../i18n/formatNutrient';
+import { formatLimit } from '../../i18n/formatNutrientLimit';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useMembers } from '../../services/data/useMembers';
 import { useRecords } from '../../services/data/useRecords';
+import { useToday } from '../../services/diary/useToday';
 
 type MenuItem = {
   route:
@@ -24,10 +29,18 @@ type MenuItem = {
   subtitle?: string;
 };
 
-function describeLimits([latestLimitSet]: LimitSet[]): string {
-  return latestLimitSet
-    ? translate('profiles.tab.limitsFrom', { date: formatDate(latestLimitSet.effectiveFrom) })
-    : translate('profiles.tab.noLimits');
+/** Describes the limit set in force or, without one, the first upcoming set. */
+function describeLimits(limitSets: LimitSet[], profile: ProfileFields, today: LocalDate): string {
+  const limitSet = findLimitSetOnDate(limitSets, today) ?? limitSets[0];
+  if (!limitSet) return translate('profiles.tab.noLimits');
+
+  const nutrient = getPrimaryNutrient(profile);
+  const limit = limitSet.limits[nutrient];
+  return translate(limit ? 'profiles.tab.primaryLimit' : 'profiles.tab.limitsFrom', {
+    nutrient: formatNutrientShortName(nutrient),
+    limit: formatLimit(limit, nutrient, profile.units),
+    date: formatDate(limitSet.effectiveFrom),
+  });
 }
 
 function describeDevices(deviceLinks: DeviceLink[]): string {
@@ -41,8 +54,9 @@ function describeDevices(deviceLinks: DeviceLink[]): string {
 /** Returns the Profile tab's rows, one group per card. */
 export function useProfileMenu(): MenuItem[][] {
   const profile = useCurrentProfile();
+  const today = useToday();
   const memberCount = Math.max(useMembers().length, 1);
-  const limitSets = useRecords('limit-sets', { order: 'desc', limit: 1 }).data;
+  const limitSets = useRecords('limit-sets').data;
   const deviceLinks = useRecords('device-links').data;
 
   return [
@@ -52,7 +66,7 @@ export function useProfileMenu(): MenuItem[][] {
         icon: 'options-outline',
         tone: 'accent',
         title: translate('limits.title'),
-        subtitle: limitSets && describeLimits(limitSets),
+        subtitle: limitSets && describeLimits(limitSets, profile, today),
       },
       {
         route: 'EmergencyCard',

@@ -8,6 +8,7 @@ import { DayOptionsCard } from './day/DayOptionsCard';
 import { DayStatusBanner } from './day/DayStatusBanner';
 import { EmergencySection } from './day/EmergencySection';
 import { EmptyDay } from './day/EmptyDay';
+import { RepeatMealCard } from './day/RepeatMealCard';
 import { FirstSyncCard } from './FirstSyncCard';
 import { MealCard } from './meals/MealCard';
 import { QuickActions } from './QuickActions';
@@ -27,8 +28,9 @@ export function DayView({ day, onSelectDate }: DayViewProps): ReactElement {
       {hasCompletedFirstPull ? hasTotals && <SummaryCard day={day} /> : <FirstSyncCard />}
       <QuickActions date={day.date} />
       <UsualFoodChips date={day.date} />
-      {day.dayStatus && <EmergencySection />}
-      {hasCompletedFirstPull && !hasEntries && <EmptyDay day={day} />}
+      {day.dayStatus === 'sick' && <EmergencySection />}
+      {hasCompletedFirstPull &&
+        (hasEntries ? <RepeatMealCard day={day} /> : <EmptyDay day={day} />)}
       {groupEntriesByMeal(day.entries).map((group) => (
         <MealCard key={group.meal} date={day.date} group={group} onCopied={onSelectDate} />
       ))}

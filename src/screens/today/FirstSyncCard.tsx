@@ -29,7 +29,9 @@ export function FirstSyncCard(): ReactElement {
       icon="cloud-offline-outline"
       tone="blue"
       title={translate('today.firstSync.interruptedTitle', { name })}
-      message={translate('today.firstSync.interruptedMessage')}
+      message={translate(
+        isOnline && error ? `sync.banner.errors.${error}` : 'today.firstSync.offlineMessage',
+      )}
       action={{ label: translate('common.retry'), icon: 'refresh-outline', onPress: syncNow }}
     />
   );

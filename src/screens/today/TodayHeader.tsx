@@ -44,7 +44,11 @@ export function TodayHeader({ date, onSelectDate }: TodayHeaderProps): ReactElem
             </AppText>
             <Icon name="chevron-down" size={16} color="secondaryText" />
           </Row>
-          <AppText variant="secondary" maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant={date === today ? 'secondary' : 'secondaryStrong'}
+            color={date === today ? 'secondaryText' : 'blue'}
+            maxFontSizeMultiplier={1.4}
+          >
             {joinDetails(formatConditionShortName(condition), dateText)}
           </AppText>
         </Column>

@@ -1,4 +1,4 @@
-import { copyFoodEntry, type CopyTarget } from '../../../domain/diary/copyFoodEntry.ts';
+import { copyFoodEntries, type CopyTarget } from '../../../domain/diary/copyFoodEntries.ts';
 import type { FoodEntry } from '../../../domain/diary/foodEntry.ts';
 import { showToast } from '../../components/overlays/toastStore';
 import { playSaveHaptic } from '../../components/playSaveHaptic';
@@ -12,13 +12,8 @@ export function useCopyEntries(): CopyEntries {
   const { deleteRecords, saveRecords } = useRecordWriter();
 
   return async function copyEntries(entries, target) {
-    const now = new Date();
-    const ids = await saveRecords(
-      entries.map((entry) => ({
-        collection: 'food-entries',
-        fields: copyFoodEntry(entry, target, now),
-      })),
-    );
+    const copies = copyFoodEntries(entries, target, new Date());
+    const ids = await saveRecords(copies.map((fields) => ({ collection: 'food-entries', fields })));
     playSaveHaptic();
     showToast({
       message: translate('today.copy.done', { count: ids.length }),

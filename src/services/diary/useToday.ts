@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
-import { toLocalDate } from '../../../domain/dates/localDate.ts';
+import type { LocalDate, LocalTime } from '../../../domain/dates/dateTypes.ts';
+import { toLocalDate, toLocalTime } from '../../../domain/dates/localDate.ts';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 
@@ -29,4 +29,9 @@ function subscribeToClock(notify: () => void): () => void {
 /** Returns the phone's calendar day, and renders again when it changes. */
 export function useToday(): LocalDate {
   return useSyncExternalStore(subscribeToClock, () => toLocalDate(new Date()));
+}
+
+/** Returns the phone's wall-clock time, and renders again every minute. */
+export function useLocalTime(): LocalTime {
+  return useSyncExternalStore(subscribeToClock, () => toLocalTime(new Date()));
 }

@@ -43,7 +43,7 @@ export function DayOptionsCard({ day, onCopied }: DayOptionsCardProps): ReactEle
             onPress={() => setOpenSheet('copy')}
           />
         )}
-        {!day.dayStatus && (
+        {day.dayStatus !== 'sick' && (
           <ListRow
             icon="medkit-outline"
             tone="error"

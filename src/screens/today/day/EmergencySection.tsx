@@ -8,6 +8,7 @@ import { useRecords } from '../../../services/data/useRecords';
 import { useToday } from '../../../services/diary/useToday';
 import { buildEmergencyCardContent } from '../../emergency/emergencyCardContent';
 import { EmergencyCardView } from '../../emergency/EmergencyCardView';
+import { EmptyEmergencyCard } from '../../emergency/EmptyEmergencyCard';
 import { QueryView } from '../../shared/QueryView';
 
 /** The part of the emergency card that the family typed. The full card adds the medical records. */
@@ -19,27 +20,31 @@ export function EmergencySection(): ReactElement {
 
   return (
     <QueryView query={cards}>
-      {([card]) => (
-        <>
-          <SectionLabel
-            label={translate('emergency.title')}
-            trailing={
-              <Button
-                variant="link"
-                label={translate(card ? 'today.emergency.open' : 'emergency.emptyAction')}
-                onPress={() => navigation.navigate('EmergencyCard')}
-              />
-            }
-          />
-          <EmergencyCardView
-            content={buildEmergencyCardContent(
-              profile,
-              { card, medications: [], diagnoses: [] },
-              today,
-            )}
-          />
-        </>
-      )}
+      {([card]) =>
+        card ? (
+          <>
+            <SectionLabel
+              label={translate('emergency.title')}
+              trailing={
+                <Button
+                  variant="link"
+                  label={translate('today.emergency.open')}
+                  onPress={() => navigation.navigate('EmergencyCard')}
+                />
+              }
+            />
+            <EmergencyCardView
+              content={buildEmergencyCardContent(
+                profile,
+                { card, medications: [], diagnoses: [] },
+                today,
+              )}
+            />
+          </>
+        ) : (
+          <EmptyEmergencyCard />
+        )
+      }
     </QueryView>
   );
 }

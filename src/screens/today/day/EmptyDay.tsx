@@ -1,22 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { addDays, toLocalTime } from '../../../../domain/dates/localDate.ts';
 import type { DaySummary } from '../../../../domain/diary/daySummary.ts';
-import { getMealAtTime, groupEntriesByMeal } from '../../../../domain/diary/meals.ts';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { formatMealName } from '../../../i18n/formatNutrient';
 import { translate } from '../../../i18n/translate';
-import { useDailyDiary } from '../../../services/diary/useDailyDiary';
 import { useCopyEntries } from '../useCopyEntries';
+import { useRepeatableMeals } from './useRepeatableMeals';
 
-export function EmptyDay({ day: { date, isInProgress } }: { day: DaySummary }): ReactElement {
+export function EmptyDay({ day }: { day: DaySummary }): ReactElement {
   const navigation = useNavigation();
   const copyEntries = useCopyEntries();
-  const previousEntries = useDailyDiary(addDays(date, -1)).data?.entries ?? [];
-  const groups = isInProgress ? groupEntriesByMeal(previousEntries) : [];
-  const currentMeal = getMealAtTime(toLocalTime(new Date()));
-  const group = groups.find(({ meal }) => meal === currentMeal) ?? groups[0];
+  const { groups, currentGroup } = useRepeatableMeals(day);
+  const group = currentGroup ?? groups[0];
+  const { date, isInProgress } = day;
   const title = translate(isInProgress ? 'today.empty.today' : 'today.empty.pastDay');
 
   if (!group) {
@@ -50,7 +47,12 @@ export function EmptyDay({ day: { date, isInProgress } }: { day: DaySummary }): 
         <Button
           variant="link"
           label={translate('today.empty.copyDay')}
-          onPress={() => copyEntries(previousEntries, { date })}
+          onPress={() =>
+            copyEntries(
+              groups.flatMap(({ entries }) => entries),
+              { date },
+            )
+          }
         />
       )}
     </EmptyState>

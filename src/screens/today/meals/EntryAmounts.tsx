@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { listUnknownNutrients } from '../../../../domain/diary/dailyTotals.ts';
 import type { FoodEntry } from '../../../../domain/diary/foodEntry.ts';
-import { containsMedicalFormula } from '../../../../domain/foods/nutrientAmounts.ts';
+import { listDisplayedNutrients } from '../../../../domain/diary/nutrientProgress.ts';
 import { sumNutrient } from '../../../../domain/nutrition/nutrientTotal.ts';
 import { getPrimaryNutrient } from '../../../../domain/profiles/profile.ts';
 import { AppText } from '../../../components/AppText';
@@ -9,13 +9,11 @@ import { formatNutrientTotal } from '../../../i18n/formatNutrient';
 import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 
-const FORMULA_NUTRIENT = 'protein_equivalent_g';
-
 export function EntryAmounts({ entry }: { entry: FoodEntry }): ReactElement {
   const profile = useCurrentProfile();
   const nutrient = getPrimaryNutrient(profile);
   const total = sumNutrient([entry], nutrient);
-  const hasFormulaLine = containsMedicalFormula(entry.nutrients) && nutrient !== FORMULA_NUTRIENT;
+  const [, formulaNutrient] = listDisplayedNutrients({ entries: [entry] }, [nutrient]);
   const hasOtherUnknowns =
     !total.isIncomplete && listUnknownNutrients(entry, profile.trackedNutrients).length > 0;
 
@@ -28,11 +26,11 @@ export function EntryAmounts({ entry }: { entry: FoodEntry }): ReactElement {
       >
         {formatNutrientTotal(total, nutrient, profile.units)}
       </AppText>
-      {hasFormulaLine && (
+      {formulaNutrient && (
         <AppText variant="secondary" align="right">
           {formatNutrientTotal(
-            sumNutrient([entry], FORMULA_NUTRIENT),
-            FORMULA_NUTRIENT,
+            sumNutrient([entry], formulaNutrient),
+            formulaNutrient,
             profile.units,
           )}
         </AppText>

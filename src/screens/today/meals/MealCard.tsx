@@ -1,20 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LocalDate } from '../../../../domain/dates/dateTypes.ts';
-import { calculateCountedTotal } from '../../../../domain/diary/dailyTotals.ts';
 import type { MealGroup } from '../../../../domain/diary/meals.ts';
-import { getPrimaryNutrient } from '../../../../domain/profiles/profile.ts';
 import { IconButton } from '../../../components/IconButton';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { ListCard } from '../../../components/ListCard';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SPACING } from '../../../design/tokens';
-import { formatMealName, formatNutrientTotal } from '../../../i18n/formatNutrient';
+import { formatMealName } from '../../../i18n/formatNutrient';
 import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import type { DiaryEntry } from '../../../services/diary/useDiaryRecords';
 import { EntryRow } from './EntryRow';
+import { formatMealTotal } from './formatMealTotal';
 import { MealSheet } from './MealSheet';
 
 type MealCardProps = {
@@ -27,18 +26,13 @@ export function MealCard({ date, group, onCopied }: MealCardProps): ReactElement
   const profile = useCurrentProfile();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const mealName = formatMealName(group.meal);
-  const nutrient = getPrimaryNutrient(profile);
-  const total = calculateCountedTotal(group.entries, nutrient);
-  const totalText = group.entries.some((entry) => entry.isCounted)
-    ? formatNutrientTotal(total, nutrient, profile.units)
-    : translate('nutrition.notCounted');
 
   return (
     <Column role="group" aria-label={mealName}>
       <ListCard>
         <Row gap="xxs" style={styles.header}>
           <Column fill>
-            <SectionLabel label={mealName} detail={totalText} />
+            <SectionLabel label={mealName} detail={formatMealTotal(group.entries, profile)} />
           </Column>
           <IconButton
             icon="ellipsis-horizontal"

@@ -1,15 +1,14 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Divider';
-import type { IconName } from '../../../components/Icon';
 import { Row } from '../../../components/layout/Row';
 import { SIZE, SPACING } from '../../../design/tokens';
 
 type SummaryNoticeProps = {
-  badge?: { label: string; icon: IconName };
+  badge?: ComponentProps<typeof Badge>;
   message: string;
   action?: { label: string; onPress: () => void };
 };

@@ -31,7 +31,7 @@ export function SummaryNotices({ day, progresses }: SummaryNoticesProps): ReactE
       )}
       {hasEstimates && (
         <SummaryNotice
-          badge={{ label: translate('nutrition.estimate'), icon: 'calculator-outline' }}
+          badge={{ label: translate('nutrition.estimate'), tone: 'violet' }}
           message={translate('today.summary.estimates')}
         />
       )}
