@@ -8,12 +8,12 @@ export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
 export type ServerErrorCode = components['schemas']['Error']['code'];
 
-type PostBody<Path extends '/auth/register' | '/auth/login'> = NonNullable<
-  paths[Path]['post']['requestBody']
->['content']['application/json'];
+type PostBody<Path extends '/auth/register' | '/auth/login' | '/auth/password-reset/confirm'> =
+  NonNullable<paths[Path]['post']['requestBody']>['content']['application/json'];
 
 export type RegisterBody = PostBody<'/auth/register'>;
 export type SignInBody = PostBody<'/auth/login'>;
+export type PasswordResetBody = PostBody<'/auth/password-reset/confirm'>;
 
 /** The response of registration, sign-in and refresh. */
 export type Credentials =

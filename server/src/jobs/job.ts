@@ -16,9 +16,9 @@ export async function enqueueJob(
   name: string,
   payload: object,
 ): Promise<void> {
-  await database.query('SELECT FROM graphile_worker.add_job($1, $2, max_attempts => $3)', [
-    name,
-    JSON.stringify(payload),
-    MAX_JOB_ATTEMPT_COUNT,
-  ]);
+  await database.query({
+    name: 'enqueueJob',
+    text: 'SELECT FROM graphile_worker.add_job($1, $2, max_attempts => $3)',
+    values: [name, JSON.stringify(payload), MAX_JOB_ATTEMPT_COUNT],
+  });
 }

@@ -51,6 +51,9 @@ export function createDataClient(services: DataServices): DataClient {
     signIn: async (body) =>
       startSession(await unwrapResponse(publicApi.POST('/auth/login', { body }))),
 
+    resetPassword: async (body) =>
+      startSession(await unwrapResponse(publicApi.POST('/auth/password-reset/confirm', { body }))),
+
     signOut: async () => session?.end(null),
 
     updateSession: async ({ user, tokens }) =>

@@ -1,7 +1,14 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { NetworkServices } from '../../api/apiClient';
-import type { ApiClient, RegisterBody, SignInBody, Tokens, User } from '../../api/apiTypes';
+import type {
+  ApiClient,
+  PasswordResetBody,
+  RegisterBody,
+  SignInBody,
+  Tokens,
+  User,
+} from '../../api/apiTypes';
 import type { Connectivity } from '../../platform/connectivity/Connectivity';
 import type { StorageServices } from '../../storage/accountDatabase';
 import type { Account } from './account';
@@ -21,6 +28,8 @@ export type SessionActions = {
   restoreSession(): Promise<void>;
   register(body: RegisterBody): Promise<void>;
   signIn(body: SignInBody): Promise<void>;
+  /** Sets a new password with an emailed code, and signs in. */
+  resetPassword(body: PasswordResetBody): Promise<void>;
   /** Erases the account's data from this phone, unsent items included. Works offline. */
   signOut(): Promise<void>;
   /** Stores the user or tokens that a change of name or password returned. */

@@ -66,9 +66,10 @@ export async function deleteConnection(
   database: Queryable,
   profileId: string,
 ): Promise<Connection | undefined> {
-  const { rows } = await database.query<Connection>(
-    `DELETE FROM google_health_connections WHERE profile_id = $1 RETURNING ${CONNECTION_COLUMNS}`,
-    [profileId],
-  );
+  const { rows } = await database.query<Connection>({
+    name: 'deleteConnection',
+    text: `DELETE FROM google_health_connections WHERE profile_id = $1 RETURNING ${CONNECTION_COLUMNS}`,
+    values: [profileId],
+  });
   return rows[0];
 }

@@ -56,7 +56,11 @@ export async function findProfile(
 
 /** Makes every other writer of the profile, its members or its records wait for the commit. */
 export async function lockProfile(client: PoolClient, profileId: string): Promise<void> {
-  await client.query('SELECT FROM profiles WHERE id = $1 FOR NO KEY UPDATE', [profileId]);
+  await client.query({
+    name: 'lockProfile',
+    text: 'SELECT FROM profiles WHERE id = $1 FOR NO KEY UPDATE',
+    values: [profileId],
+  });
 }
 
 /** Returns false when a profile has, or once had, this id. */

@@ -80,10 +80,11 @@ export async function listRecords<Name extends CollectionName>(
   const { dateColumn } = COLLECTION_TABLES[collection];
   const dateBounds = dateColumn && range ? [range.from, range.to] : [];
   const condition = dateBounds.length > 0 ? `${dateColumn} BETWEEN $2 AND $3` : undefined;
-  const { rows } = await database.query<SyncedRecord<Name>>(
-    `${buildSelectStatement(collection, condition)} ${buildDateOrderClause(collection)}`,
-    [profileId, ...dateBounds],
-  );
+  const { rows } = await database.query<SyncedRecord<Name>>({
+    name: `listRecords:${collection}:${dateBounds.length}`,
+    text: `${buildSelectStatement(collection, condition)} ${buildDateOrderClause(collection)}`,
+    values: [profileId, ...dateBounds],
+  });
   return rows;
 }
 

@@ -94,9 +94,10 @@ export async function replaceWithTombstone(
   if (!rows[0]) return undefined;
 
   // A second statement, whose snapshot includes a row committed during the wait for the lock.
-  await client.query(
-    `DELETE FROM ${COLLECTION_TABLES[write.collection].table} WHERE profile_id = $1 AND id = $2`,
-    [write.profileId, write.id],
-  );
+  await client.query({
+    name: `deleteFields:${write.collection}`,
+    text: `DELETE FROM ${COLLECTION_TABLES[write.collection].table} WHERE profile_id = $1 AND id = $2`,
+    values: [write.profileId, write.id],
+  });
   return rows[0];
 }
