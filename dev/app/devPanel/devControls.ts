@@ -7,7 +7,7 @@ export type DevControl =
   | { kind: 'text'; label: string }
   | { kind: 'action'; label: string; onPress: () => void };
 
-export type DevSetting<Value> = {
+type DevSetting<Value> = {
   getValue: () => Value;
   /** Returns the function that unsubscribes. */
   subscribe: (listener: () => void) => () => void;

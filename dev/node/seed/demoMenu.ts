@@ -62,7 +62,7 @@ export const DEMO_CUSTOM_FOODS: Record<string, CustomFood> = {
 };
 
 /** `choices` maps a key of `DEMO_CUSTOM_FOODS`, or a catalog search query, to its usual grams. */
-export type MenuSlot = { meal: Meal; time: LocalTime; choices: Record<string, number> };
+type MenuSlot = { meal: Meal; time: LocalTime; choices: Record<string, number> };
 
 export const DEMO_MENU: MenuSlot[] = [
   { meal: 'breakfast', time: '07:30', choices: { bread: 60 } },

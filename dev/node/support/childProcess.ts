@@ -7,7 +7,7 @@ const MAX_OUTPUT_LENGTH = 100_000;
 
 export type Environment = Record<string, string>;
 
-export type ProcessOptions = {
+type ProcessOptions = {
   directory: string;
   /** Added to this process's environment. */
   environment?: Environment;

@@ -6,7 +6,7 @@ const CLUSTER_URL =
   process.env.DATABASE_URL ??
   'postgres://postgres:postgres@127.0.0.1:5432/postgres';
 
-export type ThrowawayDatabase = { url: string; drop: () => Promise<void> };
+type ThrowawayDatabase = { url: string; drop: () => Promise<void> };
 
 /** Runs one statement on a connection of its own and returns the rows. */
 export async function queryDatabase<Row extends QueryResultRow>(

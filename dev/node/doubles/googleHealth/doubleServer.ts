@@ -13,7 +13,7 @@ import {
 import { handleHealthRequest, HEALTH_API_PATH } from './healthEndpoints.ts';
 import { handleRevocation, handleTokenRequest } from './tokenEndpoints.ts';
 
-export type Exchange = { request: DoubleRequest; response: DoubleResponse };
+type Exchange = { request: DoubleRequest; response: DoubleResponse };
 
 type GoogleHealthDouble = { httpServer: Server; state: DoubleState; exchanges: Exchange[] };
 
