@@ -1,7 +1,7 @@
 import { readSheet } from 'read-excel-file/node';
 import { NUTRIENT_KEYS, type NutrientKey } from '../../../../../domain/nutrition/nutrients.ts';
 import { OperatorError } from '../../../cli/OperatorError.ts';
-import { findColumnIndex, parseAmount } from './csvRows.ts';
+import { parseAmount } from './amountCells.ts';
 import { getBlsFoodGroup } from './foodGroups.ts';
 import { convertSourceAmounts } from './nutrientRules.ts';
 import type { DatasetReader, ReaderContext, SourceFood } from './sourceFood.ts';
@@ -24,14 +24,19 @@ const NUTRIENT_HEADER_PATTERNS: Record<NutrientKey, RegExp> = {
   val_mg: /^VAL .*\[g\/100g]$/,
 };
 
+function findColumnIndex(headers: string[], pattern: RegExp): number {
+  const columnIndex = headers.findIndex((header) => pattern.test(header.trim()));
+  if (columnIndex !== -1) return columnIndex;
+  throw new OperatorError(`${FILE_NAME}: no header in row 1 matches ${pattern}`);
+}
+
 async function* readFoods({ getFilePath }: ReaderContext): AsyncGenerator<SourceFood> {
   const [headerRow = [], ...rows] = await readSheet(getFilePath(FILE_NAME)).catch(
     (error: Error) => {
       throw new OperatorError(`${FILE_NAME} is not a readable workbook: ${error.message}`);
     },
   );
-  const findColumn = (pattern: RegExp) =>
-    findColumnIndex(FILE_NAME, headerRow.map(String), pattern);
+  const findColumn = (pattern: RegExp) => findColumnIndex(headerRow.map(String), pattern);
   const codeIndex = findColumn(/^BLS Code$/);
   const nameIndex = findColumn(/^Food name$/);
   const nutrientIndexes = Object.fromEntries(

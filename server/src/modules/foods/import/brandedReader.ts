@@ -5,8 +5,8 @@ import {
   type BaseUnit,
 } from '../../../../../domain/foods/food.ts';
 import { roundHalfUp } from '../../../../../domain/numbers/rounding.ts';
+import { parseAmount } from './amountCells.ts';
 import { formatBrandName, formatProductName } from './brandedNames.ts';
-import { parseAmount } from './csvRows.ts';
 import { joinFdcFiles, type FdcRow } from './fdcJoin.ts';
 import { NUTRIENT_FILE, parseFdcNutrients } from './fdcNutrients.ts';
 import { getBrandedFoodGroup } from './foodGroups.ts';
@@ -26,6 +26,7 @@ const FILES = {
       'household_serving_fulltext',
       'branded_food_category',
     ],
+    amountColumns: ['serving_size'],
     coversEveryFood: true,
   },
   'food_nutrient.csv': NUTRIENT_FILE,
@@ -36,6 +37,7 @@ type LabelRow = FdcRow<(typeof FILES)['branded_food.csv']>;
 /** Nutrients are per 100 of the serving's unit. A serving in any other unit is a data error. */
 const BASE_UNITS: Record<string, BaseUnit> = { g: 'g', gm: 'g', grm: 'g', ml: 'ml', mlt: 'ml' };
 const EAN_8_LENGTH = 8;
+const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d/;
 
 function parseServing(label: LabelRow): Pick<SourceFood, 'baseUnit' | 'servingG' | 'servings'> {
   const baseUnit = BASE_UNITS[label.serving_size_unit.toLowerCase()];
@@ -67,7 +69,8 @@ async function* readFoods(context: ReaderContext): AsyncGenerator<SourceFood> {
       brand: formatBrandName(label.brand_name || label.brand_owner),
       barcode,
       ingredients: label.ingredients,
-      publishedOn: publication_date,
+      // A spreadsheet's 01/02/2024 is ambiguous. The higher FDC id then marks the newer label.
+      publishedOn: ISO_DATE_PATTERN.exec(publication_date)?.[0],
       per100g: parseFdcNutrients(rows['food_nutrient.csv']),
       foodGroup: getBrandedFoodGroup(label.branded_food_category, description, label.ingredients),
       ...parseServing(label),

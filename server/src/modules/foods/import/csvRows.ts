@@ -1,63 +1,73 @@
-import { createReadStream } from 'node:fs';
 import path from 'node:path';
-import { CsvError, parse, type Options } from 'csv-parse';
+import type { Info } from 'csv-parse';
 import { OperatorError } from '../../../cli/OperatorError.ts';
+import { readDelimitedRecords } from './delimitedRecords.ts';
 
-const AMOUNT_PATTERN = /^(\d+\.?\d*|\.\d+)(e[-+]?\d{1,2})?$/i;
+const DELIMITERS = [',', ';', '\t', '|'];
+const LINE_ENDS = ['\r\n', '\n', '\r'];
+const MAX_HEADER_LINE_NUMBER = 20;
+/** Data frame libraries write the id 167512 as "167512.0". */
+const WHOLE_NUMBER_PATTERN = /^(\d+)[.,]0$/;
 
-const CSV_FORMAT = { delimiter: ',', record_delimiter: ['\r\n', '\n', '\r'], trim: true };
+type CsvHeader = { lineNumber: number; delimiter: string; cells: string[] };
 
-export async function* readDelimitedRecords(
-  filePath: string,
-  options: Options & { delimiter: string },
-): AsyncGenerator<string[]> {
-  const parser = parse({ bom: true, skip_empty_lines: true, ...options });
-  const fileStream = createReadStream(filePath).on('error', (error) => parser.destroy(error));
-  try {
-    yield* fileStream.pipe(parser);
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    throw new OperatorError(
-      `${path.basename(filePath)} must be a table delimited by "${options.delimiter}": ${error.message}`,
-    );
-  } finally {
-    fileStream.destroy();
+/**
+ * Returns the first row that names one of `columns`, since a title can precede it. csv-parse's
+ * `delimiter_auto` option throws on quoted cells and on non-ASCII text.
+ */
+async function findHeader(filePath: string, columns: readonly string[]): Promise<CsvHeader> {
+  const records = readDelimitedRecords<{ record: string[]; raw: string; info: Info }>(filePath, {
+    delimiter: DELIMITERS,
+    record_delimiter: LINE_ENDS,
+    to_line: MAX_HEADER_LINE_NUMBER,
+    relax_column_count: true,
+    relax_quotes: true,
+    trim: true,
+    raw: true,
+    info: true,
+  });
+  for await (const { record, raw, info } of records) {
+    const cells = record.map((cell) => cell.toLowerCase());
+    const delimiter = DELIMITERS.find((candidate) => raw.includes(candidate));
+    if (delimiter && columns.some((column) => cells.includes(column))) {
+      return { lineNumber: info.lines, delimiter, cells };
+    }
   }
-}
-
-export function findColumnIndex(filePath: string, headers: string[], pattern: RegExp): number {
-  const columnIndex = headers.findIndex((header) => pattern.test(header.trim()));
-  if (columnIndex !== -1) return columnIndex;
   throw new OperatorError(
-    `${path.basename(filePath)}: no header in row 1 matches ${pattern}; the first of its ${headers.length} cells is "${headers[0]}"`,
+    `${path.basename(filePath)}: no row up to line ${MAX_HEADER_LINE_NUMBER} has the headers ${columns.join(', ')}, delimited by commas, semicolons or tabs`,
   );
 }
 
-/** Streams the named `columns` of a CSV file that has a header row. */
+/** Streams the named `columns`, given in lowercase, of a CSV file that has a header row. */
 export async function* readCsvRows<Column extends string>(
   filePath: string,
   columns: readonly Column[],
 ): AsyncGenerator<Record<Column, string>> {
-  let columnIndexes: [Column, number][] | undefined;
-  for await (const record of readDelimitedRecords(filePath, CSV_FORMAT)) {
-    if (record.some((cell) => cell.includes('\0'))) {
-      throw new OperatorError(`${path.basename(filePath)}: a cell contains a NUL character`);
-    }
-    if (!columnIndexes) {
-      columnIndexes = columns.map((column) => [
-        column,
-        findColumnIndex(filePath, record, new RegExp(`^${column}$`, 'i')),
-      ]);
-    } else if (record.some((cell) => cell.trim() !== '')) {
-      const cells = columnIndexes.map(([column, index]) => [column, record[index]?.trim()]);
-      yield Object.fromEntries(cells) as Record<Column, string>;
-    }
+  const fileName = path.basename(filePath);
+  const header = await findHeader(filePath, columns);
+  const missingColumns = columns.filter((column) => !header.cells.includes(column));
+  if (missingColumns.length > 0) {
+    throw new OperatorError(`${fileName}: the header row lacks ${missingColumns.join(', ')}`);
   }
-}
 
-/** Returns null for an empty cell. `location` names the cell in the error for any other text. */
-export function parseAmount(cell: string, location: string): number | null {
-  if (cell === '') return null;
-  if (AMOUNT_PATTERN.test(cell)) return Number(cell);
-  throw new OperatorError(`${location} must be a number with a decimal point, received "${cell}"`);
+  const columnIndexes = columns.map((column) => [column, header.cells.indexOf(column)] as const);
+  const records = readDelimitedRecords(filePath, {
+    delimiter: header.delimiter,
+    record_delimiter: LINE_ENDS,
+    from_line: header.lineNumber,
+    from: 2,
+    relax_quotes: true,
+    trim: true,
+  });
+  for await (const record of records) {
+    if (record.some((cell) => cell.includes('\0'))) {
+      throw new OperatorError(`${fileName}: a cell contains a NUL character`);
+    }
+    if (record.every((cell) => cell.trim() === '')) continue;
+    const cells = columnIndexes.map(([column, index]) => [
+      column,
+      record[index]?.trim().replace(WHOLE_NUMBER_PATTERN, '$1'),
+    ]);
+    yield Object.fromEntries(cells) as Record<Column, string>;
+  }
 }

@@ -1,11 +1,14 @@
 import { OperatorError } from '../../../cli/OperatorError.ts';
 import { readCursor } from '../../../db/readCursor.ts';
+import { checkDecimalMarks } from './amountCells.ts';
 import { splitIntoBatches } from './batches.ts';
 import { readCsvRows } from './csvRows.ts';
 import type { ReaderContext } from './sourceFood.ts';
 
 type FdcFile = {
   columns: readonly string[];
+  /** Those of `columns` that hold decimal numbers. */
+  amountColumns?: readonly string[];
   /** Without it, every row is kept. */
   isRowNeeded?: (row: Record<string, string>) => boolean;
   /** True when the file has a row for each food, so that a missing row shows a damaged file. */
@@ -24,7 +27,8 @@ type FdcGroup<Files extends Record<string, FdcFile>> = {
 type StagedGroup = { fdc_id: string; rows: [fileName: string, row: object][] };
 
 async function stageFile(context: ReaderContext, fileName: string, file: FdcFile): Promise<void> {
-  const rows = readCsvRows(context.getFilePath(fileName), ['fdc_id', ...file.columns]);
+  const csvRows = readCsvRows(context.getFilePath(fileName), ['fdc_id', ...file.columns]);
+  const rows = checkDecimalMarks(csvRows, file.amountColumns ?? [], fileName);
   let rowCount = 0;
   for await (const batch of splitIntoBatches(rows)) {
     await context.database.query(

@@ -1,5 +1,5 @@
 import type { NutrientAmounts, NutrientKey } from '../../../../../domain/nutrition/nutrients.ts';
-import { parseAmount } from './csvRows.ts';
+import { parseAmount } from './amountCells.ts';
 import type { FdcRow } from './fdcJoin.ts';
 import { convertSourceAmounts } from './nutrientRules.ts';
 
@@ -18,6 +18,7 @@ const IMPORTED_NUTRIENT_IDS = new Set(Object.values(NUTRIENT_IDS));
 
 export const NUTRIENT_FILE = {
   columns: ['nutrient_id', 'amount'],
+  amountColumns: ['amount'],
   isRowNeeded: (row: Record<string, string>): boolean =>
     IMPORTED_NUTRIENT_IDS.has(Number(row.nutrient_id)),
 } as const;

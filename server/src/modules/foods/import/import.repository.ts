@@ -44,7 +44,7 @@ export async function publishStagedFoods(
   const { rowCount } = await transaction.query(
     `INSERT INTO foods (${COLUMN_LIST})
      SELECT DISTINCT ON (id) ${COLUMN_LIST} FROM staged_foods
-     ORDER BY id, published_on DESC, length(dataset_id) DESC, dataset_id DESC
+     ORDER BY id, published_on DESC NULLS LAST, length(dataset_id) DESC, dataset_id DESC
      ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}
      WHERE (foods.dataset, excluded.dataset) <> ('usdaSrLegacy', 'usdaSr28')`,
   );

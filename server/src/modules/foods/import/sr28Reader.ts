@@ -1,5 +1,6 @@
 import { UNKNOWN_NUTRIENTS } from '../../../../../domain/foods/nutrientAmounts.ts';
-import { parseAmount, readDelimitedRecords } from './csvRows.ts';
+import { parseAmount } from './amountCells.ts';
+import { readDelimitedRecords } from './delimitedRecords.ts';
 import { getUsdaFoodGroup } from './foodGroups.ts';
 import { createServings, parseMeasure } from './servings.ts';
 import type { DatasetReader, ReaderContext, SourceFood } from './sourceFood.ts';

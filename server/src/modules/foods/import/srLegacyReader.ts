@@ -1,4 +1,5 @@
-import { parseAmount, readCsvRows } from './csvRows.ts';
+import { parseAmount } from './amountCells.ts';
+import { readCsvRows } from './csvRows.ts';
 import { joinFdcFiles, type FdcRow } from './fdcJoin.ts';
 import { NUTRIENT_FILE, parseFdcNutrients } from './fdcNutrients.ts';
 import { getUsdaFoodGroup } from './foodGroups.ts';
@@ -12,7 +13,10 @@ const FILES = {
   'food.csv': { columns: ['description', 'food_category_id'], coversEveryFood: true },
   'sr_legacy_food.csv': { columns: ['ndb_number'], coversEveryFood: true },
   'food_nutrient.csv': { ...NUTRIENT_FILE, coversEveryFood: true },
-  'food_portion.csv': { columns: ['amount', 'modifier', 'gram_weight'] },
+  'food_portion.csv': {
+    columns: ['amount', 'modifier', 'gram_weight'],
+    amountColumns: ['amount', 'gram_weight'],
+  },
 } as const;
 
 async function readGroupCodes(filePath: string): Promise<Map<string, string>> {
