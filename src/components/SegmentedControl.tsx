@@ -77,7 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
   segment: {
     minHeight: SIZE.touchTarget - 2 * SPACING.xxs,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.xxs,
     borderRadius: SPACING.lg,
   },
   selected: { backgroundColor: colors.buttonFill },
