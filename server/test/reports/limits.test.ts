@@ -3,7 +3,7 @@ import { createProfile } from '../support/profiles.ts';
 import { createRecord } from '../support/records.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createUser } from '../support/users.ts';
-import { putReport } from './reportRequests.ts';
+import { copyRecord, putReport } from './reportRequests.ts';
 
 const server = await startTestServer({ REPORT_LIMIT_PER_HOUR: '2' });
 
@@ -31,12 +31,19 @@ it('accepts a range of exactly two years', async () => {
   expect(response.status).toBe(200);
 });
 
-it('returns 429 past the hourly limit, except for a replay', async () => {
+it('returns 429 past the hourly limit', async () => {
+  const profile = await createOwnedProfile();
+  await putReport(profile).expect(200);
+  await putReport(profile).expect(200);
+
+  expect((await putReport(profile)).status).toBe(429);
+});
+
+it('answers a replay past the hourly limit', async () => {
   const profile = await createOwnedProfile();
   const { body: report } = await putReport(profile).expect(200);
   await putReport(profile).expect(200);
 
-  expect((await putReport(profile)).status).toBe(429);
   expect((await putReport(profile, {}, report.id)).status).toBe(200);
 });
 
@@ -57,12 +64,7 @@ it('returns 409 when the profile has 50 reports', async () => {
 it('returns 422 when the range holds over 20,000 records', async () => {
   const profile = await createOwnedProfile();
   const { id } = await createRecord(profile, 'lab-results');
-  await server.pool.query(
-    `INSERT INTO lab_results
-     SELECT (jsonb_populate_record(source, jsonb_build_object('id', md5(index::text)))).*
-     FROM lab_results AS source, generate_series(1, 20000) AS index WHERE source.id = $1`,
-    [id],
-  );
+  await copyRecord(server, 'lab_results', id, 20_000);
 
   const response = await putReport(profile);
 

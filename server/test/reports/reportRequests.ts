@@ -6,6 +6,7 @@ import type { NutrientAmounts } from '../../../domain/nutrition/nutrients.ts';
 import { REPORT_SECTIONS } from '../../../domain/reports/reportSections.ts';
 import type { TestProfile } from '../support/profiles.ts';
 import { createRecord } from '../support/records.ts';
+import type { TestServer } from '../support/testServer.ts';
 
 export const MARCH_REPORT = { from: '2024-03-01', to: '2024-03-30', sections: REPORT_SECTIONS };
 
@@ -40,4 +41,21 @@ export function logEntry(
 ) {
   const timing = { localDate, loggedAt: `${localDate}T12:00:00.000Z` };
   return createRecord(profile, 'food-entries', buildEntry(amounts, { ...timing, ...overrides }));
+}
+
+/** Inserts `copyCount` copies of a record with SQL, since one request for each would be slow. */
+export async function copyRecord(server: TestServer, table: string, id: string, copyCount: number) {
+  await server.pool.query(
+    `WITH version AS (
+       INSERT INTO record_versions
+       SELECT (jsonb_populate_record(source, jsonb_build_object(
+         'id', gen_random_uuid(), 'version', source.version + index))).*
+       FROM record_versions AS source, generate_series(1, $2) AS index WHERE source.id = $1
+       RETURNING id
+     )
+     INSERT INTO ${table}
+     SELECT (jsonb_populate_record(source, jsonb_build_object('id', version.id))).*
+     FROM ${table} AS source, version WHERE source.id = $1`,
+    [id, copyCount],
+  );
 }

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import type { ReportSection } from '../../../../domain/reports/reportSections.ts';
 import { formatDateRange } from './format/formatValues.ts';
-import { countPages, createPdf, type Pdf } from './pdf/document.ts';
+import { createPdf, endPdf, type Pdf } from './pdf/document.ts';
 import type { ReportData } from './reportData.ts';
 import { drawActivitySection } from './sections/activitySection.ts';
 import { drawDailyTotalsSection } from './sections/dailyTotalsSection.ts';
@@ -34,25 +34,24 @@ const BLOCKS: [ReportSection, (pdf: Pdf, data: ReportData) => void][] = [
   ['foodDiary', drawFoodDiarySection],
 ];
 
-function drawPages(pdf: Pdf, data: ReportData): void {
-  pdf.addPage();
+/** About 80 pages. Beyond that, waiting for the page count takes much memory and time. */
+const MAX_ROW_COUNT_WITH_PAGE_COUNT = 2500;
+
+function estimateRowCount({ sections, days, moodEntries, labSeries }: ReportData): number {
+  const foodEntries = sections.includes('foodDiary') ? days.flatMap(({ entries }) => entries) : [];
+  return foodEntries.length + moodEntries.length + labSeries.flatMap(({ points }) => points).length;
+}
+
+export function renderReport(data: ReportData): Promise<Buffer> {
+  const pdf = createPdf({
+    title: `${data.profile.name}, ${formatDateRange(data.range)}`,
+    hasPageCount: estimateRowCount(data) <= MAX_ROW_COUNT_WITH_PAGE_COUNT,
+    drawMargins: (position) => drawPageMargins(pdf, data, position),
+  });
   drawPatientHeader(pdf, data);
   for (const [section, drawBlock] of BLOCKS) {
     if (data.sections.includes(section)) drawBlock(pdf, data);
   }
-}
-
-/** A first pass counts the pages, since pdfkit's `bufferPages` keeps them all in memory. */
-export function renderReport(data: ReportData): Promise<Buffer> {
-  const title = `${data.profile.name}, ${formatDateRange(data.range)}`;
-  const textWidths = new Map<string, number>();
-  const layoutPdf = createPdf(title, { isLayoutOnly: true, textWidths });
-  drawPages(layoutPdf, data);
-  const pageCount = countPages(layoutPdf);
-
-  const pdf = createPdf(title, { isLayoutOnly: false, textWidths });
-  pdf.on('pageAdded', () => drawPageMargins(pdf, data, pageCount));
-  drawPages(pdf, data);
-  pdf.end();
+  endPdf(pdf);
   return buffer(pdf);
 }

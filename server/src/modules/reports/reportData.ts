@@ -5,6 +5,7 @@ import {
 import type { DateRange, LocalDate } from '../../../../domain/dates/dateTypes.ts';
 import type { Diagnosis } from '../../../../domain/diagnoses/diagnosis.ts';
 import { summarizeDays, type DaySummary } from '../../../../domain/diary/daySummary.ts';
+import { containsMedicalFormula } from '../../../../domain/foods/nutrientAmounts.ts';
 import { findWeightKgOnDate, type BodyWeight } from '../../../../domain/labs/findWeightKgOnDate.ts';
 import { buildLabSeries, type LabSeries } from '../../../../domain/labs/labSeries.ts';
 import type { DoseEntry } from '../../../../domain/medications/doseEntry.ts';
@@ -37,6 +38,8 @@ export type ReportData = {
   days: DaySummary[];
   sickDates: Set<LocalDate>;
   monitoredNutrients: TrackedNutrientKey[];
+  /** False if no entry holds medical formula, which can mean that the family does not log it. */
+  hasFormula: boolean;
   limitPeriods: Period<LimitSet | null>[];
   labSeries: LabSeries[];
   weight: BodyWeight | null;
@@ -75,6 +78,7 @@ export async function loadReportData(
     days,
     sickDates: new Set(days.filter((day) => day.dayStatus === 'sick').map((day) => day.date)),
     monitoredNutrients: listMonitoredNutrients(days, profile.trackedNutrients),
+    hasFormula: entries.some(({ nutrients }) => containsMedicalFormula(nutrients)),
     limitPeriods: listLimitPeriods(limitSets, range),
     labSeries: buildLabSeries(labResults, profile),
     weight: findWeightKgOnDate(labResults, to),

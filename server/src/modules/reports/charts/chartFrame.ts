@@ -3,8 +3,8 @@ import type { DateRange, LocalDate } from '../../../../../domain/dates/dateTypes
 import { countDaysBetween, listDates } from '../../../../../domain/dates/localDate.ts';
 import { formatDate, formatNumber } from '../format/formatValues.ts';
 import { reserveHeight, type Pdf } from '../pdf/document.ts';
-import { drawText } from '../pdf/text.ts';
 import { COLORS, PAGE } from '../pdf/theme.ts';
+import { drawText } from '../text/drawText.ts';
 
 /** The plot's left edge. Value labels and marker row labels stand before it. */
 export const PLOT_LEFT = PAGE.left + 62;

@@ -2,8 +2,8 @@ import type { LocalDate } from '../../../../../domain/dates/dateTypes.ts';
 import { countDaysBetween } from '../../../../../domain/dates/localDate.ts';
 import type { DailyValue } from '../../../../../domain/trends/dailyValues.ts';
 import type { Pdf } from '../pdf/document.ts';
-import { drawText } from '../pdf/text.ts';
 import { COLORS, PAGE } from '../pdf/theme.ts';
+import { drawText } from '../text/drawText.ts';
 import { PLOT_LEFT, type ChartFrame } from './chartFrame.ts';
 
 const MARKER_ROW_HEIGHT = 10;

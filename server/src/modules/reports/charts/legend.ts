@@ -1,6 +1,7 @@
 import { reserveHeight, type Pdf } from '../pdf/document.ts';
-import { drawText, measureTextWidth } from '../pdf/text.ts';
 import { COLORS, PAGE } from '../pdf/theme.ts';
+import { drawText } from '../text/drawText.ts';
+import { measureTextWidth } from '../text/textLayout.ts';
 import { PLOT_LEFT } from './chartFrame.ts';
 
 const LEGEND_HEIGHT = 18;

@@ -1,5 +1,6 @@
 import type { DateRange, LocalDate } from '../../../../../domain/dates/dateTypes.ts';
 import { roundHalfUp } from '../../../../../domain/numbers/rounding.ts';
+import { isolateDirection } from '../text/direction.ts';
 
 const LOCALE = 'en-US';
 
@@ -54,5 +55,6 @@ export function formatList(items: readonly string[]): string {
 
 /** Leaves out the parts that are absent. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  const texts = parts.filter((part): part is string => Boolean(part));
+  return (texts.length > 1 ? texts.map(isolateDirection) : texts).join(' · ');
 }

@@ -1,5 +1,6 @@
+import { drawText } from '../text/drawText.ts';
+import { layOutText } from '../text/textLayout.ts';
 import { reserveHeight, type Pdf } from './document.ts';
-import { drawText, measureTextHeight } from './text.ts';
 import { CONTENT_WIDTH, PAGE, type TextStyleName } from './theme.ts';
 
 const SECTION_GAP = 13;
@@ -16,8 +17,9 @@ type Heading = {
 };
 
 export function drawParagraph(pdf: Pdf, text: string, style: TextStyleName = 'secondary'): void {
-  reserveHeight(pdf, measureTextHeight(pdf, text, style, CONTENT_WIDTH));
-  const height = drawText(pdf, text, style, { x: PAGE.left, y: pdf.y, width: CONTENT_WIDTH });
+  const { height } = layOutText(pdf, text, style, CONTENT_WIDTH);
+  reserveHeight(pdf, height);
+  drawText(pdf, text, style, { x: PAGE.left, y: pdf.y, width: CONTENT_WIDTH });
   pdf.y += height + PARAGRAPH_GAP;
 }
 

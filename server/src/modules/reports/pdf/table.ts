@@ -1,7 +1,7 @@
+import type { Alignment } from '../text/drawText.ts';
 import { drawParagraph } from './blocks.ts';
 import { drawRule, reserveHeight, type Pdf } from './document.ts';
-import { drawRow, measureRowHeight, type ColumnBox, type Row } from './tableRow.ts';
-import type { Alignment } from './text.ts';
+import { drawRow, layOutRow, type ColumnBox, type Row, type RowLayout } from './tableRow.ts';
 import { COLORS, CONTENT_WIDTH, PAGE } from './theme.ts';
 
 const TABLE_GAP = 4;
@@ -35,31 +35,26 @@ function createHeaderRow(columns: Column[]): Row {
  */
 export function drawTable(pdf: Pdf, title: string, columns: Column[], rows: Row[]): void {
   const boxes = layOutColumns(columns);
-  const measureRow = (row: Row) => ({ row, height: measureRowHeight(pdf, row, boxes) });
-  const header = measureRow(createHeaderRow(columns));
-  const measuredRows = rows.map(measureRow);
+  const header = layOutRow(pdf, createHeaderRow(columns), boxes);
 
-  function drawMeasuredRow({ row, height }: typeof header): void {
-    if (pdf.isLayoutOnly) {
-      pdf.y += height;
-      return;
-    }
-    drawRow(pdf, row, boxes, height);
-    drawRule(pdf, pdf.y, row === header.row ? COLORS.axis : COLORS.rule);
+  function drawRuledRow(row: RowLayout): void {
+    drawRow(pdf, row);
+    drawRule(pdf, pdf.y, row === header ? COLORS.axis : COLORS.rule);
   }
 
-  let groupHeader: typeof header | undefined;
-  for (const [index, measuredRow] of measuredRows.entries()) {
-    const { row, height } = measuredRow;
-    const nextRowHeight = row.isGroupHeader ? (measuredRows[index + 1]?.height ?? 0) : 0;
+  let groupHeader: RowLayout | undefined;
+  for (const [index, content] of rows.entries()) {
+    const row = layOutRow(pdf, content, boxes);
+    const keptRow = row.isGroupHeader ? rows[index + 1] : undefined;
+    const nextRowHeight = keptRow ? layOutRow(pdf, keptRow, boxes).height : 0;
     const headerHeight = index === 0 ? header.height : 0;
-    const isNewPage = reserveHeight(pdf, headerHeight + height + nextRowHeight);
+    const isNewPage = reserveHeight(pdf, headerHeight + row.height + nextRowHeight);
 
     if (isNewPage) drawParagraph(pdf, `${title} (continued)`, 'subheading');
-    if (isNewPage || index === 0) drawMeasuredRow(header);
-    if (row.isGroupHeader) groupHeader = measuredRow;
-    else if (isNewPage && groupHeader) drawMeasuredRow(groupHeader);
-    drawMeasuredRow(measuredRow);
+    if (isNewPage || index === 0) drawRuledRow(header);
+    if (row.isGroupHeader) groupHeader = row;
+    else if (isNewPage && groupHeader) drawRuledRow(groupHeader);
+    drawRuledRow(row);
   }
   pdf.y += TABLE_GAP;
 }

@@ -1,3 +1,5 @@
+import type { FontWeight } from '../text/fonts.ts';
+
 /** US Letter, in points. The vertical margins hold the running header and footer. */
 export const PAGE = { width: 612, height: 792, left: 44, right: 568, top: 56, bottom: 734 };
 export const CONTENT_WIDTH = PAGE.right - PAGE.left;
@@ -25,20 +27,20 @@ export const ASSESSMENT_COLORS = {
   notLogged: '#FFFFFF',
 };
 
-type TextStyle = { font: 'regular' | 'bold'; size: number; color: string };
+type TextStyle = { weight: FontWeight; size: number; color: string };
 
 export const TEXT_STYLES = {
-  title: { font: 'bold', size: 22, color: COLORS.text },
-  figure: { font: 'bold', size: 16, color: COLORS.text },
-  heading: { font: 'bold', size: 13, color: COLORS.accent },
-  subheading: { font: 'bold', size: 10, color: COLORS.text },
-  body: { font: 'regular', size: 8.5, color: COLORS.text },
-  strong: { font: 'bold', size: 8.5, color: COLORS.text },
-  overLimit: { font: 'bold', size: 8.5, color: COLORS.overLimit },
-  outOfRange: { font: 'bold', size: 8.5, color: COLORS.outOfRange },
-  secondary: { font: 'regular', size: 8.5, color: COLORS.secondaryText },
-  label: { font: 'bold', size: 7.5, color: COLORS.secondaryText },
-  caption: { font: 'regular', size: 7.5, color: COLORS.secondaryText },
+  title: { weight: 'bold', size: 22, color: COLORS.text },
+  figure: { weight: 'bold', size: 16, color: COLORS.text },
+  heading: { weight: 'bold', size: 13, color: COLORS.accent },
+  subheading: { weight: 'bold', size: 10, color: COLORS.text },
+  body: { weight: 'regular', size: 8.5, color: COLORS.text },
+  strong: { weight: 'bold', size: 8.5, color: COLORS.text },
+  overLimit: { weight: 'bold', size: 8.5, color: COLORS.overLimit },
+  outOfRange: { weight: 'bold', size: 8.5, color: COLORS.outOfRange },
+  secondary: { weight: 'regular', size: 8.5, color: COLORS.secondaryText },
+  label: { weight: 'bold', size: 7.5, color: COLORS.secondaryText },
+  caption: { weight: 'regular', size: 7.5, color: COLORS.secondaryText },
 } satisfies Record<string, TextStyle>;
 
 export type TextStyleName = keyof typeof TEXT_STYLES;

@@ -5,9 +5,9 @@ import { formatCount, formatList } from '../format/formatValues.ts';
 import { ASSESSMENT_NAMES, NUTRIENT_NAMES } from '../format/labels.ts';
 import { drawHeading, drawParagraph } from '../pdf/blocks.ts';
 import type { Pdf } from '../pdf/document.ts';
-import { drawText } from '../pdf/text.ts';
 import { ASSESSMENT_COLORS, COLORS, CONTENT_WIDTH, PAGE } from '../pdf/theme.ts';
 import type { ReportData } from '../reportData.ts';
+import { drawText } from '../text/drawText.ts';
 
 const STATUSES = ['within', 'over', 'belowMinimum', 'undetermined', 'notLogged'] as const;
 const BAR_HEIGHT = 9;

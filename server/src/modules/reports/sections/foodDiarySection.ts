@@ -1,9 +1,7 @@
 import type { DaySummary } from '../../../../../domain/diary/daySummary.ts';
-import type { FoodEntry } from '../../../../../domain/diary/foodEntry.ts';
 import type { TrackedNutrientKey } from '../../../../../domain/nutrition/nutrients.ts';
-import { sumNutrient } from '../../../../../domain/nutrition/nutrientTotal.ts';
-import { formatTotal } from '../format/formatNutrients.ts';
-import { formatDate, formatNumber, joinDetails } from '../format/formatValues.ts';
+import { describeFood, formatEntryNutrient } from '../format/formatFoodEntry.ts';
+import { formatDate, joinDetails } from '../format/formatValues.ts';
 import { MEAL_NAMES } from '../format/labels.ts';
 import { drawEmptySection, drawHeading } from '../pdf/blocks.ts';
 import type { Pdf } from '../pdf/document.ts';
@@ -20,21 +18,10 @@ import {
 const TITLE = 'Food diary';
 const MAX_NUTRIENT_COUNT = 6;
 
-const ENTRY_COLUMNS: Column[] = [{ title: 'Time', width: 32 }, { title: 'Food' }];
-
-/** Returns the amount as typed, followed by its weight if that differs. */
-function formatEntryAmount(entry: FoodEntry): string {
-  const { kind, amount, unit, servingLabel, grams, foodDetails } = entry;
-  if (kind === 'quickAdd') return 'quick add';
-
-  const baseUnit = foodDetails?.baseUnit ?? 'g';
-  const weight = grams === null ? null : `${formatNumber(grams, 2)} ${baseUnit}`;
-  if (amount === null || unit === null) return weight ?? 'amount not measured';
-
-  const measure = unit === 'serving' ? `× ${servingLabel ?? unit}` : unit;
-  const portion = `${formatNumber(amount, 2)} ${measure}`;
-  return weight && unit !== baseUnit ? `${portion} (${weight})` : portion;
-}
+const ENTRY_COLUMNS: Column[] = [
+  { title: 'Time and meal', width: 76 },
+  { title: 'Food and amount' },
+];
 
 function createDayRows(data: ReportData, day: DaySummary, nutrients: TrackedNutrientKey[]): Row[] {
   const { units } = data.profile;
@@ -50,23 +37,13 @@ function createDayRows(data: ReportData, day: DaySummary, nutrients: TrackedNutr
       ...nutrients.map((nutrient) => createDayTotalCell(day, nutrient, units)),
     ],
   };
-  const entryRows = day.entries.map((entry): Row => {
-    const { loggedAt, foodName, foodDetails, meal, isCounted } = entry;
-    const detail = joinDetails(
-      MEAL_NAMES[meal],
-      formatEntryAmount(entry),
-      foodDetails?.brand,
-      !isCounted && 'not counted',
-    );
-    const amounts = nutrients.map((key) => formatTotal(sumNutrient([entry], key), key, units));
-    return {
-      cells: [
-        data.clock.getTime(loggedAt),
-        { text: foodName, details: [detail] },
-        ...amounts.map((amount) => (isCounted ? amount : `(${amount})`)),
-      ],
-    };
-  });
+  const entryRows = day.entries.map((entry): Row => ({
+    cells: [
+      `${data.clock.getTime(entry.loggedAt)} ${MEAL_NAMES[entry.meal]}`,
+      describeFood(entry),
+      ...nutrients.map((nutrient) => formatEntryNutrient(entry, nutrient, units)),
+    ],
+  }));
   return [header, ...entryRows];
 }
 

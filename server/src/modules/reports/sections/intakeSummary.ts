@@ -53,6 +53,9 @@ function createRow(data: ReportData, nutrient: TrackedNutrientKey): Row {
     { text: NUTRIENT_NAMES[nutrient].full, style },
     createLimitCell(data, nutrient),
   ];
+  if (nutrient === 'protein_equivalent_g' && !data.hasFormula) {
+    return { cells: [...cells, { text: 'no formula logged', style: 'secondary' }] };
+  }
   const average = calculateAverageIntake(data.days, nutrient);
   if (!average) return { cells: [...cells, { text: 'no complete day', style: 'secondary' }] };
 

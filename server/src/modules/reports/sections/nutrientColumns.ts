@@ -15,7 +15,10 @@ import type { ReportData } from '../reportData.ts';
 
 const NUTRIENT_COLUMN_WIDTH = 51;
 
-/** Returns the monitored amino acids, protein and energy. Total protein needs a limit or tracking. */
+/**
+ * Returns the monitored amino acids, protein and energy. Protein equivalent needs a logged
+ * formula, and total protein a limit or tracking.
+ */
 export function listColumnNutrients(data: ReportData): TrackedNutrientKey[] {
   const { monitoredNutrients, limitPeriods } = data;
   const hasTotalProtein = limitPeriods.some(({ value: limitSet }) =>
@@ -24,7 +27,7 @@ export function listColumnNutrients(data: ReportData): TrackedNutrientKey[] {
   return [
     ...monitoredNutrients.filter(isAminoAcid),
     'protein_g',
-    'protein_equivalent_g',
+    ...(data.hasFormula ? (['protein_equivalent_g'] as const) : []),
     ...(hasTotalProtein ? (['total_protein_g'] as const) : []),
     'kcal',
   ];

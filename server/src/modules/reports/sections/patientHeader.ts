@@ -3,10 +3,12 @@ import { formatCount, formatDate, formatDateRange } from '../format/formatValues
 import { CONDITION_NAMES } from '../format/labels.ts';
 import { drawParagraph } from '../pdf/blocks.ts';
 import type { Pdf } from '../pdf/document.ts';
-import { drawText } from '../pdf/text.ts';
 import { COLORS, CONTENT_WIDTH, PAGE } from '../pdf/theme.ts';
 import type { ReportData } from '../reportData.ts';
+import { drawText } from '../text/drawText.ts';
 
+/** Arabic and Indic letters descend further than Latin ones. */
+const NAME_GAP = 3;
 const PANEL_HEIGHT = 38;
 const PANEL_PADDING = 10;
 
@@ -18,6 +20,7 @@ function formatAge({ profile, range }: ReportData): string {
 export function drawPatientHeader(pdf: Pdf, data: ReportData): void {
   const { profile, range, days } = data;
   drawParagraph(pdf, profile.name, 'title');
+  pdf.y += NAME_GAP;
 
   const facts = [
     { label: 'CONDITION', value: CONDITION_NAMES[profile.condition], width: 180 },

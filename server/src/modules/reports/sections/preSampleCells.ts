@@ -5,7 +5,7 @@ import type { DaySummary } from '../../../../../domain/diary/daySummary.ts';
 import { getAnalyteName } from '../../../../../domain/labs/analytes.ts';
 import { getPreSampleRange } from '../../../../../domain/labs/labResult.ts';
 import type { TrackedNutrientKey } from '../../../../../domain/nutrition/nutrients.ts';
-import { getPrimaryNutrient, type ProfileUnits } from '../../../../../domain/profiles/profile.ts';
+import { getPrimaryNutrient } from '../../../../../domain/profiles/profile.ts';
 import { formatTotalWithUnit } from '../format/formatNutrients.ts';
 import { joinDetails } from '../format/formatValues.ts';
 import { ASSESSMENT_NAMES, DAY_STATUS_NAMES, NUTRIENT_NAMES } from '../format/labels.ts';
@@ -21,33 +21,40 @@ export function getPreSampleNutrient(data: ReportData, analyte: string): Tracked
   return measuredNutrient ?? getPrimaryNutrient(data.profile);
 }
 
-function createDayCell(day: DaySummary, nutrient: TrackedNutrientKey, units: ProfileUnits): Cell {
+function createDayCell(
+  { profile, hasFormula }: ReportData,
+  day: DaySummary,
+  nutrient: TrackedNutrientKey,
+): Cell {
   const dayStatus = day.dayStatus ? DAY_STATUS_NAMES[day.dayStatus] : '';
   if (day.entries.length === 0) {
     return { text: ASSESSMENT_NAMES.notLogged, style: 'secondary', details: [dayStatus] };
   }
 
   const formatDayTotal = (key: TrackedNutrientKey) =>
-    formatTotalWithUnit(calculateCountedTotal(day.entries, key), key, units);
+    formatTotalWithUnit(calculateCountedTotal(day.entries, key), key, profile.units);
   const energy = formatDayTotal('kcal').replace('unknown', 'kcal unknown');
   const isOver = isTotalOverLimit(day, nutrient);
   return {
     text: `${isOver ? '▲' : ''}${formatDayTotal(nutrient)}`,
     style: isOver ? 'overLimit' : 'body',
-    details: [joinDetails(`PE ${formatDayTotal('protein_equivalent_g')}`, energy), dayStatus],
+    details: [
+      joinDetails(hasFormula && `PE ${formatDayTotal('protein_equivalent_g')}`, energy),
+      dayStatus,
+    ],
   };
 }
 
 /** Returns one cell for each of the days before `takenAt`, earliest first. */
 export function createPreSampleCells(
-  { days, range, profile }: ReportData,
+  data: ReportData,
   takenAt: LocalDate,
   nutrient: TrackedNutrientKey,
 ): Cell[] {
   return listDates(getPreSampleRange(takenAt)).map((date) => {
-    const day = days[countDaysBetween(range.from, date)];
+    const day = data.days[countDaysBetween(data.range.from, date)];
     return day
-      ? createDayCell(day, nutrient, profile.units)
+      ? createDayCell(data, day, nutrient)
       : { text: 'Before this period', style: 'secondary' };
   });
 }
