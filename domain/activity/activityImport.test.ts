@@ -35,11 +35,22 @@ describe('getImportRange', () => {
 });
 
 describe('planActivityImport', () => {
-  it('stores null for a metric without data, and keeps a measured 0', () => {
-    expect(planImport({ steps: [{ date: TODAY, value: 0 }], restingHr: [] })).toEqual({
-      changedActivities: [{ ...STORED_DAY, steps: 0, restingHr: null }],
-      missingMetrics: ['restingHr', 'sleepMinutes'],
-    });
+  it('stores null for a metric without data', () => {
+    const plan = planImport({ steps: [{ date: TODAY, value: 4000 }], restingHr: [] });
+
+    expect(plan.changedActivities).toEqual([{ ...STORED_DAY, restingHr: null }]);
+  });
+
+  it('keeps a measured 0', () => {
+    const plan = planImport({ steps: [{ date: TODAY, value: 0 }] });
+
+    expect(plan.changedActivities).toMatchObject([{ steps: 0 }]);
+  });
+
+  it('lists each metric without a value as missing', () => {
+    const plan = planImport({ steps: [{ date: TODAY, value: 0 }], restingHr: [] });
+
+    expect(plan.missingMetrics).toEqual(['restingHr', 'sleepMinutes']);
   });
 
   it('omits a day whose rounded values are unchanged', () => {

@@ -29,11 +29,12 @@ describe('selectDailyMetrics', () => {
 });
 
 describe('getMetricValues', () => {
-  it('omits an unknown value and keeps a measured 0', () => {
-    const days = selectDailyMetrics([
-      buildActivity({ steps: 0 }),
-      buildActivity({ date: '2026-03-02' }),
-    ]);
+  it('omits an unknown value', () => {
+    expect(getMetricValues(selectDailyMetrics([buildActivity({})]), 'steps')).toEqual([]);
+  });
+
+  it('keeps a measured 0', () => {
+    const days = selectDailyMetrics([buildActivity({ steps: 0 })]);
 
     expect(getMetricValues(days, 'steps')).toEqual([{ date: '2026-03-01', value: 0 }]);
   });

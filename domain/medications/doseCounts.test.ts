@@ -1,4 +1,5 @@
-import { countDosesInRange } from './doseCounts.ts';
+import { matchDayDoses } from './dayDoses.ts';
+import { countDosesInRange, countUpcomingDoses } from './doseCounts.ts';
 import { buildDoseEntry, buildMedication } from './testing/medicationFactories.ts';
 
 const RANGE = { from: '2026-01-09', to: '2026-01-11' };
@@ -39,5 +40,17 @@ describe('countDosesInRange', () => {
     expect(
       countDosesInRange(medication, [buildDoseEntry({ scheduledTime: null })], RANGE),
     ).toMatchObject({ dueCount: 0, unscheduledCount: 1 });
+  });
+});
+
+describe('countUpcomingDoses', () => {
+  it.each([
+    ['08:00', [], 2],
+    ['08:30', [], 1],
+    ['08:00', [buildDoseEntry()], 1],
+  ])('at %s counts the later doses without an entry', (time, entries, expectedCount) => {
+    const day = matchDayDoses([buildMedication()], entries, '2026-01-10');
+
+    expect(countUpcomingDoses(day, time)).toBe(expectedCount);
   });
 });

@@ -1,4 +1,4 @@
-import type { DateRange, LocalDate } from '../dates/dateTypes.ts';
+import type { DateRange, LocalDate, LocalTime } from '../dates/dateTypes.ts';
 import { listDates } from '../dates/localDate.ts';
 import { matchDayDoses, type DayDoses } from './dayDoses.ts';
 import type { DoseEntry } from './doseEntry.ts';
@@ -26,6 +26,16 @@ export function countDoses(days: readonly DayDoses[]): DoseCounts {
     duplicateCount: scheduled.filter((dose) => dose.entries.length > 1).length,
     unscheduledCount: unscheduled.filter((entry) => entry.status === 'given').length,
   };
+}
+
+/** Counts the doses of `day` that have no entry and are due after `time`. */
+export function countUpcomingDoses({ scheduled }: DayDoses, time: LocalTime): number {
+  return scheduled.filter((dose) => dose.status === 'unrecorded' && dose.scheduledTime > time)
+    .length;
+}
+
+export function hasDoses({ scheduled, unscheduled }: DayDoses): boolean {
+  return scheduled.length + unscheduled.length > 0;
 }
 
 /** Returns one element per date of `range`. `entries` may include other medications and dates. */

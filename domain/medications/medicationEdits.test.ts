@@ -26,7 +26,7 @@ const ORIGINAL_DOSES = ['08:30 100 mg', '12:30 100 mg'];
 const NEW_REGIMEN = { dose: '200 mg', timing: { kind: 'daily', times: ['09:00'] } };
 
 describe('applyMedicationDraft', () => {
-  it('applies a new dose and timing from today and leaves yesterday unchanged', () => {
+  it('applies a new dose and timing from today, not earlier', () => {
     const draft = buildDraft(NEW_REGIMEN);
 
     const edited = applyMedicationDraft(buildMedication(), draft, buildContext('2026-02-10'));
@@ -76,7 +76,7 @@ describe('applyMedicationDraft', () => {
 });
 
 describe('setMedicationActive', () => {
-  it('stops the doses from today and keeps earlier days', () => {
+  it('stops the doses from today, not earlier', () => {
     const stopped = setMedicationActive(buildMedication(), false, buildContext('2026-02-10'));
 
     expect(stopped).toMatchObject({ active: false, stopDate: '2026-02-10' });

@@ -2,15 +2,19 @@ import { findListedMedicationName, suggestMedicationNames } from './medicationSu
 
 describe('suggestMedicationNames', () => {
   it("offers the condition's names for empty text", () => {
-    expect(suggestMedicationNames('TYR', '')).toEqual(['Nitisinone']);
+    expect(suggestMedicationNames('TYR', '', [])).toEqual(['Nitisinone']);
   });
 
   it('matches part of a name in any letter case', () => {
-    expect(suggestMedicationNames('UCD', ' BENZ')).toEqual(['Sodium benzoate']);
+    expect(suggestMedicationNames('UCD', ' BENZ', [])).toEqual(['Sodium benzoate']);
   });
 
   it('omits a name that is fully typed', () => {
-    expect(suggestMedicationNames('PKU', 'sapropterin')).toEqual([]);
+    expect(suggestMedicationNames('PKU', 'sapropterin', [])).toEqual([]);
+  });
+
+  it('omits a name that the profile already has', () => {
+    expect(suggestMedicationNames('MSUD', 'ine', ['valine'])).toEqual(['Isoleucine', 'Thiamine']);
   });
 });
 

@@ -16,12 +16,18 @@ const MEDICATION_NAMES: Record<Condition, readonly string[]> = {
   ],
 };
 
-/** Returns the condition's names that contain `typedText`, except one that is fully typed. */
-export function suggestMedicationNames(condition: Condition, typedText: string): string[] {
-  const query = typedText.trim().toLowerCase();
-  return MEDICATION_NAMES[condition].filter(
-    (name) => name.toLowerCase().includes(query) && name.toLowerCase() !== query,
-  );
+/** Returns the condition's names that contain `typedText`, except those typed or already added. */
+export function suggestMedicationNames(
+  condition: Condition,
+  typedText: string,
+  addedNames: readonly string[],
+): string[] {
+  const typedKey = toComparisonKey(typedText);
+  const excludedKeys = [typedKey, ...addedNames.map(toComparisonKey)];
+  return MEDICATION_NAMES[condition].filter((name) => {
+    const key = toComparisonKey(name);
+    return key.includes(typedKey) && !excludedKeys.includes(key);
+  });
 }
 
 /** Returns the listed name that `text` spells, or null for any other text. */

@@ -2,22 +2,25 @@ import { confirmDialog } from '../support/dialogs.ts';
 import { expect, test } from '../support/test.ts';
 import { connectFitbit, getDeviceCard, openDevices, sendGrantRequest } from './devicesPage.ts';
 
-test('connects with partial scopes, and revokes the token on disconnect', async ({
-  user,
-  profile,
-  backend,
-  openPhone,
-}) => {
+test('names the metric whose scope was not granted', async ({ user, profile, openPhone }) => {
   const { page } = await openPhone({ user, profile });
   await openDevices(page);
 
   await connectFitbit(page, profile.id, { toggledCheckboxes: ['Sleep'] });
+
   await expect(getDeviceCard(page, 'Fitbit')).toContainText('No recent sleep data');
   await expect(page.getByText(/\d bpm/)).toBeVisible();
+});
+
+test('revokes the token on disconnect', async ({ user, profile, backend, openPhone }) => {
+  const { page } = await openPhone({ user, profile });
+  await openDevices(page);
+  await connectFitbit(page, profile.id);
   expect(await sendGrantRequest(backend, 'GET', profile.id)).toBe(true);
 
   await page.getByRole('button', { name: 'Disconnect Fitbit' }).click();
   await confirmDialog(page, 'Disconnect');
+
   await expect(page.getByRole('button', { name: 'Connect Fitbit', exact: true })).toBeVisible();
   await expect.poll(() => sendGrantRequest(backend, 'GET', profile.id)).toBe(false);
 });

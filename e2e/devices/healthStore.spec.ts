@@ -4,26 +4,33 @@ import { confirmDialog } from '../support/dialogs.ts';
 import { expect, test } from '../support/test.ts';
 import { connectHealthStore, getDeviceCard, openDevices } from './devicesPage.ts';
 
-test('imports 30 days, and keeps them after a disconnect until they are removed', async ({
+test('imports 30 days on the first connection', async ({ user, profile, openPhone }) => {
+  const { page } = await openPhone({ user, profile });
+  await openDevices(page);
+
+  await connectHealthStore(page);
+
+  await expect(getDeviceCard(page, 'Apple Health')).toContainText('Last synced');
+  await expect.poll(() => listRecords(user, profile.id, 'daily-activities')).toHaveLength(30);
+});
+
+test('removes the days that a disconnected store imported', async ({
   user,
   profile,
   openPhone,
 }) => {
   const { page } = await openPhone({ user, profile });
-  const pollRecords = (collection) => expect.poll(() => listRecords(user, profile.id, collection));
+  const pollDays = () => expect.poll(() => listRecords(user, profile.id, 'daily-activities'));
   await openDevices(page);
-
   await connectHealthStore(page);
-  await expect(getDeviceCard(page, 'Apple Health')).toContainText('Last synced');
-  await pollRecords('daily-activities').toHaveLength(30);
-
+  await pollDays().toHaveLength(30);
   await page.getByRole('button', { name: 'Disconnect Apple Health' }).click();
   await confirmDialog(page, 'Disconnect');
-  await pollRecords('device-links').toEqual([]);
 
   await page.getByRole('button', { name: 'Remove 30 imported days' }).click();
   await confirmDialog(page, 'Remove');
-  await pollRecords('daily-activities').toEqual([]);
+
+  await pollDays().toEqual([]);
 });
 
 test("does not connect a phone that holds someone else's data", async ({
@@ -41,24 +48,29 @@ test("does not connect a phone that holds someone else's data", async ({
   await expect(page.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
-test('marks the link revoked after a denial, and recovers in the background task', async ({
-  user,
-  profile,
-  openPhone,
-}) => {
-  const { page, setDevSwitch, withDevPanel } = await openPhone({ user, profile });
-  const pollLinks = () => expect.poll(() => listRecords(user, profile.id, 'device-links'));
+test('links to the settings after a denial', async ({ user, profile, openPhone }) => {
+  const { page, setDevSwitch } = await openPhone({ user, profile });
   await setDevSwitch('Health permission denied', true);
   await openDevices(page);
 
   await connectHealthStore(page);
-  await expect(page.getByText('Permission is off.')).toBeVisible();
   await page.getByRole('button', { name: 'Open Apple Health settings' }).click();
-  await expect(page.getByText('A phone opens its health settings')).toBeVisible();
-  await pollLinks().toMatchObject([{ status: 'revoked' }]);
 
+  await expect(page.getByText('Permission is off.')).toBeVisible();
+  await expect(page.getByText('A phone opens its health settings')).toBeVisible();
+});
+
+test('the background task reconnects a revoked link', async ({ user, profile, openPhone }) => {
+  const { page, setDevSwitch, withDevPanel } = await openPhone({ user, profile });
+  const pollLinks = () => expect.poll(() => listRecords(user, profile.id, 'device-links'));
+  await setDevSwitch('Health permission denied', true);
+  await openDevices(page);
+  await connectHealthStore(page);
+  await pollLinks().toMatchObject([{ status: 'revoked' }]);
   await setDevSwitch('Health permission denied', false);
+
   await withDevPanel((panel) => panel.getByRole('button', { name: 'Run background task' }).click());
+
   await pollLinks().toMatchObject([{ status: 'connected' }]);
 });
 

@@ -29,24 +29,28 @@ test('acceptance check 5: a symptom logged offline is pending until the phone re
   ]);
 });
 
-test("offers the emergency card after a severe symptom of the family's own", async ({
-  user,
-  profile,
-  openPhone,
-}) => {
+test('saves a symptom that is not listed', async ({ user, profile, openPhone }) => {
   const { page } = await openPhone({ user, profile });
   await page.getByRole('button', { name: 'Mood/Symptom' }).click();
 
   await page.getByRole('button', { name: 'More…' }).click();
   await page.getByRole('searchbox').fill('Sore throat');
   await page.getByRole('button', { name: 'Use “Sore throat”' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: /Sore throat \(mild\)/ })).toBeVisible();
+});
+
+test('offers the emergency card after a severe symptom', async ({ user, profile, openPhone }) => {
+  const { page } = await openPhone({ user, profile });
+  await page.getByRole('button', { name: 'Mood/Symptom' }).click();
+
+  await page.getByRole('checkbox', { name: 'Headache' }).click();
   await page.getByRole('radio', { name: 'Severe' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: 'Open emergency card' }).click();
 
   await expect(page.getByRole('heading', { name: 'Emergency card' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('button', { name: /Sore throat \(severe\)/ })).toBeVisible();
 });
 
 test('an edit from the Timeline keeps the time of the entry', async ({

@@ -60,7 +60,6 @@ test("a day's doses and the dose editor", async ({ user, profile, createUser, op
   await captureScreen(page, 'medications-doses', FULL_HEIGHT);
 
   await getButton(page, /given 8:35/).click();
-  await getButton(page, /Today, 8:35/).click();
   await captureScreen(page, 'medications-dose-editor');
   await getButton(page, 'Back').click();
 
@@ -70,7 +69,7 @@ test("a day's doses and the dose editor", async ({ user, profile, createUser, op
   await captureScreen(page, 'medications-doses-offline');
 
   await getButton(page, 'Next day').click();
-  await getButton(page, 'Add another dose').click();
+  await getButton(page, 'Add a dose').click();
   await page.getByRole('radio', { name: 'Sapropterin' }).click();
   await page.getByRole('radio', { name: /8:30/ }).click();
   await captureScreen(page, 'medications-dose-new');

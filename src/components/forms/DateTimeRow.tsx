@@ -17,11 +17,17 @@ type DateTimeRowProps = {
   value: LocalDateTime;
   onChange: (value: LocalDateTime) => void;
   error?: string;
+  isInitiallyExpanded?: boolean;
 };
 
 /** Shows when something happened on one line, which expands into a date and a time field. */
-export function DateTimeRow({ value, onChange, error }: DateTimeRowProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
+export function DateTimeRow({
+  value,
+  onChange,
+  error,
+  isInitiallyExpanded = false,
+}: DateTimeRowProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
 
   if (!isExpanded && !error) {
     return (

@@ -15,7 +15,7 @@ export const devices = {
   metricPair: '%{first} or %{second}',
   intro: {
     title: 'Bring in sleep, heart rate and steps',
-    message: 'Connect what %{name} wears to see them beside food, mood and labs in Trends.',
+    message: 'Connect a watch or tracker to see them beside food, mood and labs in Trends.',
   },
   latest: { title: 'Latest readings', noValue: 'No recent data' },
   sections: { thisPhone: 'This phone', otherPhones: 'Other phones', accounts: 'Accounts' },
@@ -34,14 +34,16 @@ export const devices = {
     vendorTitle: 'Whose Fitbit account is it?',
     patient: 'It’s %{name}’s',
     patientDetail: '%{name} wears the watch or carries the device.',
+    own: 'It’s mine',
+    ownDetail: 'I wear the watch or carry the device.',
     other: 'It’s someone else’s',
-    otherDetail: 'For example, a parent’s own.',
+    otherDetail: 'For example, a parent’s or a partner’s.',
     phoneRefusal:
       'Then it shouldn’t go in %{name}’s record. Connect from the phone that %{name}’s watch is paired with, or use %{name}’s Fitbit account.',
     vendorRefusal:
       'Then it shouldn’t go in %{name}’s record. Connect with the Google account that %{name}’s own Fitbit uses.',
     history:
-      'The last %{count} days will be added to %{name}’s record, for the whole care team to see.',
+      'The last %{count} days will be added to %{name}’s record. Anyone who shares the profile can see them.',
     movesFromProfile: 'This phone will stop syncing to %{name}’s profile.',
     replacesPhone: 'This replaces the other phone that is connected to %{provider}.',
     continue: 'Continue',

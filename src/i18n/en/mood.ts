@@ -10,6 +10,7 @@ export const mood = {
   symptomNames: SYMPTOM_NAMES,
   title: 'Mood & symptoms',
   question: 'How is %{name} feeling?',
+  ownQuestion: 'How are you feeling?',
   label: 'Mood',
   symptoms: 'Symptoms',
   symptomWithSeverity: '%{symptom} (%{severity})',
@@ -22,8 +23,7 @@ export const mood = {
   contentRequired: 'Choose a mood or a symptom, or write a note',
   emergencyOffer: {
     title: 'Open the emergency card?',
-    message:
-      'Your entry is saved. The card holds the plan and phone numbers your family keeps for %{name}.',
+    message: 'Your entry is saved. The card is where the clinic’s plan and phone numbers are kept.',
     confirm: 'Open emergency card',
     cancel: 'Not now',
   },

@@ -1,8 +1,16 @@
 export const reminders = {
   channelName: 'Reminders',
   notification: {
-    dose: { title: 'Time for a dose', body: '%{name} has a dose due at %{time}.' },
-    bloodSample: { title: 'Blood sample day', body: 'It’s time for %{name}’s blood sample.' },
+    dose: {
+      title: 'Time for a dose',
+      body: '%{name} has a dose due at %{time}.',
+      ownBody: 'You have a dose due at %{time}.',
+    },
+    bloodSample: {
+      title: 'Blood sample day',
+      body: 'It’s time for %{name}’s blood sample.',
+      ownBody: 'It’s time for your blood sample.',
+    },
     last: 'This is the last reminder until you open Plumtally.',
   },
   toggle: 'Remind me on this phone',
@@ -15,7 +23,7 @@ export const reminders = {
   failedMessage: 'They may be missing or out of date. Plumtally will keep trying.',
   sample: {
     title: 'Blood sample reminder',
-    toggleHint: 'Other members set their own',
+    toggleHint: 'Each phone has its own reminders',
     repeat: 'Repeat',
     weeks: { one: 'Every week', other: 'Every %{count} weeks' },
     intervalDays: 'Days between samples',

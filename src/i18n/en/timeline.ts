@@ -10,7 +10,8 @@ export const timeline = {
   },
   mood: 'Mood: %{mood}',
   severeSymptom: 'Severe symptom',
-  labResult: 'Result',
+  foodAmounts: 'Foods show their %{nutrient}.',
+  labResult: 'Lab result',
   limitsChanged: 'Limits changed',
   limitsSet: 'Limits set',
   replacedLimits: {

@@ -15,7 +15,7 @@ export type ReminderNotification = {
 
 export type ReminderSchedule = {
   notifications: readonly ReminderNotification[];
-  /** The displayed notifications that stay. Every other displayed notification is dismissed. */
+  /** The overdue notifications that stay, displayed or delayed. Any other one is dismissed. */
   retainedIds: readonly string[];
   /** The name of the channel in Android's notification settings. */
   channelName: string;
@@ -29,7 +29,7 @@ export type Reminders = {
   requestPermission(): Promise<void>;
   openNotificationSettings(): Promise<void>;
   openExactAlarmSettings(): Promise<void>;
-  /** Replaces every pending notification. */
+  /** Replaces every pending notification that is not in `retainedIds`. */
   replaceSchedule(schedule: ReminderSchedule): Promise<void>;
   /** Cancels every pending and displayed notification. */
   cancelAll(): Promise<void>;

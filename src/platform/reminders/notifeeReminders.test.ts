@@ -99,6 +99,14 @@ describe('replaceSchedule', () => {
     expect(notifee.cancelTriggerNotification.mock.calls).toEqual([['obsolete']]);
   });
 
+  it('keeps an overdue trigger that the system has delayed', async () => {
+    notifee.getTriggerNotificationIds.mockResolvedValueOnce(['overdue']);
+
+    await createNotifeeReminders().replaceSchedule(buildSchedule({ retainedIds: ['overdue'] }));
+
+    expect(notifee.cancelTriggerNotification).not.toHaveBeenCalled();
+  });
+
   it('dismisses only the displayed notifications that are not retained', async () => {
     notifee.getDisplayedNotifications.mockResolvedValueOnce([
       { notification: { id: 'overdue' } },

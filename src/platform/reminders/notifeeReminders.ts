@@ -62,9 +62,10 @@ async function createTrigger(
 }
 
 async function cancelObsoleteNotifications(schedule: ReminderSchedule): Promise<void> {
-  const scheduledIds = schedule.notifications.map(({ id }) => id);
+  // An inexact Android alarm can still be pending after its time, so an overdue trigger is kept.
+  const validIds = [...schedule.notifications.map(({ id }) => id), ...schedule.retainedIds];
   for (const id of await notifee.getTriggerNotificationIds()) {
-    if (!scheduledIds.includes(id)) await notifee.cancelTriggerNotification(id);
+    if (!validIds.includes(id)) await notifee.cancelTriggerNotification(id);
   }
   for (const { notification } of await notifee.getDisplayedNotifications()) {
     const { id } = notification;

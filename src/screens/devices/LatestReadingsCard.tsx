@@ -12,7 +12,6 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { formatRelativeDate } from '../../i18n/formatDate';
 import { joinDetails } from '../../i18n/joinDetails';
 import { translate } from '../../i18n/translate';
-import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useRecords } from '../../services/data/useRecords';
 import { useToday } from '../../services/diary/useToday';
 import { QueryView } from '../shared/QueryView';
@@ -25,7 +24,6 @@ const METRIC_ROWS = [
 ] as const;
 
 export function LatestReadingsCard(): ReactElement {
-  const { name } = useCurrentProfile();
   const from = addDays(useToday(), -FIRST_IMPORT_DAY_COUNT);
   const query = useRecords('daily-activities', { from });
 
@@ -37,7 +35,7 @@ export function LatestReadingsCard(): ReactElement {
             icon="watch-outline"
             tone="teal"
             title={translate('devices.intro.title')}
-            message={translate('devices.intro.message', { name })}
+            message={translate('devices.intro.message')}
           />
         ) : (
           <>

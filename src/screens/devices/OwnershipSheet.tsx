@@ -7,6 +7,7 @@ import { Column } from '../../components/layout/Column';
 import { Sheet } from '../../components/overlays/Sheet';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
+import { useIsPatient } from '../../services/data/useIsPatient';
 import { describeError } from '../shared/describeError';
 
 type OwnershipSheetProps = {
@@ -25,6 +26,7 @@ export function OwnershipSheet({
   onClose,
 }: OwnershipSheetProps): ReactElement {
   const { name } = useCurrentProfile();
+  const choiceKeys = { patient: useIsPatient() ? 'own' : 'patient', other: 'other' } as const;
   const [owner, setOwner] = useState<'patient' | 'other' | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const title = translate(`devices.ownership.${subject}Title`);
@@ -52,8 +54,8 @@ export function OwnershipSheet({
         {(['patient', 'other'] as const).map((choice) => (
           <ChoiceCard
             key={choice}
-            title={translate(`devices.ownership.${choice}`, { name })}
-            description={translate(`devices.ownership.${choice}Detail`, { name })}
+            title={translate(`devices.ownership.${choiceKeys[choice]}`, { name })}
+            description={translate(`devices.ownership.${choiceKeys[choice]}Detail`, { name })}
             isSelected={owner === choice}
             onPress={() => setOwner(choice)}
           />

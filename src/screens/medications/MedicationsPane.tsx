@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { hasDoses } from '../../../domain/medications/doseCounts.ts';
 import { useToday } from '../../services/diary/useToday';
 import { useDayDoses } from '../../services/medications/useDayDoses';
 import { QueryView } from '../shared/QueryView';
@@ -17,7 +18,7 @@ export function MedicationsPane(): ReactElement {
       {(day) => (
         <>
           <MedicationChangeNotices />
-          {day.scheduled.length + day.unscheduled.length > 0 && <TodayDosesCard day={day} />}
+          {hasDoses(day) && <TodayDosesCard day={day} />}
           <MedicationLists medications={day.medications} today={today} />
         </>
       )}

@@ -1,18 +1,20 @@
-import { toLocalDate } from '../../../domain/dates/localDate.ts';
-import { formatDate, formatTime } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
 import type { StoredDoseEntry } from '../../services/medications/useDayDoses';
-import { useMemberName } from '../shared/useMemberName';
+import { useDoseVerbs } from '../../services/medications/useDoseVerbs';
+import { useCurrentUser } from '../../services/session/useCurrentUser';
+import { useDescribeAuthor } from '../records/useDescribeAuthor';
+import { formatDoseTime } from './formatDoseTime';
 
-/** Returns a formatter for "given 8:05 by Sam", with the date if it is not the day it was due. */
+/** Returns a formatter for "given 8:05 by Sam", or "taken 8:05" for a patient's own entry. */
 export function useDescribeDoseEntry(): (entry: StoredDoseEntry) => string {
-  const getMemberName = useMemberName();
+  const user = useCurrentUser();
+  const verbs = useDoseVerbs();
+  const describeAuthor = useDescribeAuthor();
 
-  return ({ status, at, localDate, authorUserId }) => {
-    const date = toLocalDate(new Date(at));
-    return translate(`medications.doses.record.${status}`, {
-      time: date === localDate ? formatTime(at) : `${formatDate(date)}, ${formatTime(at)}`,
-      author: getMemberName(authorUserId),
-    });
+  return (entry) => {
+    const verb = entry.authorUserId === user.id ? verbs[entry.status] : entry.status;
+    const record = translate(`medications.verbs.${verb}.record`, { time: formatDoseTime(entry) });
+    const author = describeAuthor(entry.authorUserId);
+    return author ? `${record} ${author}` : record;
   };
 }

@@ -16,6 +16,7 @@ import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChanges
 import { SectionLabel } from '../../components/SectionLabel';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
+import { useIsPatient } from '../../services/data/useIsPatient';
 import type { LocalRecord } from '../../storage/recordTypes';
 import { DeleteRecordButton } from '../records/DeleteRecordButton';
 import { createMoodFormValues, moodFormSchema, toMoodFormValues } from './moodForm';
@@ -28,6 +29,7 @@ type MoodEntryFormProps = { entry?: LocalRecord<'mood-symptom-entries'>; date?: 
 
 export function MoodEntryForm({ entry, date }: MoodEntryFormProps): ReactElement {
   const { name } = useCurrentProfile();
+  const isPatient = useIsPatient();
   const { control, handleSubmit, formState } = useForm({
     resolver: standardSchemaResolver(moodFormSchema),
     defaultValues: entry ? toMoodFormValues(entry) : createMoodFormValues(new Date(), date),
@@ -53,7 +55,7 @@ export function MoodEntryForm({ entry, date }: MoodEntryFormProps): ReactElement
       fieldErrors={fieldErrors}
     >
       <AppText variant="title" role="heading" aria-level={2}>
-        {translate('mood.question', { name })}
+        {translate(isPatient ? 'mood.ownQuestion' : 'mood.question', { name })}
       </AppText>
       <MoodPicker value={mood.value} onChange={mood.onChange} />
       <SectionLabel label={translate('mood.symptoms')} />

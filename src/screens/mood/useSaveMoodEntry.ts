@@ -4,7 +4,6 @@ import { hasSevereSymptom } from '../../../domain/wellbeing/scales.ts';
 import { requestConfirmation } from '../../components/overlays/confirmationStore';
 import { playSaveHaptic } from '../../components/playSaveHaptic';
 import { translate } from '../../i18n/translate';
-import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useRecordWriter } from '../../services/data/useRecordWriter';
 import type { LocalRecord } from '../../storage/recordTypes';
 
@@ -14,7 +13,6 @@ export function useSaveMoodEntry(
   leaveScreen: (navigate: () => void) => void,
 ): (fields: MoodSymptomEntry) => Promise<void> {
   const navigation = useNavigation();
-  const { name } = useCurrentProfile();
   const { saveRecord } = useRecordWriter();
 
   return async function saveMoodEntry(fields) {
@@ -27,7 +25,7 @@ export function useSaveMoodEntry(
       isNewlySevere &&
       (await requestConfirmation({
         title: translate('mood.emergencyOffer.title'),
-        message: translate('mood.emergencyOffer.message', { name }),
+        message: translate('mood.emergencyOffer.message'),
         confirmLabel: translate('mood.emergencyOffer.confirm'),
         cancelLabel: translate('mood.emergencyOffer.cancel'),
       }));

@@ -10,7 +10,8 @@ type DeleteRecordButtonProps = {
   collection: CollectionName;
   id: string;
   /** The i18n group that holds this record type's `label`, `title` and `done` messages. */
-  messageScope: 'labs.deletion' | 'diagnoses.deletion' | 'mood.deletion';
+  messageScope:
+    'labs.deletion' | 'diagnoses.deletion' | 'mood.deletion' | 'medications.doseDeletion';
   onDeleted: () => void;
 };
 

@@ -1,16 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { LimitSet } from '../../../domain/profiles/limitSet.ts';
 import { ListCardItem } from '../../components/ListCardItem';
-import { SectionLabel } from '../../components/SectionLabel';
 import { usePressHandler } from '../../components/usePressHandler';
 import { SPACING } from '../../design/tokens';
-import { formatDate, formatRelativeDate } from '../../i18n/formatDate';
 import { useToday } from '../../services/diary/useToday';
 import { useSyncNow } from '../../services/sync/useSyncNow';
 import { SyncBanner } from '../shared/SyncBanner';
 import { TimelineRow } from './rows/TimelineRow';
+import { TimelineDayHeading } from './TimelineDayHeading';
 import { buildTimelineItems, type TimelineItem, type TimelineRecord } from './timelineItems';
 
 type TimelineListProps = {
@@ -24,16 +23,7 @@ function renderItem(
   index: number,
   limitSets: readonly LimitSet[],
 ): ReactElement {
-  if (item.type === 'day') {
-    return (
-      <View style={[styles.day, index > 0 && styles.laterDay]}>
-        <SectionLabel
-          label={formatRelativeDate(item.date, 'weekday')}
-          detail={formatDate(item.date)}
-        />
-      </View>
-    );
-  }
+  if (item.type === 'day') return <TimelineDayHeading date={item.date} isFirst={index === 0} />;
   return (
     <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
       <TimelineRow entry={item.entry} limitSets={limitSets} />
@@ -73,6 +63,4 @@ export function TimelineList({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.xl },
-  day: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
-  laterDay: { paddingTop: SPACING.lg },
 });

@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { getPrimaryNutrient } from '../../../domain/profiles/profile.ts';
+import { AppText } from '../../components/AppText';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { formatNutrientName } from '../../i18n/formatNutrient';
 import { translate } from '../../i18n/translate';
 import { combineQueries } from '../../services/data/localQuery';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
@@ -19,6 +22,7 @@ export function TimelineScreen(): ReactElement {
   const { loadMore, ...pages } = useRecordPages(
     filters.length > 0 ? filters : TIMELINE_COLLECTIONS,
   );
+  const hasFoodRows = pages.data?.items.some(({ collection }) => collection === 'food-entries');
   const query = combineQueries({ pages, limitSets: useRecords('limit-sets') });
 
   return (
@@ -27,6 +31,13 @@ export function TimelineScreen(): ReactElement {
       isScrollable={false}
     >
       <TimelineFilters filters={filters} onChange={setFilters} />
+      {hasFoodRows && profile.trackedNutrients.length > 1 && (
+        <AppText variant="caption">
+          {translate('timeline.foodAmounts', {
+            nutrient: formatNutrientName(getPrimaryNutrient(profile)).toLowerCase(),
+          })}
+        </AppText>
+      )}
       {!pages.data?.items.length && <SyncBanner />}
       <QueryView query={query}>
         {({ pages: { items }, limitSets }) =>

@@ -2,9 +2,12 @@ import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { addDays } from '../../../domain/dates/localDate.ts';
 import type { DoseTiming, Medication } from '../../../domain/medications/medication.ts';
 import { getMedicationTiming } from '../../../domain/medications/medicationEdits.ts';
-import type { MedicationChange } from '../../../domain/medications/medicationHistory.ts';
+import {
+  listMedicationChanges,
+  type MedicationChange,
+} from '../../../domain/medications/medicationHistory.ts';
 import { getMedicationStatus } from '../../../domain/medications/medicationStatus.ts';
-import { formatDate, formatLocalTime } from '../../i18n/formatDate';
+import { formatDate, formatDateRange, formatLocalTime } from '../../i18n/formatDate';
 import { joinDetails } from '../../i18n/joinDetails';
 import { translate } from '../../i18n/translate';
 
@@ -42,18 +45,37 @@ export function formatSchedule(medication: Medication): string {
   return timing.kind === 'asNeeded' ? medication.schedule : formatTiming(timing);
 }
 
+function describeDate(
+  key: 'since' | 'starts' | 'until' | 'changed' | 'restarted',
+  date: LocalDate | null,
+): string | null {
+  return date && translate(`medications.period.${key}`, { date: formatDate(date) });
+}
+
+/** Dates the current dose and timing, which "since" alone would attribute to the start date. */
+function describeLatestChange(medication: Medication, today: LocalDate): string | null {
+  const [change] = listMedicationChanges(medication);
+  if (change?.kind !== 'changed' && change?.kind !== 'restarted') return null;
+
+  const { effectiveFrom } = change.revision;
+  return effectiveFrom > today
+    ? translate('medications.period.changesTomorrow')
+    : describeDate(change.kind, effectiveFrom);
+}
+
 /** Returns text such as "since 3 Sep · until 10 Oct", which is empty when no date is known. */
 export function formatPeriod(medication: Medication, today: LocalDate): string {
-  const { startDate, stopDate, revisions } = medication;
+  const { startDate, stopDate } = medication;
   const status = getMedicationStatus(medication, today);
-  const describeDate = (key: 'since' | 'starts' | 'until' | 'stopped', date: LocalDate | null) =>
-    date && translate(`medications.period.${key}`, { date: formatDate(date) });
 
-  if (status === 'stopped') return joinDetails(describeDate('stopped', stopDate));
+  if (status === 'stopped') {
+    return startDate && stopDate
+      ? formatDateRange({ from: startDate, to: stopDate })
+      : joinDetails(describeDate('until', stopDate));
+  }
   return joinDetails(
-    (revisions.at(-1)?.effectiveFrom ?? today) > today
-      ? translate('medications.period.changesTomorrow')
-      : describeDate(status === 'upcoming' ? 'starts' : 'since', startDate),
+    describeDate(status === 'upcoming' ? 'starts' : 'since', startDate),
+    status === 'active' && describeLatestChange(medication, today),
     describeDate('until', stopDate),
   );
 }

@@ -3,7 +3,9 @@ import {
   planReminders,
   type ProfileReminderSource,
 } from '../../../domain/medications/reminderPlan.ts';
+import type { User } from '../../api/apiTypes';
 import type { ReminderSchedule } from '../../platform/reminders/Reminders';
+import { isPatient } from '../data/isPatient';
 import type { Account } from '../session/account';
 import { buildReminderSchedule } from './reminderNotifications';
 import { getReminderSettingsKey, type ReminderSettings } from './reminderSettings';
@@ -26,8 +28,15 @@ async function readSource(
 }
 
 /** Returns the notifications for all of the account's profiles, from this phone's database. */
-export async function readReminderSchedule(account: Account, now: Date): Promise<ReminderSchedule> {
+export async function readReminderSchedule(
+  account: Account,
+  user: User,
+  now: Date,
+): Promise<ReminderSchedule> {
   const { profiles } = account.state.getState();
   const sources = await Promise.all(profiles.map(({ id }) => readSource(account, id, now)));
-  return buildReminderSchedule(planReminders(sources.flat(), now), profiles);
+  return buildReminderSchedule(
+    planReminders(sources.flat(), now),
+    profiles.map((profile) => ({ ...profile, isOwn: isPatient(user, profile) })),
+  );
 }

@@ -7,6 +7,8 @@ import { formatLocalTime } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
 import type { ReminderNotification, ReminderSchedule } from '../../platform/reminders/Reminders';
 
+type ReminderProfile = { id: string; name: string; isOwn: boolean };
+
 /** The id holds the whole target, so that a press needs no other state, even after a restart. */
 function toNotificationId({ kind, profileId, date, time }: ReminderTarget): string {
   return [kind, profileId, date, time].join('/');
@@ -19,10 +21,14 @@ export function parseNotificationId(notificationId: string): ReminderTarget | nu
 }
 
 /** The text shows on the lock screen, so it names no medication. */
-function buildNotification(reminder: PlannedReminder, profileName: string): ReminderNotification {
+function buildNotification(
+  reminder: PlannedReminder,
+  profile: ReminderProfile,
+): ReminderNotification {
   const { kind, time, fireAt, isLast } = reminder;
-  const body = translate(`reminders.notification.${kind}.body`, {
-    name: profileName,
+  const bodyKey = profile.isOwn ? 'ownBody' : 'body';
+  const body = translate(`reminders.notification.${kind}.${bodyKey}`, {
+    name: profile.name,
     time: formatLocalTime(time),
   });
   return {
@@ -35,12 +41,12 @@ function buildNotification(reminder: PlannedReminder, profileName: string): Remi
 
 export function buildReminderSchedule(
   plan: ReminderPlan,
-  profiles: readonly { id: string; name: string }[],
+  profiles: readonly ReminderProfile[],
 ): ReminderSchedule {
   return {
     notifications: plan.upcoming.flatMap((reminder) => {
       const profile = profiles.find(({ id }) => id === reminder.profileId);
-      return profile ? buildNotification(reminder, profile.name) : [];
+      return profile ? buildNotification(reminder, profile) : [];
     }),
     retainedIds: plan.overdue.map(toNotificationId),
     channelName: translate('reminders.channelName'),

@@ -7,6 +7,7 @@ import {
   buildMedication,
   buildRevision,
 } from '../../../domain/medications/testing/medicationFactories.ts';
+import { buildRegistration } from '../../../dev/testing/factories';
 import { addMemberPhone, createTestPhone } from '../../../dev/testing/testPhone';
 import { refreshReminders } from './refreshReminders';
 import { createRescheduleTask, startReminderScheduler } from './reminderScheduler';
@@ -40,8 +41,9 @@ function createFakeReminders() {
   return reminders;
 }
 
-async function createPhoneWithReminder() {
+async function createPhoneWithReminder(profile) {
   const testPhone = await createTestPhone({
+    profile,
     records: [{ collection: 'medications', fields: MEDICATION }],
   });
   const { account, profileId, recordIds: medicationIds } = testPhone;
@@ -71,10 +73,15 @@ describe('startReminderScheduler', () => {
 
   afterEach(() => stopScheduler());
 
-  it('names the profile and no medication', async () => {
+  it('names the profile', async () => {
     const { reminders } = await startScheduledPhone();
 
     expect(reminders.pending[0].body).toContain('Maya');
+  });
+
+  it('names no medication', async () => {
+    const { reminders } = await startScheduledPhone();
+
     expect(JSON.stringify(reminders.pending)).not.toMatch(/sapropterin|100 mg/i);
   });
 
@@ -126,6 +133,15 @@ describe('startReminderScheduler', () => {
 });
 
 describe('createRescheduleTask', () => {
+  it('addresses a patient in the second person', async () => {
+    const { birthDate } = buildRegistration();
+    const { phone, reminders } = await createPhoneWithReminder({ birthDate });
+
+    await createRescheduleTask(phone.client, reminders)();
+
+    expect(reminders.pending[0].body).toMatch(/^You have a dose due/);
+  });
+
   it("schedules nothing on another member's phone", async () => {
     const testPhone = await createPhoneWithReminder();
     const memberPhone = await addMemberPhone(testPhone);
@@ -160,13 +176,21 @@ describe('createRescheduleTask', () => {
     expect(firstFireTimes).toEqual([`${FIRST_DATE}T08:30:00.000Z`, `${FIRST_DATE}T03:00:00.000Z`]);
   });
 
-  it('reports a failure and schedules on the next run', async () => {
+  it('reports a failure', async () => {
+    const { phone, reminders } = await createPhoneWithReminder();
+    reminders.replaceSchedule.mockRejectedValueOnce(new Error('native module failure'));
+
+    await createRescheduleTask(phone.client, reminders)();
+
+    expect(useReminderStatusStore.getState().hasFailed).toBe(true);
+  });
+
+  it('recovers on the run after a failure', async () => {
     const { phone, reminders } = await createPhoneWithReminder();
     const reschedule = createRescheduleTask(phone.client, reminders);
     reminders.replaceSchedule.mockRejectedValueOnce(new Error('native module failure'));
-
     await reschedule();
-    expect(useReminderStatusStore.getState().hasFailed).toBe(true);
+
     await reschedule();
 
     expect(useReminderStatusStore.getState().hasFailed).toBe(false);

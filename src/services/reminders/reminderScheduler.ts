@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import type { User } from '../../api/apiTypes';
 import type { Reminders } from '../../platform/reminders/Reminders';
 import { createCoalescedTask } from '../data/coalescedTask';
 import type { Account } from '../session/account';
@@ -16,11 +17,11 @@ export function createRescheduleTask(
 ): () => Promise<void> {
   let appliedFingerprint: string | null = null;
 
-  async function applySchedule(account: Account): Promise<void> {
+  async function applySchedule(account: Account, user: User): Promise<void> {
     const permission = await reminders.getPermission();
     useReminderStatusStore.setState({ permission });
 
-    const schedule = await readReminderSchedule(account, new Date());
+    const schedule = await readReminderSchedule(account, user, new Date());
     const fingerprint = JSON.stringify([schedule, permission]);
     if (fingerprint !== appliedFingerprint) await reminders.replaceSchedule(schedule);
     appliedFingerprint = fingerprint;
@@ -30,7 +31,7 @@ export function createRescheduleTask(
   return createCoalescedTask(async () => {
     const session = client.sessionStore.getState();
     try {
-      if (session.status === 'signedIn') await applySchedule(session.account);
+      if (session.status === 'signedIn') await applySchedule(session.account, session.user);
       if (session.status === 'signedOut') {
         appliedFingerprint = null;
         await reminders.cancelAll();

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { LocalDate } from '../../../../domain/dates/dateTypes.ts';
 import type { DoseCounts } from '../../../../domain/medications/doseCounts.ts';
 import { AppText } from '../../../components/AppText';
@@ -11,9 +11,10 @@ import { getTintColor } from '../../../design/colors';
 import { createThemedStyles } from '../../../design/theme';
 import { SIZE, SPACING } from '../../../design/tokens';
 import { formatDate } from '../../../i18n/formatDate';
-import { formatDoseCounts } from './formatDoseCounts';
 
-type DoseDayCellProps = { date: LocalDate; counts: DoseCounts };
+type DoseDayCellProps = { date: LocalDate; counts: DoseCounts; description: string };
+
+export const CELL_PADDING = 2;
 
 /** Above this font scale, a row holds three cells in place of five. */
 const MAX_COMPACT_FONT_SCALE = 1.2;
@@ -25,7 +26,7 @@ function formatCellCounts({ dueCount, givenCount, unscheduledCount }: DoseCounts
   return scheduledText + unscheduledText || '–';
 }
 
-export function DoseDayCell({ date, counts }: DoseDayCellProps): ReactElement {
+export function DoseDayCell({ date, counts, description }: DoseDayCellProps): ReactElement {
   const navigation = useNavigation();
   const styles = useStyles();
   const isWide = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
@@ -33,33 +34,31 @@ export function DoseDayCell({ date, counts }: DoseDayCellProps): ReactElement {
   const isComplete = givenCount === dueCount && givenCount + unscheduledCount > 0;
 
   return (
-    <Touchable
-      aria-label={`${formatDate(date, 'weekdayDayMonth')}: ${formatDoseCounts(counts)}`}
-      onPress={() => navigation.navigate('Doses', { date })}
-      style={[
-        styles.cell,
-        isWide && styles.wide,
-        dueCount > 0 && styles.due,
-        isComplete && styles.complete,
-      ]}
-    >
-      <AppText variant="caption" align="center">
-        {formatDate(date, 'dayMonth')}
-      </AppText>
-      <Row gap="xxs">
-        <AppText variant="secondaryStrong" color={isComplete ? 'accent' : 'text'}>
-          {formatCellCounts(counts)}
+    <View style={[styles.slot, isWide && styles.wideSlot]}>
+      <Touchable
+        aria-label={`${formatDate(date, 'weekdayDayMonth')}: ${description}`}
+        onPress={() => navigation.navigate('Doses', { date })}
+        style={[styles.cell, dueCount > 0 && styles.due, isComplete && styles.complete]}
+      >
+        <AppText variant="caption" align="center">
+          {formatDate(date, 'dayMonth')}
         </AppText>
-        {duplicateCount > 0 && <Icon name="copy-outline" size={12} color="violet" />}
-      </Row>
-    </Touchable>
+        <Row gap="xxs">
+          <AppText variant="secondaryStrong" color={isComplete ? 'accent' : 'text'}>
+            {formatCellCounts(counts)}
+          </AppText>
+          {duplicateCount > 0 && <Icon name="copy-outline" size={12} color="violet" />}
+        </Row>
+      </Touchable>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  slot: { width: '20%', padding: CELL_PADDING },
+  wideSlot: { width: '33.3%' },
   cell: {
     flexGrow: 1,
-    flexBasis: '17%',
     minHeight: SIZE.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
@@ -68,7 +67,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  wide: { flexBasis: '30%' },
   due: { backgroundColor: colors.raised, borderColor: colors.inputOutline },
   complete: { backgroundColor: getTintColor(colors, 'accent'), borderColor: colors.card },
 }));

@@ -12,7 +12,7 @@ import { formatDate } from '../../../i18n/formatDate';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
 import { formatChangedRegimen } from '../../../services/medications/formatSchedule';
-import { useMemberName } from '../../shared/useMemberName';
+import { useDescribeAuthor } from '../../records/useDescribeAuthor';
 
 const CHANGE_ICONS: Record<MedicationChange['kind'], IconName> = {
   added: 'add-circle-outline',
@@ -22,7 +22,7 @@ const CHANGE_ICONS: Record<MedicationChange['kind'], IconName> = {
 };
 
 export function MedicationHistory({ medication }: { medication: Medication }): ReactElement | null {
-  const getMemberName = useMemberName();
+  const describeAuthor = useDescribeAuthor();
   const changes = listMedicationChanges(medication);
   if (changes.length === 0) return null;
 
@@ -41,8 +41,7 @@ export function MedicationHistory({ medication }: { medication: Medication }): R
               })}
               subtitle={joinDetails(
                 change.kind !== 'stopped' && formatChangedRegimen(change),
-                changedByUserId &&
-                  translate('common.byAuthor', { author: getMemberName(changedByUserId) }),
+                changedByUserId && describeAuthor(changedByUserId),
               )}
             />
           );

@@ -1,13 +1,18 @@
 import type { DoseCounts } from '../../../../domain/medications/doseCounts.ts';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
+import type { DoseVerbs } from '../../../services/medications/useDoseVerbs';
 
 /** Returns text such as "27 of 30 given · 1 skipped · 2 not recorded". */
-export function formatDoseCounts(counts: DoseCounts): string {
+export function formatDoseCounts(
+  counts: DoseCounts,
+  { verb, upcomingCount }: { verb: DoseVerbs['given']; upcomingCount: number },
+): string {
   const { dueCount, givenCount, skippedCount, duplicateCount, unscheduledCount } = counts;
   const otherCounts = {
     skippedCount,
-    unrecordedCount: dueCount - givenCount - skippedCount,
+    unrecordedCount: dueCount - givenCount - skippedCount - upcomingCount,
+    upcomingCount,
     duplicateCount,
     unscheduledCount,
   };
@@ -15,9 +20,10 @@ export function formatDoseCounts(counts: DoseCounts): string {
     otherCounts[name] > 0 && translate(`medications.details.${name}`, { count: otherCounts[name] });
 
   const text = joinDetails(
-    dueCount > 0 && translate('medications.doses.progress', { givenCount, dueCount }),
+    dueCount > 0 && translate(`medications.verbs.${verb}.progress`, { givenCount, dueCount }),
     describeCount('skippedCount'),
     describeCount('unrecordedCount'),
+    describeCount('upcomingCount'),
     describeCount('duplicateCount'),
     describeCount('unscheduledCount'),
   );

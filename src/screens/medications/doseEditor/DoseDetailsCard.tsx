@@ -12,12 +12,18 @@ export function DoseDetailsCard({ control }: { control: Control<DoseFormValues> 
   return (
     <Card>
       <DateTimeRow
+        isInitiallyExpanded
         value={field.value}
         onChange={field.onChange}
         error={fieldState.error?.message}
       />
       <FormTextField control={control} name="dose" label={translate('medications.editor.dose')} />
-      <FormTextField control={control} name="note" label={translate('common.note')} multiline />
+      <FormTextField
+        control={control}
+        name="note"
+        label={translate('common.optionalNote')}
+        multiline
+      />
     </Card>
   );
 }

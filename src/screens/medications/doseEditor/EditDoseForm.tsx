@@ -2,11 +2,9 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { DOSE_STATUSES } from '../../../../domain/medications/doseEntry.ts';
-import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useUnsavedChangesGuard } from '../../../components/forms/useUnsavedChangesGuard';
 import { PageHeader } from '../../../components/layout/PageHeader';
-import { requestDeletionConfirmation } from '../../../components/overlays/requestDeletionConfirmation';
 import { playSaveHaptic } from '../../../components/playSaveHaptic';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { formatDate, formatLocalTime } from '../../../i18n/formatDate';
@@ -15,6 +13,8 @@ import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import { useRecordWriter } from '../../../services/data/useRecordWriter';
 import type { StoredDoseEntry } from '../../../services/medications/useDayDoses';
+import { useDoseVerbs } from '../../../services/medications/useDoseVerbs';
+import { DeleteRecordButton } from '../../records/DeleteRecordButton';
 import { useDescribeDoseEntry } from '../useDescribeDoseEntry';
 import { DoseDetailsCard } from './DoseDetailsCard';
 import {
@@ -24,16 +24,12 @@ import {
   type DoseFormValues,
 } from './doseFormSchema';
 
-const STATUS_OPTIONS = DOSE_STATUSES.map((status) => ({
-  value: status,
-  label: translate(`medications.doseEditor.${status}`),
-}));
-
 export function EditDoseForm({ entry }: { entry: StoredDoseEntry }): ReactElement {
   const { medicationName, localDate, scheduledTime } = entry;
   const profile = useCurrentProfile();
   const describeDoseEntry = useDescribeDoseEntry();
-  const { saveRecord, deleteRecord } = useRecordWriter();
+  const { saveRecord } = useRecordWriter();
+  const verbs = useDoseVerbs();
   const { control, handleSubmit, formState } = useForm({
     resolver: standardSchemaResolver(doseFormSchema),
     defaultValues: getDoseEntryValues(entry),
@@ -48,16 +44,6 @@ export function EditDoseForm({ entry }: { entry: StoredDoseEntry }): ReactElemen
     const fields = dirtyFields.recordedAt ? edited : { ...edited, localDate, at: entry.at };
     await saveRecord('dose-entries', fields, entry.id);
     playSaveHaptic();
-    leaveScreen();
-  }
-
-  async function deleteDose(): Promise<void> {
-    const isConfirmed = await requestDeletionConfirmation({
-      title: translate('medications.doseEditor.deleteTitle'),
-      message: translate('medications.doseEditor.deleteMessage', { name: medicationName }),
-    });
-    if (!isConfirmed) return;
-    await deleteRecord('dose-entries', entry.id);
     leaveScreen();
   }
 
@@ -83,17 +69,20 @@ export function EditDoseForm({ entry }: { entry: StoredDoseEntry }): ReactElemen
       {scheduledTime !== null && (
         <SegmentedControl
           label={translate('medications.doseEditor.status')}
-          options={STATUS_OPTIONS}
+          options={DOSE_STATUSES.map((status) => ({
+            value: status,
+            label: translate(`medications.verbs.${verbs[status]}.status`),
+          }))}
           value={statusField.value}
           onChange={statusField.onChange}
         />
       )}
       <DoseDetailsCard control={control} />
-      <Button
-        variant="dangerLink"
-        icon="arrow-undo-outline"
-        label={translate('medications.doseEditor.delete')}
-        onPress={deleteDose}
+      <DeleteRecordButton
+        collection="dose-entries"
+        id={entry.id}
+        messageScope="medications.doseDeletion"
+        onDeleted={leaveScreen}
       />
     </FormScreen>
   );

@@ -1,20 +1,18 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { LocalTime } from '../../../../domain/dates/dateTypes.ts';
-import { getDoseKey } from '../../../../domain/medications/dayDoses.ts';
-import { Badge } from '../../../components/Badge';
+import { hasDoses } from '../../../../domain/medications/doseCounts.ts';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListCard } from '../../../components/ListCard';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SkeletonCard } from '../../../components/SkeletonCard';
-import { formatLocalTime } from '../../../i18n/formatDate';
 import { translate } from '../../../i18n/translate';
 import type { MedicationDay } from '../../../services/medications/useDayDoses';
 import { useHasCompletedFirstPull } from '../../../services/sync/useHasCompletedFirstPull';
 import { NoMedicationsState } from '../NoMedicationsState';
 import { DoseEntryRow } from './DoseEntryRow';
 import { DoseProgress } from './DoseProgress';
-import { ScheduledDoseRow } from './ScheduledDoseRow';
+import { DoseTimeGroup } from './DoseTimeGroup';
 
 type DayDoseListProps = {
   day: MedicationDay;
@@ -29,7 +27,7 @@ export function DayDoseList({ day, reminderTime }: DayDoseListProps): ReactEleme
     (first, second) => Number(second === reminderTime) - Number(first === reminderTime),
   );
 
-  if (scheduled.length + unscheduled.length === 0) {
+  if (!hasDoses(day)) {
     if (!hasCompletedFirstPull) return <SkeletonCard />;
     if (medications.length === 0) return <NoMedicationsState />;
     return (
@@ -50,27 +48,12 @@ export function DayDoseList({ day, reminderTime }: DayDoseListProps): ReactEleme
         </Card>
       )}
       {times.map((time) => (
-        <Fragment key={time}>
-          <SectionLabel
-            label={formatLocalTime(time)}
-            trailing={
-              time === reminderTime && (
-                <Badge
-                  tone="accent"
-                  icon="notifications-outline"
-                  label={translate('medications.doses.fromReminder')}
-                />
-              )
-            }
-          />
-          <ListCard>
-            {scheduled
-              .filter((dose) => dose.scheduledTime === time)
-              .map((dose) => (
-                <ScheduledDoseRow key={getDoseKey(dose)} dose={dose} />
-              ))}
-          </ListCard>
-        </Fragment>
+        <DoseTimeGroup
+          key={time}
+          time={time}
+          doses={scheduled.filter((dose) => dose.scheduledTime === time)}
+          isFromReminder={time === reminderTime}
+        />
       ))}
       {unscheduled.length > 0 && (
         <>

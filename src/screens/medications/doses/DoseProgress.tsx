@@ -9,12 +9,14 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { createThemedStyles } from '../../../design/theme';
 import { RADIUS, SIZE } from '../../../design/tokens';
 import { translate } from '../../../i18n/translate';
+import { useDoseVerbs } from '../../../services/medications/useDoseVerbs';
 
 type DoseProgressProps = { label: string; day: DayDoses };
 
 /** A heading with the count of given doses, above one bar segment per scheduled dose. */
 export function DoseProgress({ label, day }: DoseProgressProps): ReactElement {
   const styles = useStyles();
+  const verb = useDoseVerbs().given;
   const { givenCount, dueCount } = countDoses([day]);
 
   if (dueCount === 0) return <SectionLabel label={label} />;
@@ -25,7 +27,7 @@ export function DoseProgress({ label, day }: DoseProgressProps): ReactElement {
         label={label}
         trailing={
           <AppText variant="secondaryStrong" color="accent">
-            {translate('medications.doses.progress', { givenCount, dueCount })}
+            {translate(`medications.verbs.${verb}.progress`, { givenCount, dueCount })}
           </AppText>
         }
       />

@@ -51,6 +51,13 @@ export function DosesScreen({ navigation, route }: StackScreenProps<'Doses'>): R
       <QueryView query={query}>
         {(day) => <DayDoseList day={day} reminderTime={route.params?.time} />}
       </QueryView>
+      {hasMedications && (
+        <Button
+          variant="link"
+          label={translate('medications.doses.addMedication')}
+          onPress={() => navigation.navigate('MedicationEditor')}
+        />
+      )}
     </ScreenLayout>
   );
 }

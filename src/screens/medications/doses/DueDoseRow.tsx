@@ -9,13 +9,15 @@ import { SPACING } from '../../../design/tokens';
 import { formatLocalTime } from '../../../i18n/formatDate';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
+import { useDoseVerbs } from '../../../services/medications/useDoseVerbs';
 import { DoseStatusIcon } from './DoseStatusIcon';
-import { useRecordDose } from './useRecordDose';
+import { useRecordDoses } from './useRecordDoses';
 
 type DueDoseRowProps = { dose: DueDose; timeText?: string; canSkip: boolean };
 
 export function DueDoseRow({ dose, timeText, canSkip }: DueDoseRowProps): ReactElement {
-  const recordDose = useRecordDose(dose);
+  const recordDose = useRecordDoses([dose]);
+  const verb = useDoseVerbs().given;
   const labelParameters = { name: dose.medicationName, time: formatLocalTime(dose.scheduledTime) };
 
   return (
@@ -32,15 +34,15 @@ export function DueDoseRow({ dose, timeText, canSkip }: DueDoseRowProps): ReactE
           <Button
             variant="secondary"
             isCompact
-            label={translate('medications.doses.skip')}
-            accessibilityLabel={translate('medications.doses.skipLabel', labelParameters)}
+            label={translate('medications.verbs.skipped.mark')}
+            accessibilityLabel={translate('medications.verbs.skipped.markLabel', labelParameters)}
             onPress={() => recordDose('skipped')}
           />
         )}
         <Button
           isCompact
-          label={translate('medications.doses.markGiven')}
-          accessibilityLabel={translate('medications.doses.markGivenLabel', labelParameters)}
+          label={translate(`medications.verbs.${verb}.mark`)}
+          accessibilityLabel={translate(`medications.verbs.${verb}.markLabel`, labelParameters)}
           onPress={() => recordDose('given')}
         />
       </Row>

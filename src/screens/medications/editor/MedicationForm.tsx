@@ -87,7 +87,12 @@ export function MedicationForm({ medication }: { medication?: StoredMedication }
       {hasTimes && <ReminderSwitch isOn={reminderField.value} onChange={reminderField.onChange} />}
       <PeriodCard control={control} today={today} />
       <Card>
-        <FormTextField control={control} name="note" label={translate('common.note')} multiline />
+        <FormTextField
+          control={control}
+          name="note"
+          label={translate('common.optionalNote')}
+          multiline
+        />
       </Card>
     </FormScreen>
   );

@@ -7,13 +7,15 @@ import { ChipRow } from '../../../components/ChipRow';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Column } from '../../../components/layout/Column';
 import { translate } from '../../../i18n/translate';
+import { useMedications } from '../../../services/medications/useDayDoses';
 import type { MedicationFormControl } from './medicationFormSchema';
 
 type NameFieldProps = { control: MedicationFormControl; condition: Condition };
 
 export function NameField({ control, condition }: NameFieldProps): ReactElement {
   const { field } = useController({ control, name: 'name' });
-  const suggestions = suggestMedicationNames(condition, field.value);
+  const addedNames = useMedications().data?.map(({ name }) => name) ?? [];
+  const suggestions = suggestMedicationNames(condition, field.value, addedNames);
 
   return (
     <Column gap="xxs">

@@ -14,10 +14,12 @@ function parseForm({ timing = {}, period = {} }, medication = buildMedication())
 }
 
 describe('medicationFormSchema', () => {
-  it("sorts the times, and drops empty rows and other kinds' fields", () => {
-    const { data } = parseForm({ timing: { times: ['20:00', null, '08:00'], intervalDays: 'x' } });
-
-    expect(data.timing).toEqual({ kind: 'daily', times: ['08:00', '20:00'] });
+  it.each([
+    ['sorts the times', { times: ['20:00', '08:00'] }],
+    ['drops an empty time row', { times: ['08:00', null, '20:00'] }],
+    ["drops another kind's fields", { times: ['08:00', '20:00'], intervalDays: 'x' }],
+  ])('%s', (_title, timing) => {
+    expect(parseForm({ timing }).data.timing).toEqual({ kind: 'daily', times: ['08:00', '20:00'] });
   });
 
   it.each([

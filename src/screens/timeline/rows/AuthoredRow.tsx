@@ -3,10 +3,9 @@ import { ListRow } from '../../../components/ListRow';
 import { SyncBadge } from '../../../components/SyncBadge';
 import { useScaledWindowWidth } from '../../../components/useScaledWindowWidth';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { translate } from '../../../i18n/translate';
 import type { SyncState } from '../../../storage/recordTypes';
+import { useDescribeAuthor } from '../../records/useDescribeAuthor';
 import { useDescribeEditor, type RecordAuthors } from '../../records/useDescribeEditor';
-import { useMemberName } from '../../shared/useMemberName';
 
 type AuthoredRowProps = Omit<ComponentProps<typeof ListRow>, 'subtitle'> & {
   record: RecordAuthors & { syncState: SyncState };
@@ -24,18 +23,16 @@ export function AuthoredRow({
   trailing,
   ...rowProps
 }: AuthoredRowProps): ReactElement {
-  const getMemberName = useMemberName();
+  const describeAuthor = useDescribeAuthor();
   const describeEditor = useDescribeEditor();
-  const author = getMemberName(record.authorUserId);
-  const scaledWidth = useScaledWindowWidth();
-  const isNarrow = scaledWidth < MIN_TRAILING_WIDTH;
+  const isNarrow = useScaledWindowWidth() < MIN_TRAILING_WIDTH;
 
   return (
     <ListRow
       {...rowProps}
       subtitle={joinDetails(
         ...details,
-        translate('common.byAuthor', { author }),
+        describeAuthor(record.authorUserId),
         describeEditor(record),
       )}
       badges={

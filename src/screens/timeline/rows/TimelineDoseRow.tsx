@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Badge } from '../../../components/Badge';
-import { formatTime } from '../../../i18n/formatDate';
 import { translate } from '../../../i18n/translate';
 import type { StoredDoseEntry } from '../../../services/medications/useDayDoses';
+import { useDoseVerbs } from '../../../services/medications/useDoseVerbs';
+import { formatDoseTime } from '../../medications/formatDoseTime';
 import { AuthoredRow } from './AuthoredRow';
 
 export function TimelineDoseRow({ entry }: { entry: StoredDoseEntry }): ReactElement {
   const navigation = useNavigation();
+  const verb = useDoseVerbs()[entry.status];
   const isGiven = entry.status === 'given';
 
   return (
@@ -16,10 +18,10 @@ export function TimelineDoseRow({ entry }: { entry: StoredDoseEntry }): ReactEle
       icon="medical-outline"
       tone={isGiven ? 'blue' : 'neutral'}
       title={entry.medicationName}
-      details={[formatTime(entry.at), entry.dose, entry.note]}
+      details={[formatDoseTime(entry), entry.dose, entry.note]}
       trailing={
         <Badge
-          label={translate(`medications.doseEditor.${entry.status}`)}
+          label={translate(`medications.verbs.${verb}.status`)}
           tone={isGiven ? 'accent' : 'neutral'}
           icon={isGiven ? 'checkmark' : 'remove'}
         />

@@ -5,10 +5,12 @@ import { showToast } from '../../../components/overlays/toastStore';
 import { playSaveHaptic } from '../../../components/playSaveHaptic';
 import { translate } from '../../../i18n/translate';
 import { useRecordWriter } from '../../../services/data/useRecordWriter';
+import { useDoseVerbs } from '../../../services/medications/useDoseVerbs';
 
-/** Returns a function that records `dose` once, and offers Undo. */
-export function useRecordDose(dose: DueDose): (status: DoseStatus) => Promise<void> {
-  const { saveRecord, deleteRecord } = useRecordWriter();
+/** Returns a function that records `doses` once, and offers Undo. */
+export function useRecordDoses(doses: readonly DueDose[]): (status: DoseStatus) => Promise<void> {
+  const { saveRecords, deleteRecords } = useRecordWriter();
+  const verbs = useDoseVerbs();
   // The buttons stay mounted from the write until the list reloads, and can receive a second tap.
   const isRecordedRef = useRef(false);
 
@@ -16,13 +18,22 @@ export function useRecordDose(dose: DueDose): (status: DoseStatus) => Promise<vo
     if (isRecordedRef.current) return;
     isRecordedRef.current = true;
     try {
-      const id = await saveRecord('dose-entries', createDoseEntry(dose, status, new Date()));
+      const now = new Date();
+      const ids = await saveRecords(
+        doses.map((dose) => ({
+          collection: 'dose-entries',
+          fields: createDoseEntry(dose, status, now),
+        })),
+      );
       playSaveHaptic();
       showToast({
-        message: translate(`medications.doses.marked.${status}`, { name: dose.medicationName }),
+        message: translate(`medications.verbs.${verbs[status]}.marked`, {
+          count: doses.length,
+          name: doses[0]?.medicationName ?? '',
+        }),
         action: {
           label: translate('common.undo'),
-          onPress: () => deleteRecord('dose-entries', id),
+          onPress: () => deleteRecords('dose-entries', ids),
         },
       });
     } catch (error) {
