@@ -18,7 +18,7 @@ test('nearby', async ({ backend, user, profile, openPhone }) => {
   const { page, setDevSwitch, goOffline } = await openPhone({ user, profile });
   await openNearby(page);
   await expect(getListItem(page, 'Sample Market')).toBeVisible();
-  await captureScreen(page, 'nearby-list');
+  await captureScreen(page, 'nearby-list', { isFullHeight: true });
 
   await getListItem(page, 'Sample Kitchen').click();
   await expect(page.getByRole('button', { name: 'Directions' })).toBeVisible();
@@ -28,7 +28,7 @@ test('nearby', async ({ backend, user, profile, openPhone }) => {
   await setDevSwitch('Location permission denied', true);
   await page.getByRole('button', { name: 'Use my location' }).click();
   await expect(page.getByText('Location is off for Plumtally')).toBeVisible();
-  await captureScreen(page, 'nearby-denied');
+  await captureScreen(page, 'nearby-denied', { isFullHeight: true });
 
   await searchCity(page, 'london');
   await expect(getListItem(page, 'Sample Pantry')).toBeVisible();
@@ -37,7 +37,18 @@ test('nearby', async ({ backend, user, profile, openPhone }) => {
   await setDevSwitch('Map has no key', true);
   await searchCity(page, 'Omaha, NE');
   await expect(page.getByText('No places listed within')).toBeVisible();
-  await captureScreen(page, 'nearby-empty-without-map');
+  await captureScreen(page, 'nearby-empty-without-map', { isFullHeight: true });
+
+  await searchCity(page, 'Nowhereville');
+  await expect(page.getByText('Check the spelling')).toBeVisible();
+  await captureScreen(page, 'nearby-unknown-city');
+
+  await page.route('**/places?*', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error', message: 'failed' } }),
+  );
+  await searchCity(page, 'Paris');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'nearby-error');
 
   await goOffline();
   await expect(page.getByText('Needs connection')).toBeVisible();
@@ -55,8 +66,7 @@ test.describe('on the built-in catalog', () => {
     await openRecipes(page);
     await expect(getListItem(page, 'Blueberry tapioca pots')).toBeVisible();
     await expect(page.getByText('Phenylalanine today')).toBeVisible();
-    await captureScreen(page, 'recipes-list');
-    await captureScreen(page, 'recipes-all', { isFullHeight: true });
+    await captureScreen(page, 'recipes-list', { isFullHeight: true });
 
     await page.getByRole('checkbox', { name: 'Fits today' }).click();
     await searchRecipes(page, 'apple');
@@ -75,5 +85,5 @@ test('recipes without the partner', async ({ backend, user, profile, openPhone, 
   await openRecipes(page);
   await searchRecipes(page, 'lasagna');
   await expect(page.getByText('Needs connection')).toBeVisible();
-  await captureScreen(page, 'recipes-empty-partner-down');
+  await captureScreen(page, 'recipes-empty-partner-down', { isFullHeight: true });
 });

@@ -1,0 +1,66 @@
+import { addCaregiver, createProfile } from '../../dev/node/api/profiles.ts';
+import { getBirthDate, openProfileRow } from '../profiles/profileActions.ts';
+import { confirmDialog } from '../support/dialogs.ts';
+import { expect, test } from '../support/test.ts';
+import { captureScreen } from './support/captureScreen.ts';
+
+const LONG_NAME = 'Rosalind Featherstonehaugh-Okonkwo';
+
+test('an owner', async ({ user, createUser, openPhone }) => {
+  const profile = await createProfile(user, { birthDate: getBirthDate(14) });
+  await addCaregiver(user, profile.id, await createUser({ name: 'Sam' }));
+  await addCaregiver(user, profile.id, await createUser({ name: LONG_NAME }));
+  const { page } = await openPhone({ user, profile });
+
+  await openProfileRow(page, 'Care team');
+  await expect(page.getByText('Count together')).toBeVisible();
+  await captureScreen(page, 'care-team', { isFullHeight: true });
+
+  await page.getByRole('button', { name: 'Invite a caregiver' }).click();
+  await expect(page.getByTestId('invite-code')).toBeVisible();
+  await captureScreen(page, 'care-team-invite', { isFullHeight: true });
+
+  await page.getByRole('button', { name: `Options for ${LONG_NAME}` }).click();
+  await captureScreen(page, 'care-team-member-menu');
+  await page.getByRole('button', { name: 'Make owner' }).click();
+  await captureScreen(page, 'care-team-transfer-dialog');
+  await confirmDialog(page, 'Cancel');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await openProfileRow(page, 'Research');
+  await page.getByRole('switch').click();
+  await captureScreen(page, 'research-dialog');
+  await confirmDialog(page, 'I agree');
+  await expect(page.getByText('Agreed by you')).toBeVisible();
+  await captureScreen(page, 'research', { isFullHeight: true });
+});
+
+test('a caregiver', async ({ user, profile, createUser, openPhone }) => {
+  const caregiver = await createUser({ name: 'Sam' });
+  await addCaregiver(user, profile.id, caregiver);
+  const { page } = await openPhone({ user: caregiver, profile });
+
+  await openProfileRow(page, 'Care team');
+  await expect(page.getByRole('button', { name: 'Leave this care team' })).toBeVisible();
+  await captureScreen(page, 'care-team-caregiver', { isFullHeight: true });
+});
+
+test('an owner under 18', async ({ createUser, openPhone }) => {
+  const birthDate = getBirthDate(15);
+  const user = await createUser({ name: 'Maya', birthDate });
+  const profile = await createProfile(user, { birthDate });
+  const { page, goOffline, goOnline } = await openPhone({ user, profile });
+
+  await openProfileRow(page, 'Research');
+  await expect(page.getByRole('switch')).toBeDisabled();
+  await captureScreen(page, 'research-under-18');
+
+  await goOffline();
+  await page.getByRole('button', { name: 'Invite a guardian' }).click();
+  await expect(page.getByText('You can invite people when you reconnect.')).toBeVisible();
+  await captureScreen(page, 'care-team-offline');
+
+  await goOnline();
+  await expect(page.getByText('Count together')).toBeVisible();
+  await captureScreen(page, 'care-team-under-18', { isFullHeight: true });
+});
