@@ -13,6 +13,14 @@ describe('searchFoodIndex', () => {
     expect(searchFoodIndex(index, query)).toEqual([]);
   });
 
+  it('ranks a name that starts with the query first', () => {
+    const foods = ['Sweet potato', 'Potatoes'].map((name) => buildSnapshot({}, { name }));
+
+    const [firstFood] = searchFoodIndex(createFoodIndex(foods), 'potato');
+
+    expect(firstFood.foodName).toBe('Potatoes');
+  });
+
   it('returns every food for a query without words', () => {
     expect(searchFoodIndex(index, ' ')).toHaveLength(2);
   });

@@ -32,12 +32,17 @@ export function createFoodIndex(candidates: readonly FoodSnapshot[]): FoodIndex 
   return { foods: [...foodsById.values()], foodsById, foodsByPrefix };
 }
 
-/** Returns the matches in the index's order. A query without words matches every food. */
+/**
+ * Returns the foods whose name starts with the first word of `query`, then the other matches, each
+ * in the index's order. A query without words matches every food.
+ */
 export function searchFoodIndex(index: FoodIndex, query: string): readonly FoodSnapshot[] {
   const queryWords = listSearchWords(query);
   const [firstWord] = queryWords;
   if (!firstWord) return index.foods;
-  return (index.foodsByPrefix.get(firstWord.text.slice(0, PREFIX_LENGTH)) ?? [])
-    .filter(({ words }) => matchesSearchWords(words, queryWords))
-    .map(({ food }) => food);
+  const candidates = index.foodsByPrefix.get(firstWord.text.slice(0, PREFIX_LENGTH)) ?? [];
+  const matches = candidates.filter(({ words }) => matchesSearchWords(words, queryWords));
+  const startsWithQuery = ({ words }: IndexedFood) =>
+    matchesSearchWords(words.slice(0, 1), [firstWord]);
+  return [...new Set([...matches.filter(startsWithQuery), ...matches])].map(({ food }) => food);
 }

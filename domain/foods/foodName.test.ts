@@ -15,6 +15,22 @@ describe('splitFoodName', () => {
     ['Apples, raw, without skin, cooked', 'Apples, raw, cooked', 'without skin'],
     ["Pears, raw (Includes foods for USDA's Food Distribution Program)", 'Pears, raw', ''],
     ['Snacks', 'Snacks', ''],
+    [
+      'Squash, summer, zucchini, includes skin, raw',
+      'Squash, summer, zucchini, raw',
+      'includes skin',
+    ],
+    [
+      "Cereals ready-to-eat, KELLOGG, KELLOGG'S Corn Flakes",
+      "KELLOGG'S Corn Flakes",
+      'Cereals ready-to-eat',
+    ],
+    [
+      'Grapes, red (European type, such as Thompson), raw',
+      'Grapes, red, raw',
+      'European type, such as Thompson',
+    ],
+    ['Pasta (weighed dry, before it is cooked)', 'Pasta (weighed dry, before it is cooked)', ''],
     ['Babyfood, fruit, pears, junior', 'Babyfood, fruit, pears', 'junior'],
     [
       'Infant formula, MEAD JOHNSON, ENFAMIL, with iron, powder',

@@ -7,6 +7,15 @@ const REDUNDANT_TEXT_PATTERN = /^(Beverages|Snacks), | \(Includes foods for USDA
 const CATEGORY_SEGMENT_PATTERN =
   /^(carbonated|Cereals ready-to-eat|ABBOTT NUTRITION|MEAD JOHNSON|PBM PRODUCTS)$/;
 
+/** The second segment of these names is a subcategory, as in "Babyfood, fruit, pears". */
+const SUBCATEGORY_PATTERN = /^(Babyfood|Squash, (summer|winter)),/;
+
+/** A segment that the next one repeats: "KELLOGG, KELLOGG'S Corn Flakes". */
+const REPEATED_SEGMENT_PATTERN = /(^|, )([^,]+), (?=\2\b)/i;
+
+/** A parenthesis this long explains the food, and does not tell it from another. */
+const LONG_NOTE_PATTERN = / \([^)]{25,}\)/g;
+
 // In order of precedence. Preparation can change the amino acids per 100 g several times over.
 const PREPARATION_PATTERNS = [
   /\b((un|pre)?cooked|boiled)\b/i,
@@ -15,6 +24,10 @@ const PREPARATION_PATTERNS = [
   /\b(powder|concentrate|ready.to.feed)\b/i,
 ];
 
+function mentionsPreparation(text: string): boolean {
+  return PREPARATION_PATTERNS.some((pattern) => pattern.test(text));
+}
+
 function findPreparationIndex(segments: string[]): number | undefined {
   return PREPARATION_PATTERNS.map((pattern) =>
     segments.findIndex((segment) => pattern.test(segment)),
@@ -22,8 +35,7 @@ function findPreparationIndex(segments: string[]): number | undefined {
 }
 
 function listNameIndexes(segments: string[]): number[] {
-  // The second segment of a baby food is a subcategory, as in "Babyfood, fruit, pears".
-  const segmentCount = segments[0] === 'Babyfood' ? 3 : 2;
+  const segmentCount = SUBCATEGORY_PATTERN.test(segments.join(', ')) ? 3 : 2;
   const indexes = segments.flatMap((segment, index) =>
     CATEGORY_SEGMENT_PATTERN.test(segment) && index < segments.length - 1 ? [] : index,
   );
@@ -32,11 +44,17 @@ function listNameIndexes(segments: string[]): number[] {
 
 /** Splits a catalog name for display. The title keeps the segment that says raw or cooked. */
 export function splitFoodName(name: string): { title: string; detail: string } {
-  const segments = name.replace(REDUNDANT_TEXT_PATTERN, '').split(SEGMENT_SEPARATOR_PATTERN);
+  const segments = name
+    .replace(REDUNDANT_TEXT_PATTERN, '')
+    .replace(REPEATED_SEGMENT_PATTERN, '$1')
+    .split(SEGMENT_SEPARATOR_PATTERN);
   const titleIndexes = [...listNameIndexes(segments), findPreparationIndex(segments)];
-  const title = segments.filter((_, index) => titleIndexes.includes(index)).join(', ');
+  const fullTitle = segments.filter((_, index) => titleIndexes.includes(index)).join(', ');
+  const note = fullTitle.match(LONG_NOTE_PATTERN)?.find((text) => !mentionsPreparation(text)) ?? '';
+  const title = fullTitle.replace(note, '');
+  const details = segments.filter((_, index) => !titleIndexes.includes(index));
   return {
     title: title.charAt(0).toUpperCase() + title.slice(1),
-    detail: segments.filter((_, index) => !titleIndexes.includes(index)).join(', '),
+    detail: [note.trim().slice(1, -1), ...details].filter(Boolean).join(', '),
   };
 }

@@ -21,7 +21,11 @@ export type ProfileFood = {
   isCounted: boolean;
 };
 
-function getLastPortion(entry: FoodEntry | undefined, food: FoodSnapshot): Portion | null {
+/** Returns the portion of `entry`, or null if `food` can no longer be logged in it. */
+export function getRepeatablePortion(
+  entry: FoodEntry | undefined,
+  food: FoodSnapshot,
+): Portion | null {
   const portion = entry ? getEntryPortion(entry, food.foodDetails) : null;
   // An edit of an own food can enlarge its serving past the largest valid portion.
   const isValid =
@@ -40,7 +44,7 @@ export function createProfileFood(food: FoodSnapshot, library: FoodLibrary): Pro
   const sourceFood = removeEstimates(food);
   return {
     food: isEstimated ? applyEstimates(sourceFood) : sourceFood,
-    lastPortion: getLastPortion(lastEntry, food),
+    lastPortion: getRepeatablePortion(lastEntry, food),
     recentEntries,
     isFavorite: preference?.isFavorite ?? false,
     isCounted: preference?.isCounted ?? true,

@@ -25,6 +25,18 @@ describe('listUsualFoods', () => {
     expect(listUsualNames({ recentEntries }, 'lunch')).toEqual(['Formula', 'Soup']);
   });
 
+  it.each([
+    ['the usual amount after one partial feed', [80, 200, 200], 200],
+    ['a new amount after three feeds', [220, 220, 220, 200, 200, 200, 200], 220],
+    ['the latest of equally frequent amounts', [80, 200], 80],
+  ])('offers %s', (_case, amounts, expected) => {
+    const recentEntries = amounts.map((grams) => buildPortionEntry(formula, grams));
+
+    const [{ portion }] = listUsualFoods(buildLibrary({ recentEntries }), 'lunch');
+
+    expect(portion.amount).toBe(expected);
+  });
+
   it('leaves out a favorite that has no last portion', () => {
     const preferences = [{ ...toast, isFavorite: true, isCounted: true }];
 

@@ -17,7 +17,7 @@ import {
   submitEntry,
 } from './loggingActions.ts';
 
-test('an unknown barcode opens the custom food form, and is recognized offline afterwards', async ({
+test('recognizes offline a barcode that was added from its label', async ({
   user,
   profile,
   openPhone,
@@ -95,7 +95,7 @@ test('logs 150 g of a recipe that cooks down to 600 g as a quarter of it', async
 }) => {
   const { page } = await openPhone({ user, profile });
   await openOwnFoods(page);
-  await getButton(page, 'Add a food, formula or recipe').click();
+  await getButton(page, 'Add food or recipe').click();
   await getFoodRow(page, 'Recipe').click();
   for (const [name, grams] of Object.entries({ Potatoes: '1000', Carrots: '20' })) {
     await getButton(page, 'Add ingredient').click();
@@ -119,11 +119,7 @@ test('logs 150 g of a recipe that cooks down to 600 g as a quarter of it', async
   ]);
 });
 
-test('asks for a missing cooked weight on Portion, and uses it once the recipe is edited', async ({
-  user,
-  profile,
-  openPhone,
-}) => {
+test('uses a cooked weight that is added from Portion', async ({ user, profile, openPhone }) => {
   await putRecord(user, profile.id, 'custom-recipes', {
     name: 'Mash',
     ingredients: [{ ...buildSnapshot({ phe_mg: 75 }), grams: 1000 }],
@@ -145,7 +141,7 @@ test('asks for a missing cooked weight on Portion, and uses it once the recipe i
   await expect(page.getByText('This recipe has no cooked weight.')).toBeHidden();
 });
 
-test('deletes a custom food and restores it with Undo', async ({ user, profile, openPhone }) => {
+test('Undo restores a deleted custom food', async ({ user, profile, openPhone }) => {
   await putRecord(user, profile.id, 'custom-foods', buildCustomFood({}, { name: 'Bun' }));
   const { page } = await openPhone({ user, profile });
   await openOwnFoods(page);

@@ -1,18 +1,14 @@
+import type { Route } from '@playwright/test';
 import { logFood } from '../../dev/node/api/foodEntries.ts';
-import { createProfile } from '../../dev/node/api/profiles.ts';
 import {
-  getAddButton,
   getButton,
   getField,
   getFoodRow,
   getOption,
   getSearchField,
-  openPortion,
-  searchFood,
 } from '../logging/loggingActions.ts';
-import { FIXTURE_FOODS } from '../support/fixtureFoods.ts';
 import { expect, test } from '../support/test.ts';
-import { getDateDaysAgo, putLimits, putPheMaximum } from '../today/todayPage.ts';
+import { getDateDaysAgo, putPheMaximum } from '../today/todayPage.ts';
 import { captureScreen } from './support/captureScreen.ts';
 
 test('food search', async ({ user, profile, openPhone }) => {
@@ -27,6 +23,10 @@ test('food search', async ({ user, profile, openPhone }) => {
   await expect(getButton(page, 'Done')).toBeVisible();
   await captureScreen(page, 'logging-search-recent');
 
+  await getButton(page, /^Add to /).click();
+  await captureScreen(page, 'logging-search-meal');
+  await getButton(page, 'Close').click();
+
   await getSearchField(page).fill('raw');
   await expect(getFoodRow(page, 'Apples')).toBeAttached();
   await captureScreen(page, 'logging-search-results');
@@ -39,76 +39,32 @@ test('food search', async ({ user, profile, openPhone }) => {
   await getSearchField(page).fill('potato');
   await expect(page.getByText('Showing your recent')).toBeVisible();
   await captureScreen(page, 'logging-search-offline');
+
+  await getSearchField(page).fill('plums');
+  await expect(page.getByText('isn’t on this phone')).toBeVisible();
+  await captureScreen(page, 'logging-search-offline-no-match');
 });
 
-test('portion and entry editor', async ({ user, profile, openPhone }) => {
-  await putPheMaximum(user, profile.id, 300);
-  await logFood(user, profile.id, { query: 'strawberries', grams: 200 });
+test('food search without results', async ({ user, profile, openPhone }) => {
   const { page } = await openPhone({ user, profile });
-
-  await getFoodRow(page, 'Strawberries').click();
-  await expect(getButton(page, 'Delete entry')).toBeAttached();
-  await captureScreen(page, 'logging-entry-editor', { isFullHeight: true });
-  await getButton(page, 'Back').click();
-
-  await openPortion(page, { query: 'potatoes', name: 'Potatoes' });
-  await getField(page, 'Amount').fill('120');
-  await captureScreen(page, 'logging-portion');
-
-  await getField(page, 'Amount').fill('2 1/2');
-  await getOption(page, 'medium').click();
-  await getButton(page, 'How much fits?').click();
-  await captureScreen(page, 'logging-portion-over-limit', { isFullHeight: true });
-
-  await getField(page, 'Amount').fill('1,200');
-  await getAddButton(page).click();
-  await captureScreen(page, 'logging-portion-invalid');
-});
-
-test('estimates and aspartame', async ({ user, profile, openPhone }) => {
-  await putPheMaximum(user, profile.id, 300);
-  const { page } = await openPhone({ user, profile });
+  const heldRequest = new Promise<Route>((resolve) => page.route('**/foods?*', resolve));
 
   await getButton(page, 'Food').click();
   await expect(page.getByText('What’s on the plate?')).toBeVisible();
   await captureScreen(page, 'logging-search-empty');
 
-  await getSearchField(page).fill(FIXTURE_FOODS.dietCola.query);
-  await getFoodRow(page, FIXTURE_FOODS.dietCola.name).click();
-  await expect(page.getByText('Contains aspartame.')).toBeVisible();
-  await captureScreen(page, 'logging-portion-aspartame');
+  await getSearchField(page).fill('apple');
+  const request = await heldRequest;
+  await captureScreen(page, 'logging-search-loading');
 
-  await getButton(page, 'Back').click();
-  await getSearchField(page).fill(FIXTURE_FOODS.driedPapaya.query);
-  await getFoodRow(page, FIXTURE_FOODS.driedPapaya.name).click();
-  await expect(getButton(page, 'Always estimate')).toBeAttached();
-  await captureScreen(page, 'logging-portion-unknown');
-
-  await getButton(page, 'Always estimate').click();
-  await expect(page.getByRole('switch', { name: /^Estimate/ })).toBeChecked();
-  await captureScreen(page, 'logging-portion-estimate', { isFullHeight: true });
-});
-
-test('a long name with four limits', async ({ user, openPhone }) => {
-  const profile = await createProfile(user, { name: 'Leo', condition: 'OA' });
-  const limits = {
-    protein_g: { min: null, max: 14 },
-    ile_mg: { min: null, max: 620 },
-    val_mg: { min: 400, max: 750 },
-    met_mg: { min: null, max: 300 },
-  };
-  await putLimits(user, profile.id, limits, { proteinBasis: 'foodOnly' });
-  const { page } = await openPhone({ user, profile });
-
-  await searchFood(page, 'casserole');
-  await page.getByRole('button', { name: /^Choose an amount/ }).click();
-  await expect(getButton(page, 'How much fits?')).toBeVisible();
-  await captureScreen(page, 'logging-portion-four-limits', { isFullHeight: true });
+  await request.abort();
+  await expect(page.getByText('didn’t answer')).toBeVisible();
+  await captureScreen(page, 'logging-search-error');
 });
 
 test('quick add and barcode', async ({ user, profile, openPhone }) => {
   await putPheMaximum(user, profile.id, 300);
-  const { page, setDevSwitch } = await openPhone({ user, profile });
+  const { page, setDevSwitch, goOffline } = await openPhone({ user, profile });
 
   await getButton(page, 'Scan barcode').click();
   await expect(page.getByText('Point the camera')).toBeVisible();
@@ -120,6 +76,12 @@ test('quick add and barcode', async ({ user, profile, openPhone }) => {
   await getField(page, 'Or type the barcode').fill('012345678900');
   await getButton(page, 'Look up').click();
   await captureScreen(page, 'logging-barcode-denied');
+
+  await goOffline();
+  await getField(page, 'Or type the barcode').fill('4006381333931');
+  await getButton(page, 'Look up').click();
+  await expect(getButton(page, 'Add it from its label')).toBeAttached();
+  await captureScreen(page, 'logging-barcode-offline');
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Quick add').click();

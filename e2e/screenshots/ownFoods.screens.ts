@@ -1,5 +1,6 @@
 import { putRecord } from '../../dev/node/api/records.ts';
 import { DEMO_CUSTOM_FOODS, DEMO_FORMULA } from '../../dev/node/seed/demoMenu.ts';
+import { buildSnapshot } from '../../domain/foods/testing/foodFactories.ts';
 import {
   fillFields,
   getButton,
@@ -19,10 +20,14 @@ test('a new recipe and a new food', async ({ user, profile, openPhone }) => {
   await expect(page.getByText('care team can see them')).toBeVisible();
   await captureScreen(page, 'own-foods-empty');
 
-  await getButton(page, 'Add a food, formula or recipe').click();
+  await getButton(page, 'Add food or recipe').click();
   await captureScreen(page, 'own-foods-add');
 
   await getFoodRow(page, 'Recipe').click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Add at least one ingredient')).toBeVisible();
+  await captureScreen(page, 'own-foods-recipe-invalid');
+
   await fillFields(page, { Name: 'Potato and carrot soup', Servings: '4' });
   for (const name of ['Potatoes', 'Carrots']) {
     await getButton(page, 'Add ingredient').click();
@@ -36,7 +41,7 @@ test('a new recipe and a new food', async ({ user, profile, openPhone }) => {
   await captureScreen(page, 'own-foods-recipe', { isFullHeight: true });
   await getButton(page, 'Save').click();
 
-  await getButton(page, 'Add a food, formula or recipe').click();
+  await getButton(page, 'Add food or recipe').click();
   await getFoodRow(page, 'Food').click();
   await fillFields(page, { Name: 'Oat bar', Protein: '8', Phenylalanine: '0', Energy: '1650' });
   await getButton(page, 'Save').click();
@@ -62,4 +67,20 @@ test('saved foods and formula', async ({ user, profile, openPhone }) => {
   await getOption(page, 'ml').click();
   await getField(page, 'Amount').fill('90');
   await captureScreen(page, 'own-foods-formula-portion');
+});
+
+test('a recipe without a cooked weight', async ({ user, profile, openPhone }) => {
+  await putRecord(user, profile.id, 'custom-recipes', {
+    name: 'Mash',
+    ingredients: [{ ...buildSnapshot({ protein_g: 1.7, phe_mg: 75 }), grams: 1000 }],
+    servingCount: 4,
+    finalAmount: null,
+    baseUnit: 'g',
+  });
+  const { page } = await openPhone({ user, profile });
+
+  await openPortion(page, { query: 'mash', name: 'Mash' });
+  await getOption(page, 'g').click();
+  await expect(getButton(page, 'Add the cooked weight')).toBeAttached();
+  await captureScreen(page, 'own-foods-recipe-portion', { isFullHeight: true });
 });

@@ -10,6 +10,7 @@ export const logging = {
   addAndNext: 'Add & next',
   added: 'Added %{name}',
   addedOnDate: 'Added %{name} to %{date}',
+  moved: 'Moved %{name} to %{date}',
   addPortion: 'Add %{name}, %{amount}',
   foodWithAmount: '%{name}, %{amount}',
   units: { g: 'g', oz: 'oz', ml: 'ml' },
@@ -40,7 +41,7 @@ export const logging = {
     label: 'Search foods',
     filters: { all: 'All', recent: 'Recent', favorites: 'Favorites', own: 'My foods' },
     per100g: 'Per 100 g',
-    per100ml: 'per 100 ml',
+    per100ml: 'per\u00a0100\u00a0ml',
     perServing: 'per serving',
     lastTime: 'last time %{amount}',
     favorite: 'favorite',
@@ -56,6 +57,8 @@ export const logging = {
     showAll: 'Search all foods',
     noMatchTitle: 'No match for “%{query}”',
     noMatchMessage: 'Try fewer words, or add it yourself from its label.',
+    noLocalMatchTitle: '“%{query}” isn’t on this phone',
+    noLocalMatchMessage: 'Search again when you’re connected, or add it from its label.',
     empty: {
       all: {
         title: 'What’s on the plate?',
@@ -118,6 +121,7 @@ export const logging = {
     caution: '%{factors} per gram of protein. The real amount can be higher or lower.',
     upperBound:
       '%{factors} per gram of protein. “0 g” is rounded, so this counts the most it could be.',
+    alternatives: '%{others} or %{last}',
     askTitle: 'We don’t know how much %{nutrients} is in this food.',
     askMessage:
       'We can estimate from its protein, and label it as an estimate. Always do that for %{name}?',
@@ -149,6 +153,7 @@ export const logging = {
     deniedMessage: 'Allow the camera to scan barcodes, or type the digits below.',
     failedTitle: 'The camera didn’t start',
     failedMessage: 'You can type the digits below.',
+    addFromLabel: 'Add it from its label',
     unavailableTitle: 'This isn’t one of your foods,',
     unavailableMessage: 'and the food database can’t be reached right now.',
   },

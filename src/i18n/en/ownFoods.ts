@@ -1,6 +1,6 @@
 export const ownFoods = {
   title: 'My foods',
-  add: 'Add a food, formula or recipe',
+  add: 'Add food or recipe',
   emptyTitle: 'No foods of your own yet',
   emptyMessage:
     'Add a low-protein product, a formula or a family recipe. Only %{name}’s care team can see them.',
@@ -33,7 +33,7 @@ export const ownFoods = {
     servingLabel: 'Serving name (optional)',
     servingLabelExample: 'slice, pouch',
     emptyMeansUnknown:
-      'Leave a value empty if the label doesn’t give it. Empty means unknown, not 0.',
+      'Leave a value empty if the label doesn’t give it. Empty means unknown, not 0. For “less than 1 g”, type 1.',
     formulaZeroHint: 'Type 0 for an amino acid that the formula is free of. Empty means unknown.',
     estimateSection: 'For estimates',
     estimateHint: 'Amino acids you leave empty can be estimated from protein. What is it mostly?',

@@ -11,24 +11,14 @@ import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChanges
 import { Row } from '../../components/layout/Row';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { playSaveHaptic } from '../../components/playSaveHaptic';
 import { SPACING } from '../../design/tokens';
 import { translate } from '../../i18n/translate';
 import type { StackParams } from '../../navigation/routeTypes';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
-import { useRecordWriter } from '../../services/data/useRecordWriter';
-import type { DiaryEntry } from '../../services/diary/useDiaryRecords';
 import { useDeleteEntries } from '../today/useDeleteEntries';
-import type { LogTarget } from './routes';
+import { getEditedEntry, type EntrySource } from './entrySource';
 import { useEntryLogger } from './useEntryLogger';
 import type { EntryTimingInput } from './useEntryTiming';
-
-/** The entry that a form edits, or the target of the one that it creates. */
-export type EntrySource = DiaryEntry | LogTarget;
-
-export function getEditedEntry(source: EntrySource): DiaryEntry | null {
-  return 'id' in source ? source : null;
-}
 
 type EntryFormScreenProps = {
   /** The title for a new entry. */
@@ -49,8 +39,7 @@ export function EntryFormScreen(props: EntryFormScreenProps): ReactElement {
   const { source, timing, content } = props;
   const navigation = useNavigation<NativeStackNavigationProp<StackParams>>();
   const profile = useCurrentProfile();
-  const { saveRecord } = useRecordWriter();
-  const { logEntry, logEntryWithUndo } = useEntryLogger();
+  const { logEntry, logEntryWithUndo, updateEntry } = useEntryLogger();
   const deleteEntries = useDeleteEntries();
   const { leaveScreen } = useUnsavedChangesGuard(props.isDirty || timing.isDirty);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -68,8 +57,7 @@ export function EntryFormScreen(props: EntryFormScreenProps): ReactElement {
 
   async function saveAndLeave(entry: FoodEntry): Promise<void> {
     if (editedEntry) {
-      await saveRecord('food-entries', entry, editedEntry.id);
-      playSaveHaptic();
+      await updateEntry(editedEntry, entry);
       leaveScreen();
     } else {
       await logEntryWithUndo(entry);
@@ -79,8 +67,10 @@ export function EntryFormScreen(props: EntryFormScreenProps): ReactElement {
 
   async function saveAndSearch(entry: FoodEntry): Promise<void> {
     const lastEntryId = await logEntry(entry);
-    const meal = entry.meal === 'formula' ? source.meal : entry.meal;
-    leaveScreen(() => navigation.popTo('FoodSearch', { date: entry.localDate, meal, lastEntryId }));
+    // The formula slot follows the food, so the search keeps its own meal for the next one.
+    const meal = entry.meal === 'formula' ? {} : { meal: entry.meal };
+    const params = { date: entry.localDate, ...meal, lastEntryId };
+    leaveScreen(() => navigation.popTo('FoodSearch', params, { merge: true }));
   }
 
   const footer = (

@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
   calculateProgressFraction,
+  isOverLimit,
   type NutrientProgress,
 } from '../../../domain/diary/nutrientProgress.ts';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/layout/Row';
 import { getProgressTone } from '../../components/nutrition/nutrientTone';
+import { OverLimitBadge } from '../../components/nutrition/OverLimitBadge';
 import { ProgressBar } from '../../components/ProgressBar';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
@@ -36,6 +38,7 @@ export function LimitPreview(props: LimitPreviewProps): ReactElement | null {
         tone={getProgressTone(progress, index)}
       />
       <Row wrap>
+        {isOverLimit(progress) && <OverLimitBadge />}
         {balance !== null && (
           <AppText variant="secondary">
             {nextProgress ? translate('logging.portion.afterThis', { balance }) : balance}

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { DaySummary } from '../../../domain/diary/daySummary.ts';
 import type { FoodEntry } from '../../../domain/diary/foodEntry.ts';
 import { calculateNutrientProgress, isOverLimit } from '../../../domain/diary/nutrientProgress.ts';
@@ -9,11 +10,16 @@ import { AppText, type TextColor } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
-import { OverLimitBadge } from '../../components/nutrition/OverLimitBadge';
+import { useClampedFontScale } from '../../components/useClampedFontScale';
+import { SPACING } from '../../design/tokens';
 import { formatNutrientName, formatTotalParts } from '../../i18n/formatNutrient';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { LimitPreview } from './LimitPreview';
+
+/** Fits the longest word of a name. A badge wraps under the name before the amount does. */
+const MIN_NAME_WIDTH = 120;
+const MAX_FONT_SCALE = 2;
 
 type NutrientEffectProps = {
   nutrient: TrackedNutrientKey;
@@ -30,6 +36,7 @@ type NutrientEffectProps = {
 export function NutrientEffect(props: NutrientEffectProps): ReactElement {
   const { index, draftEntry, day, action } = props;
   const { units } = useCurrentProfile();
+  const nameWidth = MIN_NAME_WIDTH * useClampedFontScale(MAX_FONT_SCALE);
   const nutrient = getComparedNutrient(props.nutrient, day?.limitSet ?? null);
   const total = draftEntry && sumNutrient([draftEntry], nutrient);
   const parts = total && formatTotalParts(total, nutrient, units);
@@ -46,11 +53,10 @@ export function NutrientEffect(props: NutrientEffectProps): ReactElement {
   const color = getAmountColor();
   return (
     <Column gap="xs" testID={`effect-${props.nutrient}`}>
-      <Row justify="space-between" wrap>
-        <Row wrap style={{ flexShrink: 1 }}>
+      <Row wrap>
+        <Row wrap style={[styles.name, { flexBasis: nameWidth }]}>
           <AppText variant="cardLabel">{formatNutrientName(nutrient)}</AppText>
           {total?.hasEstimates && <Badge label={translate('nutrition.estimate')} tone="violet" />}
-          {isOver && <OverLimitBadge />}
         </Row>
         <AppText variant="bodyStrong" color={color}>
           {parts?.qualifier ? `${parts.qualifier} ` : null}
@@ -71,3 +77,5 @@ export function NutrientEffect(props: NutrientEffectProps): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexShrink: 1, rowGap: SPACING.xxs } });

@@ -16,7 +16,7 @@ export type LoggingParams = {
   FoodSearch: LogTarget & { lastEntryId?: string };
   /** `barcode` is the scanned code, which a custom food made from this screen inherits. */
   Portion: LogTarget & { food: FoodSnapshot; barcode?: string };
-  QuickAdd: LogTarget;
+  QuickAdd: LogTarget & { name?: string };
   Barcode: LogTarget;
   EntryEditor: { entryId: string };
 };

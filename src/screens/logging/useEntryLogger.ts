@@ -6,12 +6,15 @@ import { playSaveHaptic } from '../../components/playSaveHaptic';
 import { formatDate } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
 import { useRecordWriter } from '../../services/data/useRecordWriter';
+import type { DiaryEntry } from '../../services/diary/useDiaryRecords';
 
 type EntryLogger = {
   /** Returns the id of the new entry. */
   logEntry: (entry: FoodEntry) => Promise<string>;
   /** Also names the entry in a toast that offers Undo. */
   logEntryWithUndo: (entry: FoodEntry) => Promise<string>;
+  /** An entry that leaves its day is named in a toast that offers Undo. */
+  updateEntry: (savedEntry: DiaryEntry, entry: FoodEntry) => Promise<void>;
 };
 
 function formatAddedMessage({ foodName, localDate }: FoodEntry): string {
@@ -42,5 +45,19 @@ export function useEntryLogger(): EntryLogger {
     return entryId;
   }
 
-  return { logEntry, logEntryWithUndo };
+  async function updateEntry(savedEntry: DiaryEntry, entry: FoodEntry): Promise<void> {
+    await saveRecord('food-entries', entry, savedEntry.id);
+    playSaveHaptic();
+    if (entry.localDate === savedEntry.localDate) return;
+    const name = splitFoodName(entry.foodName).title;
+    showToast({
+      message: translate('logging.moved', { name, date: formatDate(entry.localDate) }),
+      action: {
+        label: translate('common.undo'),
+        onPress: () => saveRecord('food-entries', savedEntry, savedEntry.id),
+      },
+    });
+  }
+
+  return { logEntry, logEntryWithUndo, updateEntry };
 }

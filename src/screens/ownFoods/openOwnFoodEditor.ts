@@ -6,7 +6,6 @@ export function openOwnFoodEditor(
   navigation: Pick<NavigationProp<StackParams>, 'navigate'>,
   { foodId, foodDetails }: FoodSnapshot,
 ): void {
-  if (foodDetails.origin === 'customRecipe')
-    navigation.navigate('RecipeEditor', { recipeId: foodId });
-  else navigation.navigate('CustomFoodEditor', { foodId });
+  if (foodDetails.origin === 'customFood') navigation.navigate('CustomFoodEditor', { foodId });
+  else navigation.navigate('RecipeEditor', { recipeId: foodId });
 }

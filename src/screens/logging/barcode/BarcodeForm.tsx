@@ -63,7 +63,7 @@ export function BarcodeForm({ target, library }: BarcodeFormProps): ReactElement
           title={translate('logging.barcode.unavailableTitle')}
           message={translate('logging.barcode.unavailableMessage')}
           action={{
-            label: translate('logging.portion.createCustomFood'),
+            label: translate('logging.barcode.addFromLabel'),
             onPress: () => openCustomFoodEditor(text),
           }}
         />

@@ -17,6 +17,12 @@ import { useProfileActions } from '../../../services/data/useProfileActions';
 
 type EstimateOfferProps = { food: FoodSnapshot; onChange: (isEstimated: boolean) => void };
 
+/** Returns "leucine, isoleucine or valine". */
+function joinAlternatives(names: string[]): string {
+  const [others, last = ''] = [names.slice(0, -1).join(', '), names.at(-1)];
+  return others === '' ? last : translate('logging.estimate.alternatives', { others, last });
+}
+
 /** Asks for the profile's estimate policy once, and afterwards is a switch for this food. */
 export function EstimateOffer({ food, onChange }: EstimateOfferProps): ReactElement | null {
   const profile = useCurrentProfile();
@@ -30,7 +36,7 @@ export function EstimateOffer({ food, onChange }: EstimateOfferProps): ReactElem
   }
 
   if (profile.estimatePolicy === 'unset' && !hasAppliedEstimates(food)) {
-    const nutrients = aminoAcids.map(formatNutrientName).join(', ').toLowerCase();
+    const nutrients = joinAlternatives(aminoAcids.map(formatNutrientName)).toLowerCase();
     return (
       <Column gap="xs">
         <AppText variant="bodyStrong">

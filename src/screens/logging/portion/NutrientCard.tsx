@@ -2,8 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DaySummary } from '../../../../domain/diary/daySummary.ts';
 import type { FoodEntry } from '../../../../domain/diary/foodEntry.ts';
+import { listFoodNutrients } from '../../../../domain/foods/displayedNutrients.ts';
 import type { FoodSnapshot } from '../../../../domain/foods/food.ts';
-import { containsMedicalFormula } from '../../../../domain/foods/nutrientAmounts.ts';
 import { NUTRIENT_KEYS } from '../../../../domain/nutrition/nutrients.ts';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -28,12 +28,11 @@ type NutrientCardProps = {
 export function NutrientCard(props: NutrientCardProps): ReactElement {
   const { food, input, draftEntry, day, children } = props;
   const [isFitAsked, setIsFitAsked] = useState(false);
-  const nutrients = new Set(useCurrentProfile().trackedNutrients);
-  if (containsMedicalFormula(food.per100g)) nutrients.add('protein_equivalent_g');
-  else if (nutrients.size > 1) nutrients.delete('protein_equivalent_g');
-
-  const lastLimitedNutrient = [...nutrients].filter((key) => day?.limitSet?.limits[key]).at(-1);
-  const fitButton = !isFitAsked && (
+  const nutrients = listFoodNutrients(food.per100g, useCurrentProfile().trackedNutrients);
+  const hasLimit = day?.dayStatus === null && nutrients.some((key) => day.limitSet?.limits[key]);
+  // The answer covers every limit, so the button shares a line only with a single nutrient.
+  const isButtonInline = nutrients.length === 1;
+  const fitButton = hasLimit && !isFitAsked && (
     <Button
       variant="link"
       label={translate('logging.fit.question')}
@@ -44,21 +43,22 @@ export function NutrientCard(props: NutrientCardProps): ReactElement {
 
   return (
     <Card>
-      {[...nutrients].map((nutrient, index) => (
+      {nutrients.map((nutrient, index) => (
         <NutrientEffect
           key={nutrient}
           nutrient={nutrient}
           index={index}
           draftEntry={draftEntry}
           day={day}
-          action={nutrient === lastLimitedNutrient && fitButton}
+          action={isButtonInline && fitButton}
         />
       ))}
+      {!isButtonInline && fitButton}
       {isFitAsked && day && <FittingAmount food={food} day={day} input={input} />}
       {children}
       <Divider />
       <NutrientGrid
-        nutrients={NUTRIENT_KEYS.filter((nutrient) => !nutrients.has(nutrient))}
+        nutrients={NUTRIENT_KEYS.filter((nutrient) => !nutrients.includes(nutrient))}
         source={draftEntry}
       />
     </Card>

@@ -5,14 +5,14 @@ import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createTestPhone } from '../../../../dev/testing/testPhone';
 
 async function openPortion(food, profile = {}) {
-  const { phone } = await createTestPhone({ profile });
+  const { phone, profileId } = await createTestPhone({ profile });
   const params = { date: toLocalDate(new Date()), meal: 'lunch', food };
   renderScreen(phone, 'Portion', { params });
-  return { phone, amountField: await screen.findByLabelText('Amount') };
+  return { phone, profileId, amountField: await screen.findByLabelText('Amount') };
 }
 
 describe('PortionScreen', () => {
-  it('keeps the amount and says so when the phone cannot save', async () => {
+  it('keeps the amount after it reports a failed save', async () => {
     const { phone, amountField } = await openPortion(buildSnapshot({ phe_mg: 76 }));
     phone.databaseDriver.failingStatements = /INSERT INTO outbox/;
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
@@ -28,6 +28,27 @@ describe('PortionScreen', () => {
     await openPortion(buildSnapshot({ protein_g: 2 }), { estimatePolicy: 'perFood' });
 
     expect(screen.getByRole('switch', { name: /Estimate from protein/ })).not.toBeChecked();
+    expect(screen.queryByText('Always estimate')).toBeNull();
+  });
+
+  it('saves an accepted estimate with its factor', async () => {
+    const food = buildSnapshot({ protein_g: 2 }, { foodGroup: 'fruit' });
+    const { phone, profileId } = await openPortion(food);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Only this food' }));
+    await screen.findByRole('switch', { name: /Estimate from protein/, checked: true });
+    fireEvent.press(screen.getByRole('button', { name: 'Add to lunch' }));
+    await screen.findByText('Added Potatoes, boiled');
+
+    expect(await phone.account.records.listRecords(profileId, 'food-entries')).toMatchObject([
+      { nutrients: { phe_mg: 62 }, estimates: { phe_mg: { factor: 31 } } },
+    ]);
+  });
+
+  it('warns about aspartame in place of an estimate', async () => {
+    await openPortion(buildSnapshot({ protein_g: 0 }, { hasAspartame: true }));
+
+    expect(screen.getByText('Contains aspartame.')).toBeOnTheScreen();
     expect(screen.queryByText('Always estimate')).toBeNull();
   });
 

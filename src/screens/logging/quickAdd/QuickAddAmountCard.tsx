@@ -27,6 +27,7 @@ function formatMode(mode: QuickAddMode): string {
 export function QuickAddAmountCard(props: QuickAddAmountCardProps): ReactElement {
   const { input, error, autoFocus } = props;
   const { units } = useCurrentProfile();
+  const hasEstimates = input.canEstimate && input.isEstimated;
   const breastfeedName = translate('logging.quickAdd.breastfeed');
 
   return (
@@ -55,7 +56,7 @@ export function QuickAddAmountCard(props: QuickAddAmountCardProps): ReactElement
           {...LARGE_NUMBER_INPUT_PROPS}
           label={formatNutrientName(input.mode)}
           suffix={formatNutrientUnit(input.mode, units)}
-          hint={translate('logging.quickAdd.othersUnknown')}
+          hint={hasEstimates ? undefined : translate('logging.quickAdd.othersUnknown')}
           error={error}
           value={input.text}
           onChangeText={(text) => input.setValues({ text })}

@@ -4,7 +4,8 @@ import { Card } from '../../../components/Card';
 import { TextField } from '../../../components/forms/TextField';
 import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
-import { EntryFormScreen, getEditedEntry, type EntrySource } from '../EntryFormScreen';
+import { EntryFormScreen } from '../EntryFormScreen';
+import { getEditedEntry, type EntrySource } from '../entrySource';
 import { EntryTimingFields } from '../EntryTimingFields';
 import { NutrientEffect } from '../NutrientEffect';
 import { useComparableDay } from '../useComparableDay';
@@ -12,11 +13,13 @@ import { useEntryTiming } from '../useEntryTiming';
 import { QuickAddAmountCard } from './QuickAddAmountCard';
 import { useQuickAddInput } from './useQuickAddInput';
 
+type QuickAddFormProps = { source: EntrySource; initialName?: string };
+
 /** Logs an amount of one nutrient, or a meal that was not measured. */
-export function QuickAddForm({ source }: { source: EntrySource }): ReactElement {
+export function QuickAddForm({ source, initialName = '' }: QuickAddFormProps): ReactElement {
   const profile = useCurrentProfile();
   const editedEntry = getEditedEntry(source);
-  const input = useQuickAddInput(editedEntry, profile);
+  const input = useQuickAddInput(editedEntry, profile, initialName);
   const timing = useEntryTiming(source);
   const day = useComparableDay(timing.dateTime.date, editedEntry?.id);
   const [isSubmitted, setIsSubmitted] = useState(false);

@@ -3,5 +3,6 @@ import type { StackScreenProps } from '../../../navigation/routeTypes';
 import { QuickAddForm } from './QuickAddForm';
 
 export function QuickAddScreen({ route }: StackScreenProps<'QuickAdd'>): ReactElement {
-  return <QuickAddForm source={route.params} />;
+  const { name, ...target } = route.params;
+  return <QuickAddForm source={target} initialName={name} />;
 }

@@ -44,12 +44,16 @@ function getEntryValues(entry: FoodEntry, { units }: ProfileFields): QuickAddVal
   };
 }
 
-export function useQuickAddInput(entry: FoodEntry | null, profile: ProfileFields): QuickAddInput {
+export function useQuickAddInput(
+  entry: FoodEntry | null,
+  profile: ProfileFields,
+  initialName: string,
+): QuickAddInput {
   const nutrients = listQuickAddNutrients(getPrimaryNutrient(profile));
   const [initialValues] = useState<QuickAddValues>(() =>
     entry
       ? getEntryValues(entry, profile)
-      : { mode: nutrients[0] ?? 'protein_g', text: '', name: '', isEstimated: true },
+      : { mode: nutrients[0] ?? 'protein_g', text: '', name: initialName, isEstimated: true },
   );
   const [changes, setChanges] = useState<Partial<QuickAddValues>>({});
   const values = { ...initialValues, ...changes };
@@ -60,8 +64,9 @@ export function useQuickAddInput(entry: FoodEntry | null, profile: ProfileFields
     const foodName = name.trim() || getDefaultName(mode);
     const hasNewAmount = Object.keys(changes).some((key) => key !== 'name');
     if (entry && !hasNewAmount) return { content: { ...entry, foodName }, error: undefined };
-    if (mode === 'unmeasured')
+    if (mode === 'unmeasured') {
       return { content: createUnmeasuredContent(foodName), error: undefined };
+    }
 
     const { value: amount, error } = readQuickAddAmount(text, mode, profile.units);
     if (amount === null) return { content: null, error };

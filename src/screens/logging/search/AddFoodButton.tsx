@@ -38,12 +38,9 @@ export function AddFoodButton(props: AddFoodButtonProps): ReactElement {
 
   async function toggleEntry(): Promise<void> {
     if (isSecondTap(food.foodId)) return;
-    if (addedEntry) await deleteEntries([addedEntry]);
-    else if (!lastPortion) onChooseAmount();
-    else
-      await searchSession.addEntry(
-        createRepeatedEntry(profileFood, lastPortion, target, new Date()),
-      );
+    if (addedEntry) return deleteEntries([addedEntry]);
+    if (!lastPortion) return onChooseAmount();
+    await searchSession.addEntry(createRepeatedEntry(profileFood, lastPortion, target, new Date()));
   }
 
   return (

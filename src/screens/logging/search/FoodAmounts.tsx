@@ -1,33 +1,25 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FoodSnapshot } from '../../../../domain/foods/food.ts';
+import { getSecondaryNutrient } from '../../../../domain/foods/displayedNutrients.ts';
 import { containsMedicalFormula } from '../../../../domain/foods/nutrientAmounts.ts';
-import { getListedAmounts } from '../../../../domain/foods/snapshots.ts';
-import type { TrackedNutrientKey } from '../../../../domain/nutrition/nutrients.ts';
-import { sumNutrient } from '../../../../domain/nutrition/nutrientTotal.ts';
+import { sumNutrient, type NutrientSource } from '../../../../domain/nutrition/nutrientTotal.ts';
 import { getPrimaryNutrient } from '../../../../domain/profiles/profile.ts';
 import { AppText } from '../../../components/AppText';
 import { SPACING } from '../../../design/tokens';
 import { formatNutrientTotal } from '../../../i18n/formatNutrient';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 
-type FoodAmountsProps = { food: FoodSnapshot; isInline?: boolean };
+type FoodAmountsProps = { source: NutrientSource; isInline?: boolean };
 
-/** Returns protein, or energy where protein is the primary nutrient. */
-export function getSecondaryNutrient(primaryNutrient: TrackedNutrientKey): TrackedNutrientKey {
-  return primaryNutrient === 'protein_g' ? 'kcal' : 'protein_g';
-}
-
-/** The profile's primary nutrient and the food's protein. */
-export function FoodAmounts({ food, isInline = false }: FoodAmountsProps): ReactElement {
+/** The profile's primary nutrient and the protein in `source`. */
+export function FoodAmounts({ source, isInline = false }: FoodAmountsProps): ReactElement {
   const profile = useCurrentProfile();
-  const sources = [{ ...food, nutrients: getListedAmounts(food) }];
   const primaryNutrient = getPrimaryNutrient(profile);
-  const primaryTotal = sumNutrient(sources, primaryNutrient);
-  const secondaryNutrient = containsMedicalFormula(food.per100g)
+  const primaryTotal = sumNutrient([source], primaryNutrient);
+  const secondaryNutrient = containsMedicalFormula(source.nutrients)
     ? 'protein_equivalent_g'
     : getSecondaryNutrient(primaryNutrient);
-  const secondaryTotal = sumNutrient(sources, secondaryNutrient);
+  const secondaryTotal = sumNutrient([source], secondaryNutrient);
   const align = isInline ? 'left' : 'right';
 
   return (

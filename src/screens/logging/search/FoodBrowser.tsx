@@ -90,6 +90,7 @@ export function FoodBrowser(props: FoodBrowserProps): ReactElement {
               <NoFoodsState
                 query={query.trim()}
                 filter={filter}
+                isCatalogAvailable={catalog.status !== 'offline' && catalog.status !== 'error'}
                 onShowAll={() => setFilter('all')}
               />
             )}

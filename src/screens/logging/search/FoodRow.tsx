@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { ProfileFood } from '../../../../domain/foods/profileFood.ts';
 import { splitFoodName } from '../../../../domain/foods/foodName.ts';
-import { hasKnownWeight } from '../../../../domain/foods/snapshots.ts';
+import { getListedAmounts, hasKnownWeight } from '../../../../domain/foods/snapshots.ts';
 import { getExchangeSizeMg } from '../../../../domain/nutrition/exchanges.ts';
 import { getPrimaryNutrient } from '../../../../domain/profiles/profile.ts';
 import { Badge } from '../../../components/Badge';
@@ -26,6 +26,7 @@ export function FoodRow({ profileFood, onPress, action }: FoodRowProps): ReactEl
   // An amount in exchanges includes their size, which leaves too little width for the name.
   const usesExchanges = getExchangeSizeMg(getPrimaryNutrient(profile), profile.units) !== null;
   const isStacked = usesExchanges || scaledWidth < MIN_TWO_COLUMN_WIDTH;
+  const source = { ...food, nutrients: getListedAmounts(food) };
   const tracksPhe = profile.trackedNutrients.includes('phe_mg');
 
   return (
@@ -39,7 +40,7 @@ export function FoodRow({ profileFood, onPress, action }: FoodRowProps): ReactEl
       )}
       badges={
         <>
-          {isStacked && <FoodAmounts food={food} isInline />}
+          {isStacked && <FoodAmounts source={source} isInline />}
           {isFavorite && (
             <Badge label={translate('logging.search.favorite')} tone="accent" icon="star" />
           )}
@@ -49,7 +50,7 @@ export function FoodRow({ profileFood, onPress, action }: FoodRowProps): ReactEl
           )}
         </>
       }
-      trailing={!isStacked && <FoodAmounts food={food} />}
+      trailing={!isStacked && <FoodAmounts source={source} />}
       action={action}
       onPress={onPress}
     />

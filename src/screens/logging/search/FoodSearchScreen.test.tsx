@@ -22,7 +22,7 @@ function buildSearchResponse(name) {
 
 async function openSearch(records = []) {
   const { phone, server } = await createTestPhone({ records });
-  renderScreen(phone, 'FoodSearch', { params: { date: toLocalDate(new Date()) } });
+  renderScreen(phone, 'FoodSearch', { params: { date: toLocalDate(new Date()), meal: 'dinner' } });
   return { server, searchField: await screen.findByLabelText('Search foods') };
 }
 
@@ -47,19 +47,47 @@ describe('FoodSearchScreen', () => {
     expect(screen.getByText('Pears, raw')).toBeOnTheScreen();
   });
 
-  it('falls back to own foods when the server fails, and recovers on retry', async () => {
-    const fields = buildCustomFood({}, { name: 'Pear bar' });
-    const { server, searchField } = await openSearch([{ collection: 'custom-foods', fields }]);
-    server.addRoute('GET /foods', () => buildSearchResponse('Pears, raw'));
-    server.setSwitches({ refuse: 500 });
+  it('keeps its meal after a medical formula is added', async () => {
+    const fields = buildCustomFood({ protein_equivalent_g: 8 }, { name: 'Berry formula' });
+    await openSearch([{ collection: 'custom-foods', fields }]);
 
-    fireEvent.changeText(searchField, 'pear');
-    await screen.findByText(/The food database didn’t answer/);
-    expect(screen.getByText('Pear bar')).toBeOnTheScreen();
+    fireEvent.press(await screen.findByText('Berry formula'));
+    fireEvent.press(await screen.findByRole('button', { name: 'Add & next' }));
+    await screen.findByText(/1 food added/);
 
-    server.setSwitches({ refuse: false });
-    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    expect(screen.getByText('Add to dinner')).toBeOnTheScreen();
+  });
 
-    expect(await screen.findByText('Pears, raw')).toBeOnTheScreen();
+  describe('when the server fails', () => {
+    async function searchWithFailingServer(query) {
+      const fields = buildCustomFood({}, { name: 'Pear bar' });
+      const { server, searchField } = await openSearch([{ collection: 'custom-foods', fields }]);
+      server.addRoute('GET /foods', () => buildSearchResponse('Pears, raw'));
+      server.setSwitches({ refuse: 500 });
+      fireEvent.changeText(searchField, query);
+      await screen.findByText(/The food database didn’t answer/);
+      return server;
+    }
+
+    it('lists the own foods that match', async () => {
+      await searchWithFailingServer('pear');
+
+      expect(screen.getByText('Pear bar')).toBeOnTheScreen();
+    });
+
+    it('does not claim that the catalog has no match', async () => {
+      await searchWithFailingServer('plum');
+
+      expect(screen.getByText('“plum” isn’t on this phone')).toBeOnTheScreen();
+    });
+
+    it('lists the catalog’s foods after a retry', async () => {
+      const server = await searchWithFailingServer('pear');
+
+      server.setSwitches({ refuse: false });
+      fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+      expect(await screen.findByText('Pears, raw')).toBeOnTheScreen();
+    });
   });
 });

@@ -9,7 +9,7 @@ import type { LogTarget } from '../routes';
 
 type ManualEntryButtonsProps = { target: LogTarget; query: string };
 
-/** `query` becomes the name of a new custom food. */
+/** `query` becomes the name of the quick add or the custom food. */
 export function ManualEntryButtons({ target, query }: ManualEntryButtonsProps): ReactElement {
   const navigation = useNavigation();
   return (
@@ -19,7 +19,7 @@ export function ManualEntryButtons({ target, query }: ManualEntryButtonsProps): 
         isCompact
         icon="flash-outline"
         label={translate('logging.quickAdd.title')}
-        onPress={() => navigation.navigate('QuickAdd', target)}
+        onPress={() => navigation.navigate('QuickAdd', { ...target, name: query })}
         style={styles.button}
       />
       <Button

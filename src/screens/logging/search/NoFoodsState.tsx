@@ -11,9 +11,15 @@ const FILTER_ICONS: Record<FoodFilter, IconName> = {
   own: 'create-outline',
 };
 
-type NoFoodsStateProps = { query: string; filter: FoodFilter; onShowAll: () => void };
+type NoFoodsStateProps = {
+  query: string;
+  filter: FoodFilter;
+  isCatalogAvailable: boolean;
+  onShowAll: () => void;
+};
 
-export function NoFoodsState({ query, filter, onShowAll }: NoFoodsStateProps): ReactElement {
+export function NoFoodsState(props: NoFoodsStateProps): ReactElement {
+  const { query, filter, isCatalogAvailable, onShowAll } = props;
   if (query === '') {
     return (
       <EmptyState
@@ -23,12 +29,13 @@ export function NoFoodsState({ query, filter, onShowAll }: NoFoodsStateProps): R
       />
     );
   }
+  const cause = isCatalogAvailable ? 'noMatch' : 'noLocalMatch';
   const showAllAction = { label: translate('logging.search.showAll'), onPress: onShowAll };
   return (
     <EmptyState
       icon="search-outline"
-      title={translate('logging.search.noMatchTitle', { query })}
-      message={translate('logging.search.noMatchMessage')}
+      title={translate(`logging.search.${cause}Title`, { query })}
+      message={translate(`logging.search.${cause}Message`)}
       action={filter === 'all' ? undefined : showAllAction}
     />
   );

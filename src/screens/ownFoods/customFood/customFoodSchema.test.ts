@@ -14,14 +14,12 @@ function parseValues(values, otherFoods = []) {
 }
 
 describe('createCustomFoodSchema', () => {
-  it('reads an empty nutrient as unknown, and a typed 0 as 0', () => {
-    const { data } = parseValues(buildValues({ protein_g: '0' }));
-
-    expect(data.per100g).toMatchObject({ protein_g: 0, phe_mg: null });
-  });
-
-  it('reads a decimal comma', () => {
-    expect(parseValues(buildValues({ protein_g: '1,51' })).data.per100g.protein_g).toBe(1.51);
+  it.each([
+    ['', null],
+    ['0', 0],
+    ['1,51', 1.51],
+  ])('reads the nutrient %p as %p', (text, expected) => {
+    expect(parseValues(buildValues({ protein_g: text })).data.per100g.protein_g).toBe(expected);
   });
 
   it('gives 50 kcal for 200 g of a label with 50 kcal per 200 g serving', () => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { RecipeIngredient } from '../../../../domain/foods/customRecipe.ts';
+import { listFoodNutrients } from '../../../../domain/foods/displayedNutrients.ts';
 import type { FoodSnapshot } from '../../../../domain/foods/food.ts';
 import { splitFoodName } from '../../../../domain/foods/foodName.ts';
 import {
@@ -34,6 +35,8 @@ export function IngredientSheet(props: IngredientSheetProps): ReactElement {
   const grams = input.portion && calculatePortionGrams(input.portion, food.foodDetails.servings);
   const source =
     grams === null ? null : { ...food, nutrients: calculatePortionNutrients(food.per100g, grams) };
+  const displayedNutrients = listFoodNutrients(food.per100g, trackedNutrients);
+  const nutrients = new Set([...displayedNutrients, 'protein_g', 'kcal'] as const);
 
   function submitIngredient(): void {
     if (!input.submitPortion() || grams === null) return;
@@ -51,7 +54,7 @@ export function IngredientSheet(props: IngredientSheetProps): ReactElement {
       <AspartameWarning food={food} />
       <AmountCard food={food} input={input} autoFocus />
       <Card>
-        <NutrientGrid nutrients={trackedNutrients} source={source} />
+        <NutrientGrid nutrients={[...nutrients]} source={source} />
         <EstimateOffer food={food} onChange={setIsEstimated} />
       </Card>
     </Sheet>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { containsMedicalFormula } from '../../../../domain/foods/nutrientAmounts.ts';
+import { listFoodNutrients } from '../../../../domain/foods/displayedNutrients.ts';
 import { calculatePortionNutrients } from '../../../../domain/foods/portion.ts';
 import {
   createRecipeSnapshot,
@@ -29,8 +29,8 @@ export function ServingSummaryCard({ control }: RecipeFieldsProps): ReactElement
   const food = createRecipeSnapshot('', recipe);
   const servingGrams = getRecipeTotalGrams(recipe) / servingCount;
   const source = { ...food, nutrients: calculatePortionNutrients(food.per100g, servingGrams) };
-  const nutrients = new Set([...trackedNutrients, ...NUTRIENT_KEYS]);
-  if (containsMedicalFormula(food.per100g)) nutrients.add('protein_equivalent_g');
+  const displayedNutrients = listFoodNutrients(food.per100g, trackedNutrients);
+  const nutrients = new Set([...displayedNutrients, ...NUTRIENT_KEYS]);
 
   return (
     <Card>
