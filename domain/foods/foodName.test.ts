@@ -11,6 +11,7 @@ describe('splitFoodName', () => {
     ['Mixed fruit (peach, pear), sliced, sweet', 'Mixed fruit (peach, pear), sliced', 'sweet'],
     ['Jam, strawberry, reduced sugar', 'Jam, strawberry', 'reduced sugar'],
     ['Beverages, carbonated, cola, regular', 'Cola, regular', 'carbonated'],
+    ['Beverages, carbonated, orange', 'Orange, carbonated', ''],
     ['Snacks, potato chips, plain, salted', 'Potato chips, plain', 'salted'],
     ['Apples, raw, without skin, cooked', 'Apples, raw, cooked', 'without skin'],
     ["Pears, raw (Includes foods for USDA's Food Distribution Program)", 'Pears, raw', ''],

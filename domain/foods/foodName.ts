@@ -3,6 +3,9 @@ const SEGMENT_SEPARATOR_PATTERN = /, (?![^(]*\))/;
 /** USDA categories and a program note that add nothing to the rest of a name. */
 const REDUNDANT_TEXT_PATTERN = /^(Beverages|Snacks), | \(Includes foods for USDA[^)]*\)/g;
 
+/** Without its category, the soda "Beverages, carbonated, orange" would read as the fruit. */
+const SODA_PATTERN = /^carbonated, ([^,]+)$/;
+
 /** Other categories and formula manufacturers, which precede the segments that name the food. */
 const CATEGORY_SEGMENT_PATTERN =
   /^(carbonated|Cereals ready-to-eat|ABBOTT NUTRITION|MEAD JOHNSON|PBM PRODUCTS)$/;
@@ -46,6 +49,7 @@ function listNameIndexes(segments: string[]): number[] {
 export function splitFoodName(name: string): { title: string; detail: string } {
   const segments = name
     .replace(REDUNDANT_TEXT_PATTERN, '')
+    .replace(SODA_PATTERN, '$1, carbonated')
     .replace(REPEATED_SEGMENT_PATTERN, '$1')
     .split(SEGMENT_SEPARATOR_PATTERN);
   const titleIndexes = [...listNameIndexes(segments), findPreparationIndex(segments)];

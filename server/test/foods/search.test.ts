@@ -94,6 +94,25 @@ it('finds a food that is imported while the server runs', async () => {
   await expect.poll(() => searchNames(user, 'quorvex'), { timeout: 100_000 }).toEqual(['Quorvex']);
 });
 
+it('returns the new values of a food that an import changes', async () => {
+  const importFood = (proteinG: number) =>
+    importFiles(
+      server,
+      'usdaBranded',
+      buildBrandedFiles([{ fdcId: 4, name: 'Wexlo', nutrients: { [protein]: proteinG } }]),
+    );
+  async function readProtein() {
+    const { body } = await user.api.get('/foods').query({ q: 'wexlo' }).expect(200);
+    return body.items[0]?.per100g.protein_g;
+  }
+  await importFood(1);
+  await expect.poll(readProtein, { timeout: 100_000 }).toBe(1);
+
+  await importFood(2);
+
+  await expect.poll(readProtein, { timeout: 100_000 }).toBe(2);
+});
+
 it.each([
   ['q', {}],
   ['q', { q: ' ' }],

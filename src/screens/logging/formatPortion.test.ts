@@ -19,7 +19,7 @@ const partnerRecipe = buildSnapshot(
 describe('formatEntryAmount', () => {
   it.each([
     ['120 g', banana, 120, 'g'],
-    ['1½ medium · 177 g', banana, 1.5, 'serving'],
+    ['1½ × medium · 177 g', banana, 1.5, 'serving'],
     ['180 of 240 ml', formula, 180, 'ml'],
     ['120 of 240 ml', formula, 0.5, 'serving'],
     ['1 pouch · 240 ml', formula, 1, 'serving'],

@@ -53,11 +53,14 @@ export function formatBaseAmount(grams: number, baseUnit: BaseUnit): string {
   return `${formatNumber(grams, 2)} ${translate(`logging.units.${baseUnit}`)}`;
 }
 
-/** Returns "120 g", "1½ cup" or, for a label that starts with a digit, "2 × 8 oz can". */
+/** Returns "120 g" or "½ cup". A named serving has no plural, so several are "2 × packet". */
 export function formatPortion(portion: Portion): string {
   const amount = formatServingFraction(portion) ?? formatNumber(portion.amount, 2);
   const measure = shortenMeasureName(formatMeasure(portion, portion.amount));
-  return /^\d/.test(measure) ? `${amount} × ${measure}` : `${amount} ${measure}`;
+  const isNamedServing =
+    portion.unit === 'serving' && portion.servingLabel !== DEFAULT_SERVING_LABEL;
+  const needsSign = /^\d/.test(measure) || (isNamedServing && portion.amount > 1);
+  return needsSign ? `${amount} × ${measure}` : `${amount} ${measure}`;
 }
 
 /** Adds the weight of servings or ounces. Part of a formula's serving reads "180 of 240 ml". */

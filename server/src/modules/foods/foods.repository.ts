@@ -55,24 +55,32 @@ function convertFoodRow(row: FoodRow): CatalogFood {
   };
 }
 
+/** Returns each of `searchKeys` that a food has, with that food. */
+export async function findFoodsBySearchKey(
+  database: Queryable,
+  searchKeys: readonly number[],
+): Promise<[searchKey: number, food: CatalogFood][]> {
+  const { rows } = await database.query<FoodRow & { search_key: number }>(
+    `SELECT search_key, ${FOOD_COLUMNS.join(', ')} FROM foods WHERE search_key = ANY ($1)`,
+    [searchKeys],
+  );
+  return rows.map((row) => [row.search_key, convertFoodRow(row)]);
+}
+
 /** Returns the foods whose `column` is one of `values`, in the order of `values`. */
 export async function findFoodsBy(
   database: Queryable,
-  column: 'id' | 'barcode' | 'search_key',
-  values: readonly (string | number)[],
+  column: 'id' | 'barcode',
+  values: readonly string[],
 ): Promise<CatalogFood[]> {
-  const arrayType = column === 'search_key' ? 'bigint[]' : 'text[]';
-  // One JSON value parses faster than the same rows as separate fields.
-  const { rows } = await database.query<{ foods: FoodRow[] | null }>({
+  const { rows } = await database.query<FoodRow>({
     name: `findFoodsBy:${column}`,
-    text: `SELECT json_agg(food) AS foods FROM (
-             SELECT ${FOOD_COLUMNS.join(', ')} FROM foods
-             JOIN unnest($1::${arrayType}) WITH ORDINALITY AS keys (key, position) ON key = ${column}
-             ORDER BY position
-           ) AS food`,
+    text: `SELECT ${FOOD_COLUMNS.join(', ')} FROM foods
+           JOIN unnest($1::text[]) WITH ORDINALITY AS keys (key, position) ON key = ${column}
+           ORDER BY position`,
     values: [values],
   });
-  return rows[0]?.foods?.map(convertFoodRow) ?? [];
+  return rows.map(convertFoodRow);
 }
 
 export async function getCatalogVersion(database: Queryable): Promise<number> {

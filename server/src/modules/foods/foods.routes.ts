@@ -24,9 +24,7 @@ export function createFoodRoutes({ pool }: Dependencies): Route[] {
         response: foodListSchema,
         warmUp: () => searchFoods({ query: 'apple', limit: 1 }),
       },
-      async ({ query: { q, nutrient, limit } }) => ({
-        items: await searchFoods({ query: q, nutrient, limit }),
-      }),
+      ({ query: { q, nutrient, limit } }) => searchFoods({ query: q, nutrient, limit }),
     ),
     defineRoute(
       {

@@ -1,7 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Pool } from 'pg';
-import type { CatalogFood } from '../../../../domain/foods/food.ts';
-import { findFoodsBy, getCatalogVersion, scanSearchableFoods } from './foods.repository.ts';
+import { encodeUtf8 } from '../../http/encodeUtf8.ts';
+import { createFoodJsonReader } from './foodJsonCache.ts';
+import { getCatalogVersion, scanSearchableFoods } from './foods.repository.ts';
 import { rankFoods, type SearchRequest } from './search/rankFoods.ts';
 import { createIndexBuilder, type SearchIndex } from './search/searchIndex.ts';
 
@@ -10,18 +11,20 @@ const VERSION_CHECK_INTERVAL_MS = 1000;
 const REBUILD_WAIT_TIMEOUT_MS = 3000;
 
 /**
- * Returns a search function. It ranks in an index that this process derives from the `foods` table
- * and rebuilds after an import, and reads the matching rows from the table.
+ * Returns a search function, whose result is the JSON of a food list. It ranks in an index that
+ * this process derives from the `foods` table and rebuilds after an import.
  */
-export function createFoodSearch(pool: Pool): (request: SearchRequest) => Promise<CatalogFood[]> {
+export function createFoodSearch(pool: Pool): (request: SearchRequest) => Promise<Buffer> {
   let index: SearchIndex | undefined;
   let indexedVersion: number | undefined;
   let refresh: { completion: Promise<SearchIndex>; wait: Promise<unknown> } | undefined;
   let lastCheckTime = 0;
+  let readFoodJson = createFoodJsonReader(pool);
 
   async function refreshIndex(): Promise<SearchIndex> {
     const version = await getCatalogVersion(pool);
     if (index && version === indexedVersion) return index;
+    readFoodJson = createFoodJsonReader(pool);
     const builder = createIndexBuilder();
     await scanSearchableFoods(pool, 'generic', builder.addFood);
     index ??= builder.buildIndex();
@@ -46,5 +49,11 @@ export function createFoodSearch(pool: Pool): (request: SearchRequest) => Promis
     return index ?? completion;
   }
 
-  return async (request) => findFoodsBy(pool, 'search_key', rankFoods(await getIndex(), request));
+  return async (request) => {
+    const searchKeys = rankFoods(await getIndex(), request);
+    const items = (await readFoodJson(searchKeys)).map((json, itemIndex) =>
+      itemIndex > 0 ? `,${json}` : json,
+    );
+    return encodeUtf8(['{"items":[', ...items, ']}']);
+  };
 }

@@ -36,7 +36,7 @@ describe('usePortionInput', () => {
   it.each([
     ['1,200', undefined, /could mean 1.2 or 1200/],
     ['5001', undefined, /up to 5.000 g/],
-    ['26', CUP, /up to 25 cup/],
+    ['26', CUP, /up to 25 × cup/],
     ['-5', undefined, /Enter a number/],
   ])('refuses %p at once', (text, measure, message) => {
     const { portion, error } = enterPortion({ text, measure }).current;

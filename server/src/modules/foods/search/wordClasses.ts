@@ -61,7 +61,7 @@ export const PRESERVATION_WORDS = createStemSet(`
 /** Mark a form, a part or a market that few people mean unless they type it. */
 export const UNCOMMON_WORDS = createStemSet(`
   powder powdered dehydrated concentrate condensed evaporated imitation substitute alternative
-  meatless mix dough instant industrial candied sprouted babyfood
+  meatless mix dough instant purchased industrial candied sprouted babyfood
   restaurant school alaska native navajo apache hopi shoshone imported zealand australian giblet
   liver heart gizzard brain tongue feet neck back tail stomach lung spleen mechanically dietary`);
 
