@@ -28,7 +28,7 @@ test('nearby', async ({ backend, user, profile, openPhone }) => {
   await setDevSwitch('Location permission denied', true);
   await page.getByRole('button', { name: 'Use my location' }).click();
   await expect(page.getByText('Location is off for Plumtally')).toBeVisible();
-  await captureScreen(page, 'nearby-denied', { isFullHeight: true });
+  await captureScreen(page, 'nearby-denied');
 
   await searchCity(page, 'london');
   await expect(getListItem(page, 'Sample Pantry')).toBeVisible();
@@ -37,7 +37,7 @@ test('nearby', async ({ backend, user, profile, openPhone }) => {
   await setDevSwitch('Map has no key', true);
   await searchCity(page, 'Omaha, NE');
   await expect(page.getByText('No places listed within')).toBeVisible();
-  await captureScreen(page, 'nearby-empty-without-map', { isFullHeight: true });
+  await captureScreen(page, 'nearby-empty-without-map');
 
   await searchCity(page, 'Nowhereville');
   await expect(page.getByText('Check the spelling')).toBeVisible();
@@ -85,5 +85,5 @@ test('recipes without the partner', async ({ backend, user, profile, openPhone, 
   await openRecipes(page);
   await searchRecipes(page, 'lasagna');
   await expect(page.getByText('Needs connection')).toBeVisible();
-  await captureScreen(page, 'recipes-empty-partner-down', { isFullHeight: true });
+  await captureScreen(page, 'recipes-empty-partner-down');
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../design/colors';
 import { SIZE, SPACING } from '../design/tokens';
 import { AppText, type TextColor } from './AppText';
+import { Avatar } from './Avatar';
 import { Icon, type IconName } from './Icon';
 import { IconBox } from './IconBox';
 import { Column } from './layout/Column';
@@ -18,6 +19,8 @@ type ListRowProps = {
   /** Shown in a tinted box of `tone`. */
   icon?: IconName;
   tone?: Tone;
+  /** Shown as an avatar with its initial. */
+  avatarName?: string;
   leading?: ReactNode;
   /** Shown after the subtitle. */
   badges?: ReactNode;
@@ -37,6 +40,7 @@ export function ListRow({
   subtitle,
   icon,
   tone,
+  avatarName,
   leading,
   badges,
   trailing,
@@ -45,11 +49,13 @@ export function ListRow({
   isSelected,
   hasChevron = Boolean(onPress && !trailing && !action),
 }: ListRowProps): ReactElement {
-  // Large text gets the width of the decorative icon and of the trailing content.
+  // Large text gets the width of the decorative icon or avatar and of the trailing content.
   const isLargeText = useIsLargeTextLayout();
   const content = (
     <>
-      {icon ? !isLargeText && <IconBox icon={icon} tone={tone} /> : leading}
+      {icon && !isLargeText && <IconBox icon={icon} tone={tone} />}
+      {avatarName !== undefined && !isLargeText && <Avatar name={avatarName} />}
+      {!icon && leading}
       <Column fill>
         <AppText variant="bodyStrong" color={titleColor}>
           {title}

@@ -45,14 +45,15 @@ export function ConfirmationDialog({
             {title}
           </AppText>
           {message ? <AppText color="secondaryText">{message}</AppText> : null}
+        </ScrollView>
+        <View style={styles.buttons}>
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
             onPress={() => answerConfirmation(true)}
-            style={styles.firstButton}
           />
           <Button variant="secondary" label={cancelLabel} onPress={cancelConfirmation} />
-        </ScrollView>
+        </View>
       </Card>
     </View>
   );
@@ -60,7 +61,7 @@ export function ConfirmationDialog({
 
 const styles = StyleSheet.create({
   overlay: { alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
-  dialog: { width: '100%', maxWidth: 380, maxHeight: '85%', padding: 0 },
-  content: { padding: SPACING.lg, gap: SPACING.xs },
-  firstButton: { marginTop: SPACING.sm },
+  dialog: { width: '100%', maxWidth: 380, maxHeight: '85%', padding: 0, gap: 0 },
+  content: { padding: SPACING.lg, paddingBottom: SPACING.xs, gap: SPACING.xs },
+  buttons: { padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.xs },
 });

@@ -24,7 +24,7 @@ export const careTeam = {
     patient: 'Invite %{name} to their own profile',
     label: 'Caregiver invite code',
     patientLabel: 'Invite code for %{name}',
-    expires: 'Works once. Expires %{weekday} at %{time}.',
+    expires: 'Works once.\nExpires %{weekday} at %{time}.',
     instructions: 'They sign in on their own phone and choose “Accept invite (code)”.',
     shareText:
       'Join %{name}’s care team in Plumtally. Create an account or sign in, choose “Accept invite (code)” and type %{code}. It works once, until %{weekday} at %{time}.',

@@ -12,6 +12,7 @@ export const discover = {
     search: 'Search',
     alternatives: 'Or did you mean',
     types: { store: 'Stores', restaurant: 'Restaurants' },
+    loadFailed: 'We couldn’t load the places',
     offline: 'Connect to the internet to find places nearby.',
     mapUnavailable: 'The map isn’t available right now, but you can still use the list.',
     prompts: {
@@ -42,9 +43,9 @@ export const discover = {
     widen: 'Search within %{radius}',
     within: 'Within %{radius}',
     nearestOnly: 'Showing the nearest places',
-    credit: '© OpenStreetMap contributors · City names from GeoNames',
-    kilometers: '%{distance} km',
-    miles: '%{distance} mi',
+    credit: '© OpenStreetMap contributors\nCity names from GeoNames',
+    kilometers: '%{distance}\u00a0km',
+    miles: '%{distance}\u00a0mi',
   },
   place: {
     types: { store: 'Store', restaurant: 'Restaurant' },
@@ -78,6 +79,7 @@ export const discover = {
     search: 'Search recipes',
     fitsToday: 'Fits today',
     categories: { breakfast: 'Breakfast', mains: 'Mains', snacks: 'Snacks', desserts: 'Desserts' },
+    loadFailed: 'We couldn’t load the recipes',
     offline: 'Connect to the internet to browse recipes.',
     own: 'Plumtally’s own',
     notReviewed: 'Not reviewed by a dietitian',

@@ -42,5 +42,6 @@ export const research = {
     },
   },
   contact: 'Questions',
+  contactDetails: 'Write to %{name} at %{contactEmail}.',
   contactUnavailable: 'The contact details appear when you’re online.',
 };

@@ -1,12 +1,13 @@
 export const settings = {
   title: 'Settings',
   account: 'Account',
-  name: { title: 'Your name', missing: 'Not set' },
+  name: { title: 'Your name', headline: 'What should we call you?', missing: 'Not set' },
   password: {
     title: 'Change password',
+    headline: 'Choose a new password',
     current: 'Current password',
     new: 'New password',
-    note: 'Your other phones will be signed out.',
+    note: 'You stay signed in here. Your other phones will be signed out.',
     saved: 'Password changed',
   },
   appearance: 'Appearance',
@@ -95,7 +96,7 @@ export const settings = {
     },
     estimates: {
       title: 'Estimates',
-      text: 'Estimates from protein use typical ratios in USDA foods. No dietitian has reviewed them, so they are always labelled.',
+      text: 'Estimates from protein use typical ratios in USDA foods. No dietitian has reviewed them, so they are always labeled.',
     },
   },
 };

@@ -3,8 +3,8 @@ export const sync = {
     offline: 'You’re offline.',
     offlineIdle: 'You can keep logging. Changes from others arrive when you reconnect.',
     offlinePending: {
-      one: '1 entry will sync when you reconnect.',
-      other: '%{count} entries will sync when you reconnect.',
+      one: '1 change will sync when you reconnect.',
+      other: '%{count} changes will sync when you reconnect.',
     },
     failed: { one: '1 item couldn’t sync.', other: '%{count} items couldn’t sync.' },
     lostProfile: 'You no longer have access to %{name}’s profile.',
@@ -38,7 +38,7 @@ export const sync = {
     discardProfileMessage:
       'This profile is only on this phone. It will be gone for good, with everything logged in it.',
     lostProfileUnsent: {
-      one: '1 change was never sent, and can’t be now.',
+      one: 'One change was never sent, and can’t be now.',
       other: '%{count} changes were never sent, and can’t be now.',
     },
     lostProfileErased: 'Its records have been erased from this phone.',

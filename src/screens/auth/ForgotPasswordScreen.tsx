@@ -4,11 +4,11 @@ import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { unwrapResponse } from '../../api/unwrapResponse';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { PageHeader } from '../../components/layout/PageHeader';
 import { translate } from '../../i18n/translate';
 import type { StackScreenProps } from '../../navigation/routeTypes';
 import { useApiClient } from '../../services/session/useApiClient';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
+import { ScreenIntroduction } from '../shared/ScreenIntroduction';
 import { emailSchema } from './credentialSchemas';
 import { FormEmailField } from './FormEmailField';
 
@@ -36,9 +36,11 @@ export function ForgotPasswordScreen({
       submitError={form.formState.errors.root?.message}
       onSubmit={createRequestSubmitter(form, requestCode)}
     >
-      <PageHeader
+      <ScreenIntroduction
+        icon="key-outline"
+        tone="violet"
         title={translate('settings.passwordReset.headline')}
-        subtitle={translate('settings.passwordReset.explanation')}
+        message={translate('settings.passwordReset.explanation')}
       />
       <FormEmailField control={form.control} name="email" autoFocus />
     </FormScreen>

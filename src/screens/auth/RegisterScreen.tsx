@@ -15,13 +15,13 @@ import { FormPasswordField } from '../../components/forms/FormPasswordField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
-import { PageHeader } from '../../components/layout/PageHeader';
 import { translate } from '../../i18n/translate';
 import type { StackScreenProps } from '../../navigation/routeTypes';
 import { usePlatformServices } from '../../platform/PlatformServices';
 import { useToday } from '../../services/diary/useToday';
 import { useSessionActions } from '../../services/session/useSessionActions';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
+import { ScreenIntroduction } from '../shared/ScreenIntroduction';
 import { emailSchema, newPasswordSchema, PASSWORD_RULE } from './credentialSchemas';
 import { FormEmailField } from './FormEmailField';
 
@@ -71,9 +71,10 @@ export function RegisterScreen({ navigation, route }: StackScreenProps<'Register
       submitError={formState.errors.root?.message}
       onSubmit={createRequestSubmitter(form, register, { email_taken: 'email' })}
     >
-      <PageHeader
+      <ScreenIntroduction
+        icon="person-outline"
         title={translate('auth.register.headline')}
-        subtitle={translate('auth.register.explanation')}
+        message={translate('auth.register.explanation')}
       />
       <FormDateField
         control={control}

@@ -6,7 +6,6 @@ import { unwrapResponse } from '../../api/unwrapResponse';
 import { Button } from '../../components/Button';
 import { FormPasswordField } from '../../components/forms/FormPasswordField';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { PageHeader } from '../../components/layout/PageHeader';
 import { showToast } from '../../components/overlays/toastStore';
 import { translate } from '../../i18n/translate';
 import type { StackScreenProps } from '../../navigation/routeTypes';
@@ -14,33 +13,24 @@ import { useApiClient } from '../../services/session/useApiClient';
 import { useSessionActions } from '../../services/session/useSessionActions';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 import { showErrorToast } from '../shared/describeError';
+import { ScreenIntroduction } from '../shared/ScreenIntroduction';
 import { newPasswordSchema, oneTimeCodeSchema, PASSWORD_RULE } from './credentialSchemas';
 import { FormCodeField } from './FormCodeField';
 
 const resetSchema = v.object({ code: oneTimeCodeSchema, newPassword: newPasswordSchema });
 
-export function ResetPasswordScreen({
-  navigation,
-  route,
-}: StackScreenProps<'ResetPassword'>): ReactElement {
+export function ResetPasswordScreen({ route }: StackScreenProps<'ResetPassword'>): ReactElement {
   const { email } = route.params;
   const api = useApiClient();
-  const { signIn } = useSessionActions();
+  const { resetPassword } = useSessionActions();
   const form = useForm({
     resolver: standardSchemaResolver(resetSchema),
     defaultValues: { code: '', newPassword: '' },
   });
 
-  async function resetPassword({
-    code,
-    newPassword,
-  }: v.InferOutput<typeof resetSchema>): Promise<void> {
-    await unwrapResponse(
-      api.POST('/auth/password-reset/confirm', { body: { email, code, newPassword } }),
-    );
+  async function saveNewPassword(values: v.InferOutput<typeof resetSchema>): Promise<void> {
+    await resetPassword({ email, ...values });
     showToast({ message: translate('settings.password.saved') });
-    // The code is used up, so a failed sign-in continues on the sign-in screen.
-    await signIn({ email, password: newPassword }).catch(() => navigation.popToTop());
   }
 
   async function resendCode(): Promise<void> {
@@ -54,11 +44,13 @@ export function ResetPasswordScreen({
       title={translate('settings.passwordReset.title')}
       submitLabel={translate('settings.passwordReset.submit')}
       submitError={form.formState.errors.root?.message}
-      onSubmit={createRequestSubmitter(form, resetPassword, { invalid_reset_code: 'code' })}
+      onSubmit={createRequestSubmitter(form, saveNewPassword, { invalid_reset_code: 'code' })}
     >
-      <PageHeader
+      <ScreenIntroduction
+        icon="mail-outline"
+        tone="blue"
         title={translate('settings.passwordReset.codeHeadline')}
-        subtitle={translate('settings.passwordReset.codeExplanation', { email })}
+        message={translate('settings.passwordReset.codeExplanation', { email })}
       />
       <FormCodeField
         control={form.control}

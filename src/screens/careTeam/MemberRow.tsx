@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { toLocalDate } from '../../../domain/dates/localDate.ts';
-import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { ActionSheet } from '../../components/overlays/ActionSheet';
@@ -30,7 +29,7 @@ export function MemberRow({ profile, member }: MemberRowProps): ReactElement {
   return (
     <>
       <ListRow
-        leading={<Avatar name={name} />}
+        avatarName={name}
         title={member.userId === user.id ? translate('careTeam.you', { name }) : name}
         subtitle={translate('careTeam.since', { month })}
         badges={isNarrow && roleBadge}

@@ -3,16 +3,18 @@ import type { ReactElement } from 'react';
 import { ApiError } from '../../api/ApiError';
 import { ErrorState } from '../../components/ErrorState';
 import { SkeletonCard } from '../../components/SkeletonCard';
+import { translate } from '../../i18n/translate';
 import { useIsOnline } from '../../services/sync/useIsOnline';
 import { describeError } from '../shared/describeError';
 import { NeedsConnection } from './NeedsConnection';
 
-type RequestStateProps = { query: UseQueryResult; offlineMessage: string };
+type RequestStateProps = { query: UseQueryResult; section: 'nearby' | 'recipes' };
 
 /** Shows why `query` has no data: the phone is offline, the request failed, or it is loading. */
-export function RequestState({ query, offlineMessage }: RequestStateProps): ReactElement {
+export function RequestState({ query, section }: RequestStateProps): ReactElement {
   const isOnline = useIsOnline();
   const { error, refetch } = query;
+  const offlineMessage = translate(`discover.${section}.offline`);
   if (!isOnline) return <NeedsConnection message={offlineMessage} />;
   if (!error) return <SkeletonCard rowCount={4} />;
 
@@ -20,6 +22,10 @@ export function RequestState({ query, offlineMessage }: RequestStateProps): Reac
   return error instanceof ApiError && error.status === 0 ? (
     <NeedsConnection message={offlineMessage} onRetry={retryRequest} />
   ) : (
-    <ErrorState message={describeError(error)} onRetry={retryRequest} />
+    <ErrorState
+      title={translate(`discover.${section}.loadFailed`)}
+      message={describeError(error)}
+      onRetry={retryRequest}
+    />
   );
 }

@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { unwrapResponse } from '../../api/unwrapResponse';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { PageHeader } from '../../components/layout/PageHeader';
 import { showToast } from '../../components/overlays/toastStore';
 import { translate } from '../../i18n/translate';
 import type { StackScreenProps } from '../../navigation/routeTypes';
@@ -14,6 +13,7 @@ import { useSyncNow } from '../../services/sync/useSyncNow';
 import { oneTimeCodeSchema } from '../auth/credentialSchemas';
 import { FormCodeField } from '../auth/FormCodeField';
 import { describeError } from '../shared/describeError';
+import { ScreenIntroduction } from '../shared/ScreenIntroduction';
 
 const inviteSchema = v.object({ code: oneTimeCodeSchema });
 
@@ -45,9 +45,11 @@ export function AcceptInviteScreen({ navigation }: StackScreenProps<'AcceptInvit
       submitLabel={translate('profiles.invite.submit')}
       onSubmit={handleSubmit(acceptInvite)}
     >
-      <PageHeader
+      <ScreenIntroduction
+        icon="people-outline"
+        tone="blue"
         title={translate('profiles.invite.headline')}
-        subtitle={translate('profiles.invite.explanation')}
+        message={translate('profiles.invite.explanation')}
       />
       <FormCodeField control={control} name="code" label={translate('profiles.invite.code')} />
     </FormScreen>

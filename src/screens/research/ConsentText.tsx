@@ -4,7 +4,6 @@ import { unwrapResponse } from '../../api/unwrapResponse';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
-import { joinDetails } from '../../i18n/joinDetails';
 import { translate } from '../../i18n/translate';
 import { useApiClient } from '../../services/session/useApiClient';
 
@@ -43,7 +42,7 @@ export function ConsentText(): ReactElement {
           title={translate('research.contact')}
           subtitle={
             operator
-              ? joinDetails(operator.name, operator.contactEmail)
+              ? translate('research.contactDetails', operator)
               : translate('research.contactUnavailable')
           }
         />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { PageHeader } from '../../components/layout/PageHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
+import { ScreenIntroduction } from '../shared/ScreenIntroduction';
 import { ConsentSwitch } from './ConsentSwitch';
 import { ConsentText } from './ConsentText';
 
@@ -13,9 +13,11 @@ export function ResearchScreen(): ReactElement {
     <ScreenLayout
       header={<StackHeader title={translate('research.title')} subtitle={profile.name} />}
     >
-      <PageHeader
+      <ScreenIntroduction
+        icon="flask-outline"
+        tone="blue"
         title={translate('research.headline')}
-        subtitle={translate('research.introduction')}
+        message={translate('research.introduction')}
       />
       <ConsentSwitch profile={profile} />
       <ConsentText />

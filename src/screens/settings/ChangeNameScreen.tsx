@@ -14,6 +14,7 @@ import { useCurrentUser } from '../../services/session/useCurrentUser';
 import { useSessionActions } from '../../services/session/useSessionActions';
 import { useSyncNow } from '../../services/sync/useSyncNow';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
+import { ScreenIntroduction } from '../shared/ScreenIntroduction';
 
 const nameSchema = v.object({
   name: createRequiredTextSchema(MAX_PERSON_NAME_LENGTH, translate('profiles.editor.nameMissing')),
@@ -42,11 +43,15 @@ export function ChangeNameScreen(): ReactElement {
       submitError={form.formState.errors.root?.message}
       onSubmit={createRequestSubmitter(form, saveName)}
     >
+      <ScreenIntroduction
+        icon="person-outline"
+        title={translate('settings.name.headline')}
+        message={translate('auth.register.nameHint')}
+      />
       <FormTextField
         control={form.control}
         name="name"
         label={translate('settings.name.title')}
-        hint={translate('auth.register.nameHint')}
         autoComplete="given-name"
         autoCapitalize="words"
         autoFocus

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { unwrapResponse } from '../../api/unwrapResponse';
-import { Banner } from '../../components/Banner';
 import { FormPasswordField } from '../../components/forms/FormPasswordField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
@@ -12,6 +11,7 @@ import { translate } from '../../i18n/translate';
 import { useApiClient } from '../../services/session/useApiClient';
 import { currentPasswordSchema, newPasswordSchema, PASSWORD_RULE } from '../auth/credentialSchemas';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
+import { ScreenIntroduction } from '../shared/ScreenIntroduction';
 
 const passwordChangeSchema = v.object({
   currentPassword: currentPasswordSchema,
@@ -40,6 +40,12 @@ export function ChangePasswordScreen(): ReactElement {
         incorrect_password: 'currentPassword',
       })}
     >
+      <ScreenIntroduction
+        icon="key-outline"
+        tone="violet"
+        title={translate('settings.password.headline')}
+        message={translate('settings.password.note')}
+      />
       <FormPasswordField
         control={form.control}
         name="currentPassword"
@@ -56,7 +62,6 @@ export function ChangePasswordScreen(): ReactElement {
         hint={PASSWORD_RULE}
         autoComplete="new-password"
       />
-      <Banner message={translate('settings.password.note')} />
     </FormScreen>
   );
 }

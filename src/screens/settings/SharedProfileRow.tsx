@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { ActionSheet, type SheetAction } from '../../components/overlays/ActionSheet';
 import { translate } from '../../i18n/translate';
@@ -30,7 +29,7 @@ export function SharedProfileRow({ profile, otherMembers }: SharedProfileRowProp
   return (
     <>
       <ListRow
-        leading={<Avatar name={name} />}
+        avatarName={name}
         title={name}
         subtitle={translate('settings.deleteAccount.sharedProfileDetail')}
         onPress={() => setIsMenuOpen(true)}

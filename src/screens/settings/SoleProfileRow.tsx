@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { Avatar } from '../../components/Avatar';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { translate } from '../../i18n/translate';
 import type { LocalProfile } from '../../storage/recordTypes';
@@ -10,10 +8,9 @@ export function SoleProfileRow({ profile: { id, name } }: { profile: LocalProfil
   const { startExport, isExporting } = useDataExport(id, name);
   return (
     <ListRow
-      leading={<Avatar name={name} />}
+      avatarName={name}
       title={name}
       subtitle={translate(isExporting ? 'settings.export.preparing' : 'settings.deletion.export')}
-      trailing={<Icon name="download-outline" color="blue" />}
       onPress={startExport}
     />
   );

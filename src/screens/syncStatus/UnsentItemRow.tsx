@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/layout/Column';
@@ -38,14 +39,14 @@ export function UnsentItemRow({ item, onRetry, onDiscard }: UnsentItemRowProps):
       <ListRow
         title={describeUnsentItem(item)}
         subtitle={joinDetails((profile ?? lostProfile)?.name, formatTimestamp(item.queuedAt))}
-        badges={<SyncBadge syncState={item.failure || !profile ? 'failed' : 'pending'} />}
+        badges={<SyncBadge syncState={item.failure || lostProfile ? 'failed' : 'pending'} />}
       />
-      {item.failure && (
+      {item.failure && !lostProfile && (
         <>
           <AppText variant="secondary" color="error">
             {describeFailure(item.failure)}
           </AppText>
-          <Row gap="lg" wrap>
+          <Row gap="lg" wrap style={styles.actions}>
             {editorRoute && (
               <Button
                 variant="link"
@@ -65,3 +66,7 @@ export function UnsentItemRow({ item, onRetry, onDiscard }: UnsentItemRowProps):
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { rowGap: 0 },
+});

@@ -38,7 +38,7 @@ export function NearbyPane({ search, sectionControl }: NearbyPaneProps): ReactEl
     if (isOnline && !hasOrigin && hasLocationProblem) {
       return <LocationPrompt status={position.status} onLocate={searchAroundPhone} />;
     }
-    return <RequestState query={query} offlineMessage={translate('discover.nearby.offline')} />;
+    return <RequestState query={query} section="nearby" />;
   }
 
   const actions = isOnline && (

@@ -39,7 +39,7 @@ export function RecipeScreen({ route, navigation }: StackScreenProps<'Recipe'>):
             message={translate('discover.recipe.missingMessage')}
           />
         ) : (
-          <RequestState query={query} offlineMessage={translate('discover.recipes.offline')} />
+          <RequestState query={query} section="recipes" />
         )}
       </ScreenLayout>
     );

@@ -40,7 +40,7 @@ export function RecipesPane({ sectionControl }: { sectionControl: ReactNode }): 
       {list ? (
         <RecipeBrowser list={list} day={day} onRetry={() => query.refetch()} />
       ) : (
-        <RequestState query={query} offlineMessage={translate('discover.recipes.offline')} />
+        <RequestState query={query} section="recipes" />
       )}
     </ScreenLayout>
   );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/test.ts';
-import { fillRegistration, signIn } from './profileActions.ts';
+import { fillRegistration, signIn } from '../profiles/profileActions.ts';
 
 test('acceptance check 1: registration under 13 is blocked', async ({ openPhone }) => {
   const { page } = await openPhone();
@@ -18,6 +18,17 @@ test('registration leads to the profile picker', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Create account' }).click();
 
   await expect(page.getByText('Who are you counting for?')).toBeVisible();
+});
+
+test('registration with a taken email leads back to sign-in', async ({ user, openPhone }) => {
+  const { page } = await openPhone();
+  await fillRegistration(page, { email: user.email, ageYears: 35 });
+  await page.getByRole('button', { name: 'Create account' }).click();
+
+  await page.getByRole('button', { name: 'Sign in with this email' }).click();
+
+  await page.getByRole('button', { name: 'Forgot password?' }).waitFor();
+  await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(user.email);
 });
 
 test('sign-in ignores the letter case of the email address', async ({
