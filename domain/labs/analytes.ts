@@ -55,6 +55,7 @@ export const ANALYTES = {
 export type AnalyteCode = keyof typeof ANALYTES;
 
 const ANALYTE_CODES = Object.keys(ANALYTES) as AnalyteCode[];
+const ANALYTE_CODE_SET = new Set<string>(ANALYTE_CODES);
 
 export const CONDITION_ANALYTES: Record<Condition, readonly [AnalyteCode, ...AnalyteCode[]]> = {
   PKU: ['phenylalanine', 'tyrosine'],
@@ -75,6 +76,7 @@ const QUALIFIER_PATTERN = /^(blood|plasma|serum|l)[\s-]+|\s+levels?$/gi;
 
 /** Resolves a code, name or abbreviation in any letter case. Returns null for other text. */
 export function findAnalyteCode(analyte: string): AnalyteCode | null {
+  if (ANALYTE_CODE_SET.has(analyte)) return analyte as AnalyteCode;
   return CODES_BY_KEY.get(toComparisonKey(analyte.trim().replace(QUALIFIER_PATTERN, ''))) ?? null;
 }
 

@@ -60,5 +60,5 @@ export function getUnitSymbol(unit: string): string {
 }
 
 export function areUnitsEqual(first: string, second: string): boolean {
-  return toUnitKey(getUnitSymbol(first)) === toUnitKey(getUnitSymbol(second));
+  return first === second || toUnitKey(getUnitSymbol(first)) === toUnitKey(getUnitSymbol(second));
 }

@@ -1,9 +1,13 @@
-import { buildMedication, buildRevision } from '../medications/testing/medicationFactories.ts';
+import {
+  buildDoseEntry,
+  buildMedication,
+  buildRevision,
+} from '../medications/testing/medicationFactories.ts';
 import type { Medication } from '../medications/medication.ts';
 import { listRegimenPeriods } from './regimenPeriods.ts';
 
-function listMarchDoses(overrides: Partial<Medication>) {
-  return listRegimenPeriods(buildMedication(overrides), {
+function listMarchDoses(overrides: Partial<Medication>, doseEntries = []) {
+  return listRegimenPeriods(buildMedication(overrides), doseEntries, {
     from: '2026-03-01',
     to: '2026-03-31',
   }).map(({ from, to, value }) => [from, to, value.dose]);
@@ -36,6 +40,17 @@ it('omits the days of a pause', () => {
   expect(listMarchDoses({ revisions })).toEqual([
     ['2026-03-01', '2026-03-09', '100 mg'],
     ['2026-03-20', '2026-03-31', '100 mg'],
+  ]);
+});
+
+it('includes the day of a stop if a dose was recorded on it', () => {
+  const revisions = [
+    buildRevision(),
+    buildRevision({ effectiveFrom: '2026-03-10', active: false }),
+  ];
+
+  expect(listMarchDoses({ revisions }, [buildDoseEntry({ localDate: '2026-03-10' })])).toEqual([
+    ['2026-03-01', '2026-03-10', '100 mg'],
   ]);
 });
 

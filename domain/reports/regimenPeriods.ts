@@ -1,7 +1,8 @@
 import type { DateRange, LocalDate } from '../dates/dateTypes.ts';
-import { listDates } from '../dates/localDate.ts';
+import { addDays, listDates } from '../dates/localDate.ts';
+import type { DoseEntry } from '../medications/doseEntry.ts';
 import { areTimingsEqual } from '../medications/doseTiming.ts';
-import type { DoseTiming, Medication } from '../medications/medication.ts';
+import type { DoseTiming, IdentifiedMedication, Medication } from '../medications/medication.ts';
 import { findRevisionOnDate, isMedicationActiveOnDate } from '../medications/medicationStatus.ts';
 import { listPeriods, type Period } from './periods.ts';
 
@@ -21,11 +22,25 @@ function areRegimensEqual(first: Regimen | null, second: Regimen | null): boolea
   return !first.timing || !second.timing || areTimingsEqual(first.timing, second.timing);
 }
 
-/** Returns the parts of `range` in which `medication` was active, divided at each change. */
-export function listRegimenPeriods(medication: Medication, range: DateRange): Period<Regimen>[] {
-  return listPeriods(
-    listDates(range),
-    (date) => findRegimenOnDate(medication, date),
-    areRegimensEqual,
-  ).flatMap(({ value, ...period }) => (value ? { ...period, value } : []));
+/**
+ * Returns the parts of `range` in which `medication` was active, divided at each change. The day of
+ * a stop belongs to the period before it if a dose was recorded on that day.
+ */
+export function listRegimenPeriods(
+  medication: IdentifiedMedication,
+  doseEntries: readonly DoseEntry[],
+  range: DateRange,
+): Period<Regimen>[] {
+  const recordedDates = new Set(
+    doseEntries
+      .filter(({ medicationId }) => medicationId === medication.id)
+      .map(({ localDate }) => localDate),
+  );
+  const findRegimen = (date: LocalDate) =>
+    findRegimenOnDate(medication, date) ??
+    (recordedDates.has(date) ? findRegimenOnDate(medication, addDays(date, -1)) : null);
+
+  return listPeriods(listDates(range), findRegimen, areRegimensEqual).flatMap(
+    ({ value, ...period }) => (value ? { ...period, value } : []),
+  );
 }

@@ -11,12 +11,6 @@ export function clickCreate(page: Page): Promise<void> {
   return page.getByRole('button', { name: 'Create PDF' }).click();
 }
 
-export async function chooseDate(page: Page, label: 'From' | 'To', date: string): Promise<void> {
-  await page.getByRole('button', { name: new RegExp(`^${label}:`) }).click();
-  await page.getByRole('dialog').getByLabel('Date').fill(date);
-  await page.getByRole('button', { name: 'Done' }).click();
-}
-
 /** Returns the text of the PDF that `share` passes to the share sheet, which is a download here. */
 export async function readSharedPdf(page: Page, share: () => Promise<void>): Promise<string> {
   const [download] = await Promise.all([page.waitForEvent('download'), share()]);

@@ -1,5 +1,6 @@
 import type { Route } from '@playwright/test';
-import { chooseDate, clickCreate, logPendingMood, openReports } from '../reports/reportsPage.ts';
+import { clickCreate, logPendingMood, openReports } from '../reports/reportsPage.ts';
+import { pickDate } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
 import { captureScreen } from './support/captureScreen.ts';
 
@@ -10,6 +11,11 @@ test('reports with history', async ({ demo, openPhone }) => {
   await expect(page.getByText(/^Made .* by you$/)).toBeVisible();
   await captureScreen(page, 'reports-history', { isFullHeight: true });
 
+  await page.getByRole('button', { name: /^Delete report/ }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'reports-delete');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
   await goOffline();
   await expect(page.getByText('Needs connection')).toBeVisible();
   await captureScreen(page, 'reports-offline', { isFullHeight: true });
@@ -36,7 +42,7 @@ test('reports without records', async ({ user, profile, openPhone }) => {
   await captureScreen(page, 'reports-error');
 
   await page.getByRole('radio', { name: 'Custom' }).click();
-  await chooseDate(page, 'From', '2020-03-01');
+  await pickDate(page, 'From', '2020-03-01');
   await expect(page.getByText('A report can cover up to two years')).toBeVisible();
   await captureScreen(page, 'reports-custom-range-error');
 });

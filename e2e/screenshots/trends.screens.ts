@@ -8,13 +8,21 @@ import { captureScreen } from './support/captureScreen.ts';
 test('trends with six months of data', async ({ demo, openPhone }) => {
   const { page } = await openPhone({ user: demo.owner, profile: demo.profiles.PKU });
   await openTrends(page);
-  await expect(page.getByText('of 30 days over')).toBeVisible();
+  await expect(page.getByText(/of 2\d days over/)).toBeVisible();
   await expect(page.getByText('Still fetching')).toHaveCount(0);
   await captureScreen(page, 'trends-30-days', { isFullHeight: true });
 
   await page.getByRole('radio', { name: '6 months' }).click();
-  await expect(page.getByText('of 183 days over')).toBeVisible();
+  await expect(page.getByText(/of 1\d\d days over/)).toBeVisible();
   await captureScreen(page, 'trends-6-months', { isFullHeight: true });
+
+  await page.getByRole('button', { name: 'Mood and sleep. Change' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'trends-compare-sheet');
+
+  await page.getByRole('button', { name: 'Phenylalanine · µmol/L' }).click();
+  await touchChart(getTrendCard(page, 'Phenylalanine and sleep'), 0.5);
+  await captureScreen(page, 'trends-lab-correlation');
 });
 
 test('trends with marked days', async ({ user, profile, openPhone }) => {

@@ -9,6 +9,7 @@ import { ChartLabel } from './ChartLabel';
 import { DENSE_VALUE_COUNT, type Plot } from './chartLayout';
 import { ChartLine } from './ChartLine';
 import { ChartMarkers, type MarkerStyle } from './ChartMarkers';
+import { SICK_DAY_MARKER } from './sickDayMarker';
 import { TargetBand } from './TargetBand';
 
 export type LinePoint = {
@@ -31,6 +32,8 @@ type DateLineChartProps = {
   points: readonly LinePoint[];
   /** When given, the line joins these, and `points` are drawn faintly behind it. */
   averages?: readonly Pick<LinePoint, 'date' | 'value'>[];
+  /** Marked on the date axis, whether or not they have a point. */
+  sickDates?: readonly LocalDate[];
   yAxis: Axis;
   tone: Tone;
 };
@@ -47,6 +50,7 @@ export function DateLineChart({
   range,
   points,
   averages,
+  sickDates = [],
   yAxis,
   tone,
 }: DateLineChartProps): ReactElement {
@@ -72,6 +76,14 @@ export function DateLineChart({
 
     return (
       <>
+        <ChartMarkers
+          markers={sickDates.map((date) => ({
+            ...SICK_DAY_MARKER,
+            x: plot.scaleX(countDaysBetween(range.from, date)),
+            y: plot.bottom,
+            radius: DOT_RADIUS,
+          }))}
+        />
         <ChartLine plot={plot} vertices={vertices} tone={tone} isSmooth={averages !== undefined} />
         <ChartMarkers
           opacity={averages && FAINT_OPACITY}

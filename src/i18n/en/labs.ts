@@ -63,6 +63,7 @@ export const labs = {
     chooseUnit: 'Choose',
     unitRequired: 'Choose a unit',
     searchUnits: 'Type another unit',
+    firstUnitHint: 'Labs use different units. Check that yours says %{unit}.',
     rangeLow: 'Target from',
     rangeHigh: 'Target up to',
     rangeHint: 'Optional. Use the target from your clinic.',
@@ -76,8 +77,12 @@ export const labs = {
   },
   unitCheck: {
     title: 'Is the unit right?',
-    message: 'This value is very far from its target. Check that %{unit} matches the lab’s report.',
-    alternative: 'If the lab’s report says %{reported}, that equals %{converted}.',
+    farFrom: {
+      target:
+        'This value is very far from its target. Check that %{unit} matches the lab’s report.',
+      history: 'This value is very far from the earlier ones. Check that it’s in %{unit}.',
+    },
+    alternative: 'If the result is %{reported}, that equals %{converted}.',
     changeUnit: 'Change to %{unit}',
   },
   deletion: { label: 'Delete result', title: 'Delete this result?', done: 'Result deleted' },

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import type { DateRange } from '../../../domain/dates/dateTypes.ts';
+import type { DateRange, LocalDate } from '../../../domain/dates/dateTypes.ts';
+import { isDateInRange } from '../../../domain/dates/localDate.ts';
 import { isBodyMeasurement } from '../../../domain/labs/analytes.ts';
 import type { LabSeries } from '../../../domain/labs/labSeries.ts';
 import { calculateShareInRange } from '../../../domain/labs/rangeStatus.ts';
 import { AppText } from '../../components/AppText';
 import { createValueAxis } from '../../components/charts/chartAxes';
+import { ChartLegend } from '../../components/charts/ChartLegend';
 import { DateLineChart } from '../../components/charts/DateLineChart';
+import { SICK_DAY_MARKER } from '../../components/charts/sickDayMarker';
 import { Statistic } from '../../components/charts/Statistic';
 import { Row } from '../../components/layout/Row';
 import { formatDate } from '../../i18n/formatDate';
@@ -20,14 +23,21 @@ type LabSeriesChartProps = {
   series: LabSeries;
   /** Defaults to the dates of the first and last point. */
   range?: DateRange;
+  sickDates: ReadonlySet<LocalDate>;
 };
 
 /** The content of a card: the latest value, the chart with its target band, and the share in range. */
-export function LabSeriesChart({ series, range }: LabSeriesChartProps): ReactElement | null {
+export function LabSeriesChart({
+  series,
+  range,
+  sickDates,
+}: LabSeriesChartProps): ReactElement | null {
   const { points, unit } = series;
   const [first, latest] = [points[0], points.at(-1)];
   if (!first || !latest) return null;
 
+  const chartRange = range ?? { from: first.result.takenAt, to: latest.result.takenAt };
+  const markedDates = [...sickDates].filter((date) => isDateInRange(date, chartRange));
   const share = calculateShareInRange(points.map(({ result }) => result));
   const outOfRangeCount = share.assessedCount - share.inRangeCount;
   const axisValues = points.flatMap(({ value, rangeLow, rangeHigh }) => [
@@ -55,11 +65,13 @@ export function LabSeriesChart({ series, range }: LabSeriesChartProps): ReactEle
       </Row>
       <DateLineChart
         summary={summary}
-        range={range ?? { from: first.result.takenAt, to: latest.result.takenAt }}
-        points={toLinePoints(points, unit)}
+        range={chartRange}
+        points={toLinePoints(series, sickDates)}
+        sickDates={markedDates}
         yAxis={createValueAxis(isBodyMeasurement(series.analyte) ? axisValues : [0, ...axisValues])}
         tone="blue"
       />
+      {markedDates.length > 0 && <ChartLegend items={[SICK_DAY_MARKER]} />}
       <Row justify="space-between" wrap>
         <AppText variant="secondary">{formatTargetRange(latest)}</AppText>
         {share.assessedCount > 0 && (

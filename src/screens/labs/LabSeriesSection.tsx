@@ -35,7 +35,10 @@ export function LabSeriesSection({ series, sickDates }: LabSeriesSectionProps): 
   return (
     <>
       <Card>
-        <LabSeriesChart series={period === 'all' ? series : latestYearSeries} />
+        <LabSeriesChart
+          series={period === 'all' ? series : latestYearSeries}
+          sickDates={sickDates}
+        />
         {latestYearSeries.points.length < series.points.length && (
           <SegmentedControl
             label={translate('labs.periodLabel')}

@@ -1,20 +1,28 @@
 import type { ReactElement } from 'react';
 import { getUnitSymbol } from '../../../domain/labs/labUnits.ts';
-import { findAlternativeUnit, type CheckedResult } from '../../../domain/labs/unitCheck.ts';
+import type { CheckedResult, UnitWarning } from '../../../domain/labs/unitCheck.ts';
 import { Banner } from '../../components/Banner';
 import { formatLabValue } from '../../i18n/formatLab';
 import { translate } from '../../i18n/translate';
 
-type UnitCheckBannerProps = { result: CheckedResult; onChangeUnit?: (unit: string) => void };
+type UnitCheckBannerProps = {
+  result: CheckedResult;
+  warning: UnitWarning;
+  onChangeUnit?: (unit: string) => void;
+};
 
-export function UnitCheckBanner({ result, onChangeUnit }: UnitCheckBannerProps): ReactElement {
-  const alternative = findAlternativeUnit(result);
+export function UnitCheckBanner({
+  result,
+  warning,
+  onChangeUnit,
+}: UnitCheckBannerProps): ReactElement {
+  const { alternative, reference } = warning;
   const message = alternative
     ? translate('labs.unitCheck.alternative', {
         reported: formatLabValue({ ...result, unit: alternative.unit }),
         converted: formatLabValue({ ...result, value: alternative.convertedValue }),
       })
-    : translate('labs.unitCheck.message', { unit: getUnitSymbol(result.unit) });
+    : translate(`labs.unitCheck.farFrom.${reference}`, { unit: getUnitSymbol(result.unit) });
   const action =
     alternative && onChangeUnit
       ? {

@@ -1,4 +1,5 @@
-import type { LabPoint } from '../../../domain/labs/labSeries.ts';
+import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
+import type { LabPoint, LabSeries } from '../../../domain/labs/labSeries.ts';
 import { isOutOfRange, type RangeStatus } from '../../../domain/labs/rangeStatus.ts';
 import type { MarkerStyle } from '../../components/charts/ChartMarkers';
 import type { LinePoint } from '../../components/charts/DateLineChart';
@@ -30,7 +31,10 @@ export function describeLabPoint({ value, result, status }: LabPoint, unit: stri
 }
 
 /** Every out-of-range point has a marker. Only the two extremes have a label, so none overlap. */
-export function toLinePoints(points: readonly LabPoint[], unit: string): LinePoint[] {
+export function toLinePoints(
+  { points, unit }: LabSeries,
+  sickDates: ReadonlySet<LocalDate>,
+): LinePoint[] {
   const ascendingPoints = [...points].sort((first, second) => first.value - second.value);
   const labelledPoints = [
     ascendingPoints.find(({ status }) => status === 'low'),
@@ -49,6 +53,10 @@ export function toLinePoints(points: readonly LabPoint[], unit: string): LinePoi
         )
       : undefined,
     title: describeLabPoint(point, unit),
-    detail: joinDetails(formatDate(point.result.takenAt), formatTargetRange(point)),
+    detail: joinDetails(
+      formatDate(point.result.takenAt),
+      sickDates.has(point.result.takenAt) && translate('labs.sickDay'),
+      formatTargetRange(point),
+    ),
   }));
 }

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
-import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
+import type { DateRange, LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { useRecords } from '../../services/data/useRecords';
 
-export function useSickDates(): ReadonlySet<LocalDate> {
-  const dayStatuses = useRecords('day-statuses').data;
+/** Reads the sick days in `range`, or over all history without one. */
+export function useSickDates(range?: DateRange): ReadonlySet<LocalDate> {
+  const dayStatuses = useRecords('day-statuses', range).data;
   return useMemo(
     () =>
       new Set(

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import type { DateRange } from '../../../domain/dates/dateTypes.ts';
+import type { DateRange, LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { clipLabSeries, type LabSeries } from '../../../domain/labs/labSeries.ts';
 import { formatDate } from '../../i18n/formatDate';
 import { formatSeriesName } from '../../i18n/formatLab';
@@ -11,7 +11,11 @@ import { EmptyChart } from './EmptyChart';
 import { listSeriesActions } from './listSeriesActions';
 import { TrendCard } from './TrendCard';
 
-type LabTrendCardProps = { range: DateRange; seriesList: readonly LabSeries[] };
+type LabTrendCardProps = {
+  range: DateRange;
+  seriesList: readonly LabSeries[];
+  sickDates: ReadonlySet<LocalDate>;
+};
 
 function describeEmptyRange(series: LabSeries | undefined): string {
   const latest = series?.points.at(-1);
@@ -22,7 +26,7 @@ function describeEmptyRange(series: LabSeries | undefined): string {
   });
 }
 
-export function LabTrendCard({ range, seriesList }: LabTrendCardProps): ReactElement {
+export function LabTrendCard({ range, seriesList, sickDates }: LabTrendCardProps): ReactElement {
   const navigation = useNavigation();
   const [chosenKey, setChosenKey] = useState<string | null>(null);
   const series = seriesList.find(({ key }) => key === chosenKey) ?? seriesList[0];
@@ -43,7 +47,7 @@ export function LabTrendCard({ range, seriesList }: LabTrendCardProps): ReactEle
       }}
     >
       {clippedSeries?.points.length ? (
-        <LabSeriesChart series={clippedSeries} range={range} />
+        <LabSeriesChart series={clippedSeries} range={range} sickDates={sickDates} />
       ) : (
         <EmptyChart
           message={describeEmptyRange(series)}

@@ -7,21 +7,20 @@ import {
   type DailyValue,
 } from '../../../domain/trends/dailyValues.ts';
 import { AppText } from '../../components/AppText';
-import { createValueAxis } from '../../components/charts/chartAxes';
 import { DENSE_VALUE_COUNT } from '../../components/charts/chartLayout';
 import { ChartLegend, type LegendItem } from '../../components/charts/ChartLegend';
 import { DailyBarChart } from '../../components/charts/DailyBarChart';
 import { DateLineChart, type LinePoint } from '../../components/charts/DateLineChart';
+import { SICK_DAY_MARKER } from '../../components/charts/sickDayMarker';
 import { Statistic } from '../../components/charts/Statistic';
 import { formatDate, formatDateRange } from '../../i18n/formatDate';
 import { joinDetails } from '../../i18n/joinDetails';
 import { translate } from '../../i18n/translate';
 import {
+  createMetricAxis,
   formatMetricNumber,
   formatMetricValue,
   METRIC_STYLES,
-  MOOD_AXIS,
-  SICK_DAY_MARKER,
   toAxisValue,
   type TrendMetric,
 } from './trendMetrics';
@@ -47,7 +46,7 @@ function listPoints({ metric, range, values, sickDates }: MetricChartProps): Lin
       title: value === undefined ? translate('trends.noData') : formatMetricValue(metric, value),
       detail: joinDetails(
         formatDate(date, 'shortWeekdayDayMonth'),
-        isSickDay && translate('nutrition.dayStatuses.sick'),
+        isSickDay && SICK_DAY_MARKER.label,
       ),
     };
   });
@@ -81,9 +80,7 @@ export function MetricChart(props: MetricChartProps): ReactElement {
   const averages = points.length > DENSE_VALUE_COUNT ? listAverages(props) : undefined;
   const legendItems: LegendItem[] = [];
   if (averages) legendItems.push({ shape: 'line', tone, label: translate('trends.weeklyAverage') });
-  if (points.some(({ marker }) => marker)) {
-    legendItems.push({ ...SICK_DAY_MARKER, label: translate('nutrition.dayStatuses.sick') });
-  }
+  if (points.some(({ marker }) => marker)) legendItems.push(SICK_DAY_MARKER);
 
   return (
     <>
@@ -99,11 +96,7 @@ export function MetricChart(props: MetricChartProps): ReactElement {
           points={points}
           averages={averages}
           tone={tone}
-          yAxis={
-            metric === 'mood'
-              ? MOOD_AXIS
-              : createValueAxis(numbers.map((value) => toAxisValue(metric, value)))
-          }
+          yAxis={createMetricAxis(metric, numbers)}
         />
       ) : (
         <DailyBarChart

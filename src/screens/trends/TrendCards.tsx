@@ -4,6 +4,7 @@ import { getTrendRange } from '../../../domain/trends/trendPeriods.ts';
 import { combineQueries } from '../../services/data/localQuery';
 import { useDaySummaries } from '../../services/diary/useDaySummaries';
 import { useLabSeries } from '../labs/useLabSeries';
+import { useSickDates } from '../labs/useSickDates';
 import { QueryView } from '../shared/QueryView';
 import { CorrelationCard } from './correlation/CorrelationCard';
 import { IntakeCard } from './intake/IntakeCard';
@@ -15,6 +16,7 @@ import { useMetricValues } from './useMetricValues';
 export const TrendCards = memo(function TrendCards({ range }: { range: DateRange }): ReactElement {
   // The longest period holds the others, so a switch needs no read and keeps the scroll position.
   const longestRange = getTrendRange('halfYear', range.to);
+  const sickDates = useSickDates(longestRange);
   const query = combineQueries({
     days: useDaySummaries(longestRange),
     labSeriesList: useLabSeries(),
@@ -26,19 +28,13 @@ export const TrendCards = memo(function TrendCards({ range }: { range: DateRange
       {({ days, labSeriesList, metricValues }) => (
         <>
           <IntakeCard range={range} days={days.filter(({ date }) => date >= range.from)} />
-          <LabTrendCard range={range} seriesList={labSeriesList} />
+          <LabTrendCard range={range} seriesList={labSeriesList} sickDates={sickDates} />
           <CorrelationCard
             range={range}
             labSeriesList={labSeriesList}
             metricValues={metricValues}
           />
-          <MetricCards
-            range={range}
-            metricValues={metricValues}
-            sickDates={
-              new Set(days.filter(({ dayStatus }) => dayStatus === 'sick').map(({ date }) => date))
-            }
-          />
+          <MetricCards range={range} metricValues={metricValues} sickDates={sickDates} />
         </>
       )}
     </QueryView>

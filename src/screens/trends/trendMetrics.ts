@@ -1,7 +1,7 @@
 import type { ActivityMetric } from '../../../domain/activity/dailyActivity.ts';
+import { extendForIntegerTicks } from '../../../domain/trends/extendForIntegerTicks.ts';
 import { MOOD_LEVELS } from '../../../domain/wellbeing/scales.ts';
-import type { Axis } from '../../components/charts/chartAxes';
-import type { MarkerStyle } from '../../components/charts/ChartMarkers';
+import { createValueAxis, type Axis } from '../../components/charts/chartAxes';
 import { formatMood } from '../../i18n/formatMood';
 import { formatNumber } from '../../i18n/formatNumber';
 import { translate } from '../../i18n/translate';
@@ -9,8 +9,6 @@ import { translate } from '../../i18n/translate';
 export type TrendMetric = ActivityMetric | 'mood';
 
 const MINUTES_PER_HOUR = 60;
-
-export const SICK_DAY_MARKER: MarkerStyle = { shape: 'cross', tone: 'error' };
 
 export const METRIC_STYLES = {
   mood: { icon: 'happy-outline', tone: 'teal' },
@@ -27,6 +25,13 @@ export const MOOD_AXIS: Axis = {
 /** Sleep is stored in minutes and plotted in hours. */
 export function toAxisValue(metric: TrendMetric, value: number): number {
   return metric === 'sleepMinutes' ? value / MINUTES_PER_HOUR : value;
+}
+
+/** `values` are stored values. */
+export function createMetricAxis(metric: TrendMetric, values: readonly number[]): Axis {
+  if (metric === 'mood') return MOOD_AXIS;
+  if (metric === 'restingHr') return createValueAxis(extendForIntegerTicks(values));
+  return createValueAxis(values.map((value) => toAxisValue(metric, value)));
 }
 
 /** Returns the number without its unit. A duration, "9 h 40", includes its own. */

@@ -40,6 +40,7 @@ export type ReportData = {
   monitoredNutrients: TrackedNutrientKey[];
   /** False if no entry holds medical formula, which can mean that the family does not log it. */
   hasFormula: boolean;
+  hasUncountedFoods: boolean;
   limitPeriods: Period<LimitSet | null>[];
   labSeries: LabSeries[];
   weight: BodyWeight | null;
@@ -79,7 +80,8 @@ export async function loadReportData(
     sickDates: new Set(days.filter((day) => day.dayStatus === 'sick').map((day) => day.date)),
     monitoredNutrients: listMonitoredNutrients(days, profile.trackedNutrients),
     hasFormula: entries.some(({ nutrients }) => containsMedicalFormula(nutrients)),
-    limitPeriods: listLimitPeriods(limitSets, range),
+    hasUncountedFoods: entries.some(({ isCounted }) => !isCounted),
+    limitPeriods: listLimitPeriods(days),
     labSeries: buildLabSeries(labResults, profile),
     weight: findWeightKgOnDate(labResults, to),
     medications: listReportedMedications(await listInRange('medications'), doseEntries, range),

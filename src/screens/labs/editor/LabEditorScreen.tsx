@@ -20,7 +20,10 @@ export function LabEditorScreen({ route }: StackScreenProps<'LabEditor'>): React
         const formProps = {
           title,
           initialAnalyte: analyte,
-          history: { results, displayUnit: units.lab },
+          history: {
+            results: results.filter(({ id }) => id !== labResultId),
+            displayUnit: units.lab,
+          },
         };
         if (!labResultId) return <LabSampleForm {...formProps} />;
         return (

@@ -10,13 +10,12 @@ import { FormNumberField } from '../../../components/forms/FormNumberField';
 import { Row } from '../../../components/layout/Row';
 import { formatAnalyte } from '../../../i18n/formatLab';
 import { translate } from '../../../i18n/translate';
-import { UnitCheckBanner } from '../UnitCheckBanner';
 import { AnalyteField } from './AnalyteField';
 import { ComparatorChips } from './ComparatorChips';
 import type { LabFormValues, MeasurementValues } from './labForm';
 import { changeUnit, createMeasurementValues, type LabHistory } from './measurementValues';
+import { UnitCheck } from './UnitCheck';
 import { UnitField } from './UnitField';
-import { useSuspectResult } from './useSuspectResult';
 
 type MeasurementCardProps = {
   form: UseFormReturn<LabFormValues, unknown, LabResult[]>;
@@ -42,7 +41,6 @@ export function MeasurementCard({
   const [measurement, specimen] = useWatch({ control, name: [name, 'specimen'] });
   const { errors, isSubmitted } = useFormState({ control });
   const fieldErrors = errors.measurements?.[index];
-  const suspectResult = useSuspectResult(measurement, specimen);
   const { analyte, unit, value, originalRange } = measurement;
 
   function setMeasurement(values: MeasurementValues): void {
@@ -84,7 +82,12 @@ export function MeasurementCard({
           style={styles.unit}
         />
       </Row>
-      {suspectResult && <UnitCheckBanner result={suspectResult} onChangeUnit={selectUnit} />}
+      <UnitCheck
+        measurement={measurement}
+        specimen={specimen}
+        history={history}
+        onChangeUnit={selectUnit}
+      />
       {!isBodyMeasurement(analyte) && (
         <ComparatorChips
           valueText={value}

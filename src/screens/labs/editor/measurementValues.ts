@@ -2,13 +2,14 @@ import { findAnalyte, getAnalyteKey, isBodyMeasurement } from '../../../../domai
 import { convertLabValue } from '../../../../domain/labs/convertLabValue.ts';
 import type { LabResult, Specimen } from '../../../../domain/labs/labResult.ts';
 import { areUnitsEqual, findLabUnit, getUnitSymbol } from '../../../../domain/labs/labUnits.ts';
+import type { CheckedResult } from '../../../../domain/labs/unitCheck.ts';
 import { readNumberField } from '../../../components/forms/fieldSchemas';
 import { formatNumberInput } from '../../../i18n/formatNumber';
-import type { MeasurementValues } from './labForm';
+import { splitValueText, type MeasurementValues } from './labForm';
 
 /** What a new measurement's unit and range derive from. */
 export type LabHistory = {
-  /** Oldest first. */
+  /** Oldest first, without the result that is being edited. */
   results: readonly LabResult[];
   displayUnit: string;
 };
@@ -23,6 +24,26 @@ export function toMeasurementValues(result: LabResult): MeasurementValues {
     rangeLow: formatNumberInput(result.rangeLow),
     rangeHigh: formatNumberInput(result.rangeHigh),
     originalRange: null,
+  };
+}
+
+/** Returns null until the value is a number. A bound that is not one counts as absent. */
+export function readTypedResult(
+  measurement: MeasurementValues,
+  specimen: Specimen | null,
+): CheckedResult | null {
+  const { analyte, unit } = measurement;
+  const { comparator, numberText } = splitValueText(measurement.value);
+  const { value } = readNumberField(numberText);
+  if (value === null) return null;
+  return {
+    analyte,
+    unit,
+    comparator,
+    value,
+    specimen: isBodyMeasurement(analyte) ? null : specimen,
+    rangeLow: readNumberField(measurement.rangeLow).value,
+    rangeHigh: readNumberField(measurement.rangeHigh).value,
   };
 }
 

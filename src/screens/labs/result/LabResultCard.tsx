@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { buildLabSeries } from '../../../../domain/labs/labSeries.ts';
 import { areUnitsEqual, getUnitSymbol } from '../../../../domain/labs/labUnits.ts';
 import { getRangeStatus } from '../../../../domain/labs/rangeStatus.ts';
-import { isUnitSuspect } from '../../../../domain/labs/unitCheck.ts';
+import { findUnitWarning } from '../../../../domain/labs/unitCheck.ts';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Statistic } from '../../../components/charts/Statistic';
@@ -31,6 +31,7 @@ export function LabResultCard({ result }: { result: LocalRecord<'lab-results'> }
   const authorName = useAuthorName()(result.authorUserId);
   const status = getRangeStatus(result);
   const unit = getUnitSymbol(result.unit);
+  const unitWarning = findUnitWarning(result);
 
   function formatEquivalent(): string | null {
     const [series] = buildLabSeries([result], profile);
@@ -65,7 +66,7 @@ export function LabResultCard({ result }: { result: LocalRecord<'lab-results'> }
         {status === 'undetermined' && (
           <AppText variant="secondary">{translate('labs.result.undetermined')}</AppText>
         )}
-        {isUnitSuspect(result) && <UnitCheckBanner result={result} />}
+        {unitWarning && <UnitCheckBanner result={result} warning={unitWarning} />}
         {result.note !== '' && (
           <>
             <Divider />

@@ -37,7 +37,9 @@ export function IntakeChart({
   units,
 }: IntakeChartProps): ReactElement {
   const bars = days.map((day) => toIntakeBar(day, nutrient, units));
-  const assessedBars = bars.filter(({ assessment }) => assessment !== null);
+  const assessedBars = bars.filter(
+    ({ assessment }) => assessment !== null && assessment !== 'undetermined',
+  );
   const assessmentItems = listAssessmentItems(bars);
   const limitSet = days.at(-1)?.limitSet ?? null;
   const average = calculateAverageIntake(days, getComparedNutrient(nutrient, limitSet));

@@ -8,12 +8,12 @@ import type { ProfileUnits } from '../../../../domain/profiles/profile.ts';
 import type { LegendItem } from '../../../components/charts/ChartLegend';
 import type { MarkerStyle } from '../../../components/charts/ChartMarkers';
 import type { DailyBar } from '../../../components/charts/DailyBarChart';
+import { SICK_DAY_MARKER } from '../../../components/charts/sickDayMarker';
 import { formatDate } from '../../../i18n/formatDate';
 import { formatNutrientTotal } from '../../../i18n/formatNutrient';
 import { formatLimit, formatProteinBasis } from '../../../i18n/formatNutrientLimit';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
-import { SICK_DAY_MARKER } from '../trendMetrics';
 
 const ASSESSMENT_STYLES: Record<DayAssessment, MarkerStyle> = {
   within: { shape: 'dot', tone: 'accent' },
@@ -27,7 +27,7 @@ const NO_LIMIT_STYLE: MarkerStyle = { shape: 'dot', tone: 'blue' };
 const MARKERS = {
   incomplete: { shape: 'ring', tone: 'neutral', label: translate('trends.intake.incomplete') },
   estimate: { shape: 'diamond', tone: 'blue', label: translate('trends.intake.estimated') },
-  sick: { ...SICK_DAY_MARKER, label: translate('nutrition.dayStatuses.sick') },
+  sick: SICK_DAY_MARKER,
   notFullyLogged: {
     shape: 'hollowDiamond',
     tone: 'neutral',

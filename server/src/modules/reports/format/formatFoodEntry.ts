@@ -7,6 +7,14 @@ import { isolateDirection } from '../text/direction.ts';
 import { formatTotal } from './formatNutrients.ts';
 import { formatNumber, joinDetails } from './formatValues.ts';
 
+function formatPortion(amount: number, unit: string, servingLabel: string | null): string {
+  const number = formatNumber(amount, 2);
+  if (unit !== 'serving') return `${number}\u00a0${unit}`;
+  if (servingLabel && servingLabel !== unit)
+    return `${number}\u00a0× ${isolateDirection(servingLabel)}`;
+  return `${number}\u00a0${amount === 1 ? 'serving' : 'servings'}`;
+}
+
 /** Returns the amount as typed, followed by its weight if that differs. */
 function formatEntryAmount(entry: FoodEntry): string {
   const { kind, amount, unit, servingLabel, grams, foodDetails } = entry;
@@ -16,8 +24,7 @@ function formatEntryAmount(entry: FoodEntry): string {
   const weight = grams === null ? null : `${formatNumber(grams, 2)}\u00a0${baseUnit}`;
   if (amount === null || unit === null) return weight ?? 'amount not measured';
 
-  const measure = unit === 'serving' ? `× ${isolateDirection(servingLabel ?? unit)}` : unit;
-  const portion = `${formatNumber(amount, 2)}\u00a0${measure}`;
+  const portion = formatPortion(amount, unit, servingLabel);
   return weight && unit !== baseUnit ? `${portion} (${weight})` : portion;
 }
 

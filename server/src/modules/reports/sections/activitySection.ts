@@ -1,4 +1,5 @@
 import { getMetricValues } from '../../../../../domain/activity/selectDailyMetrics.ts';
+import { extendForIntegerTicks } from '../../../../../domain/trends/extendForIntegerTicks.ts';
 import { formatNumber } from '../format/formatValues.ts';
 import { drawEmptySection, drawHeading } from '../pdf/blocks.ts';
 import type { Pdf } from '../pdf/document.ts';
@@ -19,6 +20,7 @@ function formatDuration(hours: number): string {
 
 function listCharts({ dailyMetrics }: ReportData): DailyValueChart[] {
   const sleepMinutes = getMetricValues(dailyMetrics, 'sleepMinutes');
+  const heartRates = getMetricValues(dailyMetrics, 'restingHr');
   return [
     {
       title: 'Sleep',
@@ -29,9 +31,12 @@ function listCharts({ dailyMetrics }: ReportData): DailyValueChart[] {
     },
     {
       title: 'Resting heart rate',
-      points: getMetricValues(dailyMetrics, 'restingHr'),
+      points: heartRates,
       mark: 'line',
-      axis: { values: [], formatTick: (rate) => `${formatNumber(rate)} bpm` },
+      axis: {
+        values: extendForIntegerTicks(heartRates.map(({ value }) => value)),
+        formatTick: (rate) => `${formatNumber(rate)} bpm`,
+      },
       formatValue: (rate) => `${formatNumber(rate, 0)} bpm`,
     },
     {

@@ -29,16 +29,19 @@ export function describeDayStatus(day: DaySummary, nutrients: TrackedNutrientKey
   return isOpen ? 'Today, so far' : ASSESSMENT_NAMES[assessment];
 }
 
+function formatUncountedTotal({ profile }: ReportData, day: DaySummary): string {
+  const nutrient = getPrimaryNutrient(profile);
+  const total = calculateUncountedTotal(day.entries, nutrient);
+  return total ? formatTotal(total, nutrient, profile.units) : '–';
+}
+
 function createDayRow(data: ReportData, day: DaySummary, nutrients: TrackedNutrientKey[]): Row {
-  const { units } = data.profile;
-  const primaryNutrient = getPrimaryNutrient(data.profile);
-  const uncounted = calculateUncountedTotal(day.entries, primaryNutrient);
   return {
     cells: [
       formatDate(day.date, 'weekday'),
       describeDayStatus(day, data.profile.trackedNutrients),
-      ...nutrients.map((nutrient) => createDayTotalCell(day, nutrient, units)),
-      uncounted ? formatTotal(uncounted, primaryNutrient, units) : '–',
+      ...nutrients.map((nutrient) => createDayTotalCell(day, nutrient, data.profile.units)),
+      ...(data.hasUncountedFoods ? [formatUncountedTotal(data, day)] : []),
     ],
   };
 }
@@ -79,19 +82,22 @@ function createRows(data: ReportData, nutrients: TrackedNutrientKey[]): Row[] {
   });
 }
 
-function listColumns({ profile }: ReportData, nutrients: TrackedNutrientKey[]): Column[] {
+function listColumns(
+  { profile, hasUncountedFoods }: ReportData,
+  nutrients: TrackedNutrientKey[],
+): Column[] {
   const primaryNutrient = getPrimaryNutrient(profile);
-  const unit = formatUnit(primaryNutrient, profile.units);
+  const uncountedColumn: Column = {
+    title: 'Uncounted',
+    subtitle: `${NUTRIENT_NAMES[primaryNutrient].short}, ${formatUnit(primaryNutrient, profile.units)}`,
+    width: 54,
+    align: 'right',
+  };
   return [
     { title: 'Date', width: 88 },
     { title: 'Status' },
     ...nutrients.map((nutrient) => createNutrientColumn(nutrient, profile.units)),
-    {
-      title: 'Uncounted',
-      subtitle: `${NUTRIENT_NAMES[primaryNutrient].short}, ${unit}`,
-      width: 54,
-      align: 'right',
-    },
+    ...(hasUncountedFoods ? [uncountedColumn] : []),
   ];
 }
 

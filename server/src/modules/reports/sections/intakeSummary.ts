@@ -19,14 +19,18 @@ import type { ReportData } from '../reportData.ts';
 const TITLE = 'Limits and average intake';
 const GENERAL_NUTRIENTS = ['protein_g', 'protein_equivalent_g', 'total_protein_g', 'kcal'] as const;
 
-const COLUMNS: Column[] = [
-  { title: 'Nutrient', width: 96 },
-  { title: 'Daily limit' },
-  { title: 'Daily average', width: 84, align: 'right' },
-  { title: 'Per kg', width: 76, align: 'right' },
-  { title: 'Uncounted foods', width: 80, align: 'right' },
-  { title: 'Days', width: 36, align: 'right' },
-];
+function listColumns({ weight, hasUncountedFoods }: ReportData): Column[] {
+  const perKgColumn: Column = { title: 'Per kg', width: 76, align: 'right' };
+  const uncountedColumn: Column = { title: 'Uncounted foods', width: 80, align: 'right' };
+  return [
+    { title: 'Nutrient', width: 96 },
+    { title: 'Daily limit' },
+    { title: 'Daily average', width: 84, align: 'right' },
+    ...(weight ? [perKgColumn] : []),
+    ...(hasUncountedFoods ? [uncountedColumn] : []),
+    { title: 'Days', width: 36, align: 'right' },
+  ];
+}
 
 /** Shows the limit on the last day and, if it changed in the range, the one that it replaced. */
 function createLimitCell(data: ReportData, nutrient: TrackedNutrientKey): Cell {
@@ -60,12 +64,13 @@ function createRow(data: ReportData, nutrient: TrackedNutrientKey): Row {
   if (!average) return { cells: [...cells, { text: 'no complete day', style: 'secondary' }] };
 
   const { counted, uncounted, dayCount } = average;
+  const uncountedText = uncounted ? formatTotalWithUnit(uncounted, nutrient, profile.units) : '–';
   return {
     cells: [
       ...cells,
       { text: formatTotalWithUnit(counted, nutrient, profile.units), style },
-      weight ? formatPerKg(counted, nutrient, weight.weightKg) : '–',
-      uncounted ? formatTotalWithUnit(uncounted, nutrient, profile.units) : '–',
+      ...(weight ? [formatPerKg(counted, nutrient, weight.weightKg)] : []),
+      ...(data.hasUncountedFoods ? [uncountedText] : []),
       String(dayCount),
     ],
   };
@@ -81,16 +86,17 @@ export function drawIntakeSummary(pdf: Pdf, data: ReportData): void {
   drawTable(
     pdf,
     TITLE,
-    COLUMNS,
+    listColumns(data),
     nutrients.map((nutrient) => createRow(data, nutrient)),
   );
 
-  const weightNote = weight
-    ? `Per kg uses ${formatNumber(weight.weightKg, 2)} kg, measured ${formatDate(weight.takenAt)}.`
-    : 'Per kg needs a weight recorded in this period.';
-  drawParagraph(
-    pdf,
-    `Averages leave out today and days that are incomplete, sick or not fully logged. Uncounted foods are a daily average in addition to the counted one. Medications are not included. ${weightNote}`,
-    'caption',
-  );
+  const notes = [
+    'Averages leave out today and days that are incomplete, sick or not fully logged.',
+    data.hasUncountedFoods && 'Uncounted foods are a daily average in addition to the counted one.',
+    'Medications are not included.',
+    weight
+      ? `Per kg uses ${formatNumber(weight.weightKg, 2)} kg, measured ${formatDate(weight.takenAt)}.`
+      : 'Figures per kg need a weight recorded in this period.',
+  ];
+  drawParagraph(pdf, notes.filter(Boolean).join(' '), 'caption');
 }

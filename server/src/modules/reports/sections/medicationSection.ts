@@ -31,7 +31,7 @@ function createRows({ doseEntries, range }: ReportData, medication: IdentifiedMe
     return [...scheduledCounts, formatNumber(unscheduledCount)];
   }
 
-  const periods = listRegimenPeriods(medication, range);
+  const periods = listRegimenPeriods(medication, doseEntries, range);
   const { duplicateCount } = countDoses(range);
   const header: Row = {
     isGroupHeader: true,

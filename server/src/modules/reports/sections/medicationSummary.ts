@@ -1,6 +1,7 @@
 import type { DateRange } from '../../../../../domain/dates/dateTypes.ts';
 import { countDosesInRange } from '../../../../../domain/medications/doseCounts.ts';
 import type { IdentifiedMedication } from '../../../../../domain/medications/medication.ts';
+import { isMedicationActiveOnDate } from '../../../../../domain/medications/medicationStatus.ts';
 import { listRegimenPeriods } from '../../../../../domain/reports/regimenPeriods.ts';
 import { formatGivenDoses, formatRegimen } from '../format/formatRegimen.ts';
 import { formatDate } from '../format/formatValues.ts';
@@ -13,26 +14,31 @@ import type { ReportData } from '../reportData.ts';
 const TITLE = 'Medications';
 
 const COLUMNS: Column[] = [
-  { title: 'Medication', width: 124 },
+  { title: 'Medication', width: 116 },
   { title: 'Latest dose and schedule' },
   { title: 'Status', width: 122 },
-  { title: 'Marked as given', width: 78, align: 'right' },
+  { title: 'Marked as given', width: 100, align: 'right' },
 ];
 
-function describeStatus(range: DateRange, latest: DateRange, periodCount: number): string {
-  if (latest.to < range.to) return `Stopped after ${formatDate(latest.to)}`;
+function describeActiveStatus(range: DateRange, latest: DateRange, periodCount: number): string {
   if (periodCount > 1) return `Changed ${formatDate(latest.from)}`;
   return latest.from > range.from ? `Started ${formatDate(latest.from)}` : 'Active throughout';
 }
 
 function createRow({ doseEntries, range }: ReportData, medication: IdentifiedMedication): Row {
-  const periods = listRegimenPeriods(medication, range);
+  const periods = listRegimenPeriods(medication, doseEntries, range);
   const latest = periods.at(-1);
+  const isActive = isMedicationActiveOnDate(medication, range.to);
+  const status =
+    latest &&
+    (isActive
+      ? describeActiveStatus(range, latest, periods.length)
+      : `Stopped after ${formatDate(latest.to)}`);
   return {
     cells: [
-      { text: medication.name, style: latest?.to === range.to ? 'strong' : 'body' },
+      { text: medication.name, style: isActive ? 'strong' : 'body' },
       latest ? formatRegimen(latest.value, medication) : medication.dose,
-      latest ? describeStatus(range, latest, periods.length) : 'Stopped or deleted',
+      status ?? 'Stopped or deleted',
       formatGivenDoses(countDosesInRange(medication, doseEntries, range)),
     ],
   };
