@@ -11,7 +11,10 @@ test('reports with history', async ({ demo, openPhone }) => {
   await expect(page.getByText(/^Made .* by you$/)).toBeVisible();
   await captureScreen(page, 'reports-history', { isFullHeight: true });
 
-  await page.getByRole('button', { name: /^Delete report/ }).click();
+  await page
+    .getByRole('button', { name: /^Delete report/ })
+    .first()
+    .click();
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen(page, 'reports-delete');
 
