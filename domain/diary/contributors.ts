@@ -1,5 +1,5 @@
 import type { TrackedNutrientKey } from '../nutrition/nutrients.ts';
-import { sumNutrient, type NutrientTotal } from '../nutrition/nutrientTotal.ts';
+import { isTotalZero, sumNutrient, type NutrientTotal } from '../nutrition/nutrientTotal.ts';
 import type { FoodEntry } from './foodEntry.ts';
 
 export type Contributor = {
@@ -34,6 +34,6 @@ export function listContributors(
       const fraction = overallAmount > 0 ? total.knownAmount / overallAmount : 0;
       return { key, foodName, entryCount: foodEntries.length, total, fraction };
     })
-    .filter(({ total }) => total.knownAmount > 0 || total.isIncomplete || total.hasTraceAmount)
+    .filter(({ total }) => !isTotalZero(total))
     .sort((first, second) => second.total.knownAmount - first.total.knownAmount);
 }

@@ -4,8 +4,11 @@ import { toDisplayAmount, toStoredAmount } from './exchanges.ts';
 const units = { ...DEFAULT_PROFILE_UNITS, exchangeSizesMg: { phe_mg: 50 } };
 
 describe('exchange conversion', () => {
-  it('converts between mg and exchanges of the size that the profile sets', () => {
+  it('converts mg to exchanges of the size that the profile sets', () => {
     expect(toDisplayAmount(125, 'phe_mg', units)).toBe(2.5);
+  });
+
+  it('converts exchanges to mg', () => {
     expect(toStoredAmount(2.5, 'phe_mg', units)).toBe(125);
   });
 

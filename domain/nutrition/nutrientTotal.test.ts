@@ -1,6 +1,6 @@
 import { buildNutrients } from '../foods/testing/foodFactories.ts';
 import { buildEntry } from '../diary/testing/diaryFactories.ts';
-import { isTotalUnknown, sumNutrient } from './nutrientTotal.ts';
+import { isTotalUnknown, isTotalZero, sumNutrient } from './nutrientTotal.ts';
 
 describe('sumNutrient', () => {
   it('adds amounts without floating-point error', () => {
@@ -12,16 +12,10 @@ describe('sumNutrient', () => {
     });
   });
 
-  it('keeps the known sum and flags it incomplete when an amount is unknown', () => {
+  it('flags the known sum as incomplete when an amount is unknown', () => {
     const total = sumNutrient([buildEntry({ phe_mg: 80 }), buildEntry({ phe_mg: null })], 'phe_mg');
 
     expect(total).toMatchObject({ knownAmount: 80, isIncomplete: true });
-    expect(isTotalUnknown(total)).toBe(false);
-  });
-
-  it('distinguishes an unknown total from a true zero', () => {
-    expect(isTotalUnknown(sumNutrient([buildEntry({ phe_mg: null })], 'phe_mg'))).toBe(true);
-    expect(isTotalUnknown(sumNutrient([buildEntry({ phe_mg: 0 })], 'phe_mg'))).toBe(false);
   });
 
   it('flags an estimate only on the estimated nutrient', () => {
@@ -78,5 +72,24 @@ describe('sumNutrient', () => {
       knownAmount: 3,
       isIncomplete: true,
     });
+  });
+});
+
+describe.each([
+  { amounts: [null], isUnknown: true, isZero: false },
+  { amounts: [0], isUnknown: false, isZero: true },
+  { amounts: [80, null], isUnknown: false, isZero: false },
+])('the total of $amounts', ({ amounts, isUnknown, isZero }) => {
+  const total = sumNutrient(
+    amounts.map((amount) => buildEntry({ phe_mg: amount })),
+    'phe_mg',
+  );
+
+  it(`gives isTotalUnknown ${isUnknown}`, () => {
+    expect(isTotalUnknown(total)).toBe(isUnknown);
+  });
+
+  it(`gives isTotalZero ${isZero}`, () => {
+    expect(isTotalZero(total)).toBe(isZero);
   });
 });

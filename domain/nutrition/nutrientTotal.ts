@@ -47,14 +47,19 @@ export function sumNutrient(
   sources: readonly NutrientSource[],
   nutrient: TrackedNutrientKey,
 ): NutrientTotal {
-  const keys = listStoredKeys(nutrient);
-  const readings = sources.flatMap((source) => keys.map((key) => readAmount(source, key)));
-  const estimates = readings.flatMap(({ estimate }) => estimate ?? []);
+  const readings: ReturnType<typeof readAmount>[] = [];
+  // A report calls this for every entry and nutrient, and `flatMap` is several times slower.
+  for (const source of sources) {
+    for (const key of listStoredKeys(nutrient)) readings.push(readAmount(source, key));
+  }
+  const estimatedReadings = readings.filter(({ estimate }) => estimate);
   return {
-    knownAmount: sumAmounts(readings.flatMap(({ amount }) => amount ?? [])),
+    knownAmount: sumAmounts(readings.map(({ amount }) => amount ?? 0)),
     isIncomplete: readings.some(({ amount }) => amount === null),
-    hasEstimates: estimates.length > 0,
-    hasUpperBound: estimates.length > 0 && estimates.every(({ isUpperBound }) => isUpperBound),
+    hasEstimates: estimatedReadings.length > 0,
+    hasUpperBound:
+      estimatedReadings.length > 0 &&
+      estimatedReadings.every(({ estimate }) => estimate?.isUpperBound),
     hasTraceAmount: readings.some(({ isTrace }) => isTrace),
   };
 }
@@ -62,4 +67,9 @@ export function sumNutrient(
 /** Returns true when nothing is known, so that `knownAmount` must not be displayed as 0. */
 export function isTotalUnknown(total: NutrientTotal): boolean {
   return total.isIncomplete && total.knownAmount === 0;
+}
+
+/** Returns true only for an exact 0: no amount is unknown or rounded to 0. */
+export function isTotalZero(total: NutrientTotal): boolean {
+  return total.knownAmount === 0 && !total.isIncomplete && !total.hasTraceAmount;
 }

@@ -34,7 +34,7 @@ test('tapping a contact opens the dialer', async ({ user, profile, openPhone }) 
   await expect(page.getByText('tel:5550100199')).toBeVisible();
 });
 
-test('the shared text has the plan, diagnoses and only the active medications', async ({
+test('shares the card as text, without inactive medications', async ({
   user,
   profile,
   openPhone,

@@ -1,9 +1,10 @@
-import { listRecords, putRecord } from '../../dev/node/api/records.ts';
+import { listRecords } from '../../dev/node/api/records.ts';
 import { addDays, toLocalDate } from '../../domain/dates/localDate.ts';
 import { openSettings, refuseLimitSets } from '../account/accountActions.ts';
 import { confirmDialog } from '../support/dialogs.ts';
 import { pickDate } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
+import { putPheMaximum } from '../today/todayPage.ts';
 import { openProfileRow } from './profileActions.ts';
 
 function getDate(dayOffset) {
@@ -17,18 +18,10 @@ async function enterLimit(page, maximum, effectiveFrom) {
 }
 
 test.beforeEach(async ({ user, profile }) => {
-  await putRecord(user, profile.id, 'limit-sets', {
-    effectiveFrom: getDate(-3),
-    limits: { phe_mg: { min: null, max: 300 } },
-    proteinBasis: null,
-  });
+  await putPheMaximum(user, profile.id, 300, { effectiveFrom: getDate(-3) });
 });
 
-test('a future limit leaves today’s and says when it starts', async ({
-  user,
-  profile,
-  openPhone,
-}) => {
+test('a future limit is saved as scheduled', async ({ user, profile, openPhone }) => {
   const { page } = await openPhone({ user, profile });
   await enterLimit(page, '350', getDate(7));
 

@@ -34,6 +34,19 @@ test('acceptance check 2: a guardian owns a child’s PKU profile, which tracks 
     .toMatchObject([{ role: 'owner', trackedNutrients: ['phe_mg'] }]);
 });
 
+test('a profile for oneself takes the account’s identity', async ({ user, openPhone }) => {
+  const { page } = await openPhone({ user });
+  await page.getByRole('button', { name: 'Add profile' }).click();
+
+  await page.getByRole('button', { name: 'This profile is for me' }).click();
+  await page.getByRole('radio', { name: 'MSUD' }).click();
+  await page.getByRole('button', { name: 'Save profile' }).click();
+
+  await expect
+    .poll(() => listProfiles(user))
+    .toMatchObject([{ name: user.name, birthDate: user.birthDate }]);
+});
+
 test('a profile created offline reaches the server with its limit', async ({ user, openPhone }) => {
   const { page, goOffline, goOnline } = await openPhone({ user });
   await expect(page.getByText('Who are you counting for?')).toBeVisible();
@@ -52,7 +65,7 @@ test('a profile created offline reaches the server with its limit', async ({ use
     .toMatchObject([{ limits: { phe_mg: { max: 312.5 } } }]);
 });
 
-test('a changed limit applies from today and leaves the earlier one', async ({
+test('a changed limit is stored as a new limit set from today', async ({
   user,
   profile,
   openPhone,

@@ -32,9 +32,7 @@ test('acceptance check 4: passing the maximum turns the bar amber, and the entry
   await expect.poll(() => listRecords(user, profile.id, 'food-entries')).toHaveLength(2);
 });
 
-test('an entry logged offline survives a restart and reaches a second device', async ({
-  openPhone,
-}) => {
+test('an entry logged offline before a restart reaches a second device', async ({ openPhone }) => {
   test.slow();
   const credentials = { email: `${randomUUID()}@example.com`, password: 'plum-orchard-ladder' };
   const { page, goOffline, goOnline, restartApp } = await openPhone();

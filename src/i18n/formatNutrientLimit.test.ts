@@ -57,6 +57,15 @@ describe('listBalances', () => {
     expect(balances.map(joinAmountParts)).toEqual(expectedTexts);
   });
 
+  it('qualifies an excess that includes an upper bound', () => {
+    const estimates = { phe_mg: { factor: 50, isUpperBound: true } };
+    const progress = buildProgress([], { entries: [buildEntry({ phe_mg: 320 }, { estimates })] });
+
+    const balances = listBalances(progress, DEFAULT_PROFILE_UNITS);
+
+    expect(balances.map(joinAmountParts)).toEqual(['up to 20 mg over']);
+  });
+
   it.each([
     [201, '1.9 exch. left'],
     [299, '<0.1 exch. left'],

@@ -1,6 +1,7 @@
 import type { NutrientProgress } from '../../domain/diary/nutrientProgress.ts';
 import { roundDown } from '../../domain/numbers/rounding.ts';
 import { toDisplayAmount } from '../../domain/nutrition/exchanges.ts';
+import type { NutrientTotal } from '../../domain/nutrition/nutrientTotal.ts';
 import type { TrackedNutrientKey } from '../../domain/nutrition/nutrients.ts';
 import type { Limit, LimitSet } from '../../domain/profiles/limitSet.ts';
 import type { ProfileUnits } from '../../domain/profiles/profile.ts';
@@ -57,6 +58,13 @@ export function formatProgress(
   return `${amount} / ${formatBounds(limit, nutrient, units)} ${formatNutrientUnit(nutrient, units)}`;
 }
 
+function formatBalanceQualifier(kind: BalanceKind, total: NutrientTotal): string | null {
+  if (total.isIncomplete) {
+    return translate(kind === 'excess' ? 'nutrition.atLeast' : 'nutrition.atMost');
+  }
+  return kind === 'excess' && total.hasUpperBound ? translate('nutrition.upTo') : null;
+}
+
 /**
  * Returns the balances that apply, with that of the maximum first. `joinAmountParts` turns one into
  * "113 mg left", "at most 113 mg left", "1.4 g over" or "20 g PE to reach".
@@ -72,10 +80,9 @@ export function listBalances(
     const displayAmount = toDisplayAmount(storedAmount, nutrient, units);
     // A remaining amount is never overstated, and one that rounds down to 0 reads "<0.1".
     const roundedAmount = kind === 'remaining' ? roundDown(displayAmount, 1) : displayAmount;
-    const qualifier = translate(kind === 'excess' ? 'nutrition.atLeast' : 'nutrition.atMost');
     return {
       kind,
-      qualifier: total.isIncomplete ? qualifier : null,
+      qualifier: formatBalanceQualifier(kind, total),
       number: formatDisplayAmount(roundedAmount || displayAmount),
       unit: `${formatShortNutrientUnit(nutrient, units)} ${translate(`nutrition.balances.${kind}`)}`,
     };

@@ -25,6 +25,8 @@ export function TodayScreen(): ReactElement {
 
   return (
     <ScreenLayout
+      // A new day starts scrolled to the top, where the totals and the notices are.
+      key={today}
       header={<TodayHeader date={selectedDate} onSelectDate={selectDate} />}
       onRefresh={syncNow}
     >

@@ -31,7 +31,7 @@ export function MealCard({ date, group, onCopied }: MealCardProps): ReactElement
     <Column role="group" aria-label={mealName}>
       <ListCard>
         <Row gap="xxs" style={styles.header}>
-          <Column fill>
+          <Column fill style={styles.title}>
             <SectionLabel label={mealName} detail={formatMealTotal(group.entries, profile)} />
           </Column>
           <IconButton
@@ -60,4 +60,5 @@ export function MealCard({ date, group, onCopied }: MealCardProps): ReactElement
 
 const styles = StyleSheet.create({
   header: { marginRight: -SPACING.sm },
+  title: { paddingVertical: SPACING.xs },
 });

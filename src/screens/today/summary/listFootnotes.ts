@@ -4,7 +4,7 @@ import {
 } from '../../../../domain/diary/dailyTotals.ts';
 import type { DaySummary } from '../../../../domain/diary/daySummary.ts';
 import { isAminoAcid, type TrackedNutrientKey } from '../../../../domain/nutrition/nutrients.ts';
-import type { NutrientTotal } from '../../../../domain/nutrition/nutrientTotal.ts';
+import { isTotalZero, type NutrientTotal } from '../../../../domain/nutrition/nutrientTotal.ts';
 import type { ProfileFields, ProfileUnits } from '../../../../domain/profiles/profile.ts';
 import { formatNutrientShortName, formatNutrientTotal } from '../../../i18n/formatNutrient';
 import { joinDetails } from '../../../i18n/joinDetails';
@@ -37,7 +37,7 @@ function describeUncountedTotals(
 ): string {
   const totals = trackedNutrients.flatMap((nutrient) => {
     const total = calculateUncountedTotal(entries, nutrient);
-    return total ? formatNamedTotal(total, nutrient, units) : [];
+    return total && !isTotalZero(total) ? formatNamedTotal(total, nutrient, units) : [];
   });
   return totals.length > 0
     ? translate('today.summary.uncounted', { amounts: joinDetails(...totals) })

@@ -1,5 +1,8 @@
 import type { NutrientProgress } from '../../../../domain/diary/nutrientProgress.ts';
+import { getExchangeSizeMg } from '../../../../domain/nutrition/exchanges.ts';
+import type { ProfileUnits } from '../../../../domain/profiles/profile.ts';
 import { useScaledWindowWidth } from '../../../components/useScaledWindowWidth';
+import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 
 const RING_SIZE = { regular: 132, compact: 116 };
 /** Window widths at the default font size. */
@@ -14,11 +17,16 @@ type SummaryLayout = {
   hasTotalsBesideRing?: boolean;
 };
 
+/** A qualifier such as "at least", or an exchange size, lengthens a bar's text. */
+function hasLongLabel({ nutrient, total }: NutrientProgress, units: ProfileUnits): boolean {
+  return total.isIncomplete || total.hasUpperBound || getExchangeSizeMg(nutrient, units) !== null;
+}
+
 export function useSummaryLayout(progresses: readonly NutrientProgress[]): SummaryLayout {
+  const { units } = useCurrentProfile();
   const scaledWidth = useScaledWindowWidth();
   const isNarrow = scaledWidth < MIN_WIDTH.regular;
-  // An incomplete bar adds "at least" and "at most" to its text.
-  const hasLongLabels = progresses.some(({ total }) => total.isIncomplete);
+  const hasLongLabels = progresses.some((progress) => hasLongLabel(progress, units));
   if (scaledWidth < MIN_WIDTH.sideBySide || (isNarrow && hasLongLabels)) {
     return { ringSize: RING_SIZE.regular, besideRingCount: 0 };
   }
