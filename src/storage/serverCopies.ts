@@ -14,7 +14,7 @@ const UPSERT_RECORDS = `
 function serializeCopies(copies: readonly ServerCopy[]): string {
   const rows = copies.map(({ collection, id, version, record }) => {
     const { date, time } = getSortKey(collection, record);
-    return [collection, id, version, date, time, record && JSON.stringify(record)];
+    return [collection, id, version, date, time, record];
   });
   return JSON.stringify(rows);
 }

@@ -13,11 +13,18 @@ async function openMockedDatabase() {
 }
 
 it('sets the raw SQLCipher key as the first statement', async () => {
-  const { connection, database } = await openMockedDatabase();
+  const { connection } = await openMockedDatabase();
 
-  await database.execute('BEGIN');
+  expect(connection.execAsync).toHaveBeenNthCalledWith(1, `PRAGMA key = "x'${HEX_KEY}'"`);
+});
 
-  expect(connection.execAsync.mock.calls).toEqual([[`PRAGMA key = "x'${HEX_KEY}'"`], ['BEGIN']]);
+it('sets the page size that existing files were created with', async () => {
+  const { connection } = await openMockedDatabase();
+
+  expect(connection.execAsync).toHaveBeenNthCalledWith(
+    2,
+    expect.stringMatching(/page_size = 16384;/),
+  );
 });
 
 it('binds parameters and returns the rows', async () => {

@@ -1,6 +1,11 @@
-import { unwrapResponse } from '../../api/unwrapResponse';
-import { getCursor, requeueLostRecords, storeChangePage } from '../../storage/changePages';
+import {
+  getCursor,
+  requeueLostRecords,
+  storeChangePage,
+  type ChangePage,
+} from '../../storage/changePages';
 import type { StoredCollection } from '../../storage/recordTypes';
+import { fetchChanges } from './fetchChanges';
 import { pushChanges } from './pushChanges';
 import type { SyncContext } from './syncContext';
 
@@ -8,15 +13,17 @@ import type { SyncContext } from './syncContext';
 async function pullPages({ api, database }: SyncContext, profileId: string): Promise<void> {
   const collections = new Set<StoredCollection>();
   try {
-    for (let hasMore = true; hasMore;) {
-      const cursor = await getCursor(database, profileId);
-      const page = await unwrapResponse(
-        api.GET('/profiles/{profileId}/changes', {
-          params: { path: { profileId }, query: { cursor } },
-        }),
-      );
+    let request: Promise<ChangePage> | null = fetchChanges(
+      api,
+      profileId,
+      await getCursor(database, profileId),
+    );
+    while (request) {
+      const page: ChangePage = await request;
+      // The next page downloads while this one is stored. It is not awaited if storing fails.
+      request = page.hasMore ? fetchChanges(api, profileId, page.cursor) : null;
+      request?.catch(() => undefined);
       for (const collection of await storeChangePage(database, page)) collections.add(collection);
-      hasMore = page.hasMore;
     }
   } finally {
     if (collections.size > 0) database.publishChange({ profileId, collections: [...collections] });
