@@ -28,6 +28,10 @@ export function countDoses(days: readonly DayDoses[]): DoseCounts {
   };
 }
 
+export function countUnrecordedDoses({ dueCount, givenCount, skippedCount }: DoseCounts): number {
+  return dueCount - givenCount - skippedCount;
+}
+
 /** Counts the doses of `day` that have no entry and are due after `time`. */
 export function countUpcomingDoses({ scheduled }: DayDoses, time: LocalTime): number {
   return scheduled.filter((dose) => dose.status === 'unrecorded' && dose.scheduledTime > time)

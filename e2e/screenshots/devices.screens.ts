@@ -20,6 +20,8 @@ test('devices: connecting', async ({ user, profile, openPhone }) => {
   await captureWhenVisible(page, 'Connect Fitbit', 'devices-empty');
 
   await page.getByRole('button', { name: 'Connect Apple Health' }).click();
+  await page.getByRole('radio', { name: 'someone else' }).click();
+  await captureScreen(page, 'devices-ownership-refused');
   await page.getByRole('radio', { name: 'It’s Maya’s' }).click();
   await captureScreen(page, 'devices-ownership');
   await page.getByRole('button', { name: 'Continue' }).click();
@@ -46,6 +48,15 @@ test('devices: problems', async ({ user, profile, backend, openPhone }) => {
   await syncProvider('Fitbit');
   await expect(page.getByText('Permission is off')).toBeVisible();
   await captureWhenVisible(page, 'Access has ended', 'devices-revoked');
+
+  await setDevSwitch('Health permission denied', false);
+  await setDevSwitch('Health store read fails', true);
+  await syncProvider('Apple Health');
+  await captureWhenVisible(page, 'The last sync didn’t finish', 'devices-read-failed');
+
+  await page.getByRole('button', { name: 'Disconnect Apple Health' }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'devices-disconnect-dialog');
 });
 
 test('devices: unavailable', async ({ user, profile, openPhone }) => {

@@ -1,4 +1,5 @@
-import { addCaregiver } from '../../dev/node/api/profiles.ts';
+import { addCaregiver, createProfile } from '../../dev/node/api/profiles.ts';
+import { buildRevision } from '../../domain/medications/testing/medicationFactories.ts';
 import {
   getButton,
   openDoses,
@@ -9,6 +10,7 @@ import {
 } from '../medications/medicationsPage.ts';
 import { pickTime } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
+import { getDateDaysAgo } from '../today/todayPage.ts';
 import { captureScreen } from './support/captureScreen.ts';
 
 const FULL_HEIGHT = { isFullHeight: true };
@@ -20,6 +22,11 @@ test("the pane, a medication's page and its editor", async ({ demo, openPhone })
   await expect(page.getByRole('switch', { name: /Remind me/ })).toBeChecked();
   await expect(page.getByText('30 of 30 given')).toBeVisible();
   await captureScreen(page, 'medications-page', FULL_HEIGHT);
+
+  await getButton(page, 'Stop this medication').click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'medications-stop-dialog');
+  await getButton(page, 'Cancel').click();
 
   await getButton(page, 'Edit medication').click();
   await pickTime(page, 'Time 1', '09:00');
@@ -92,4 +99,65 @@ test('empty states and new forms', async ({ user, profile, openPhone }) => {
   await getButton(page, 'Save').click();
   await expect(page.getByText('Enter the dose')).toBeVisible();
   await captureScreen(page, 'medications-editor-errors', FULL_HEIGHT);
+
+  await page.getByRole('radio', { name: 'Every few days' }).click();
+  await captureScreen(page, 'medications-editor-interval', FULL_HEIGHT);
+});
+
+test("a patient's own doses", async ({ user, createUser, openPhone }) => {
+  const profile = await createProfile(user, {
+    name: 'Dana',
+    birthDate: user.user.birthDate,
+    condition: 'MSUD',
+  });
+  const caregiver = await createUser({ name: 'Sam' });
+  await addCaregiver(user, profile.id, caregiver);
+  const times = ['08:30', '20:00'];
+  await putDose(user, await putMedication(user, profile.id, { name: 'Isoleucine', times }));
+  await putMedication(user, profile.id, { name: 'Valine', times });
+  const { page } = await openPhone({ user, profile });
+  await openDoses(page);
+
+  await expect(getButton(page, /Mark all taken/)).toBeVisible();
+  await expect(getButton(page, 'See yesterday')).toBeVisible();
+  await captureScreen(page, 'medications-doses-patient', FULL_HEIGHT);
+});
+
+test('an as-needed medication with a long name', async ({
+  user,
+  profile,
+  createUser,
+  openPhone,
+}) => {
+  const caregiver = await createUser({ name: 'Sam' });
+  await addCaregiver(user, profile.id, caregiver);
+  const dose = '1 tablet, dissolved on the tongue';
+  const revision = buildRevision({
+    effectiveFrom: getDateDaysAgo(0),
+    dose,
+    timing: { kind: 'asNeeded' },
+    changedAt: new Date().toISOString(),
+    changedByUserId: caregiver.user.id,
+  });
+  await putMedication(caregiver, profile.id, {
+    name: 'Ondansetron orally disintegrating tablets, strawberry flavor',
+    dose,
+    schedule: 'As needed',
+    note: 'Only as the sick-day plan says.',
+    revisions: [revision],
+  });
+  const { page } = await openPhone({ user, profile });
+  await openDoses(page);
+  await expect(page.getByText('No doses scheduled')).toBeVisible();
+  await expect(page.getByText(/Sam added Ondansetron/).last()).toBeVisible();
+  await captureScreen(page, 'medications-doses-none-due', FULL_HEIGHT);
+
+  await getButton(page, 'Back').click();
+  await openMedication(page, 'Ondansetron');
+  await expect(page.getByText('No doses due or recorded')).toBeVisible();
+  await captureScreen(page, 'medications-page-as-needed', FULL_HEIGHT);
+
+  await getButton(page, 'Delete medication').click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'medications-delete-dialog');
 });

@@ -8,6 +8,11 @@ test('mood and symptoms', async ({ user, profile, openPhone }) => {
   await expect(page.getByText('Choose a mood or a symptom')).toBeVisible();
   await captureScreen(page, 'mood-empty-error');
 
+  await page.getByRole('button', { name: 'More…' }).click();
+  await page.getByRole('searchbox').fill('pain');
+  await captureScreen(page, 'mood-more-symptoms');
+  await page.getByRole('button', { name: 'Close' }).click();
+
   await page.getByRole('radio', { name: 'Low' }).click();
   await page.getByRole('checkbox', { name: 'Headache' }).click();
   await page.getByRole('radio', { name: 'Severe' }).click();

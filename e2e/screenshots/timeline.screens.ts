@@ -13,7 +13,7 @@ test('a shared Timeline', async ({ user, profile, createUser, openPhone }) => {
 
   await expect(getButton(page, /Headache/)).toBeVisible();
   await expect(page.getByText(/Still fetching/)).toHaveCount(0);
-  await captureScreen(page, 'timeline');
+  await captureScreen(page, 'timeline', { isFullHeight: true });
 
   await getButton(page, /Limits set/).click();
   await expect(page.getByRole('alertdialog')).toBeVisible();
@@ -34,4 +34,8 @@ test('an empty Timeline', async ({ user, profile, openPhone }) => {
 
   await expect(page.getByText('Nothing logged yet')).toBeVisible();
   await captureScreen(page, 'timeline-empty');
+
+  await page.getByRole('checkbox', { name: 'Food' }).click();
+  await expect(page.getByText('Nothing of this kind yet')).toBeVisible();
+  await captureScreen(page, 'timeline-filtered-empty');
 });

@@ -62,7 +62,11 @@ export const medications = {
     today: 'Today’s doses',
     scheduled: 'Scheduled',
     seeAll: 'Skip, add or see other days',
-    progress: '%{givenCount} of %{dueCount} given',
+    unrecordedYesterday: {
+      one: '1 dose from yesterday isn’t recorded.',
+      other: '%{count} doses from yesterday aren’t recorded.',
+    },
+    seeYesterday: 'See yesterday',
     previousDay: 'Previous day',
     nextDay: 'Next day',
     fromReminder: 'From your reminder',
@@ -121,6 +125,7 @@ export const medications = {
     timeRepeated: 'Each time can be listed only once',
     changeStart: 'This change starts',
     tomorrow: 'Tomorrow',
+    saveForTomorrow: 'Save, starting tomorrow',
     changeHint: 'Earlier days stay as they were. Anyone who shares this profile is told.',
     changeRecordedHint:
       'A dose is already recorded today. If the change starts today, each new time shows as still due.',

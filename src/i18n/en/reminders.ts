@@ -14,7 +14,7 @@ export const reminders = {
     last: 'This is the last reminder until you open Plumtally.',
   },
   toggle: 'Remind me on this phone',
-  toggleHint: 'Never shows the medication’s name',
+  toggleHint: 'Reminders never name the medication',
   deniedTitle: 'Notifications are off.',
   deniedMessage: 'Reminders can’t appear until you allow notifications for Plumtally.',
   inexactTitle: 'Reminders may come late.',

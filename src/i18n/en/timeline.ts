@@ -10,7 +10,7 @@ export const timeline = {
   },
   mood: 'Mood: %{mood}',
   severeSymptom: 'Severe symptom',
-  foodAmounts: 'Foods show their %{nutrient}.',
+  foodAmounts: 'Each food shows its %{nutrient}.',
   labResult: 'Lab result',
   limitsChanged: 'Limits changed',
   limitsSet: 'Limits set',

@@ -4,6 +4,7 @@ import { useToday } from '../../services/diary/useToday';
 import { useDayDoses } from '../../services/medications/useDayDoses';
 import { QueryView } from '../shared/QueryView';
 import { TodayDosesCard } from './doses/TodayDosesCard';
+import { YesterdayDosesNotice } from './doses/YesterdayDosesNotice';
 import { MedicationChangeNotices } from './MedicationChangeNotices';
 import { MedicationLists } from './MedicationLists';
 import { useSyncOnFocus } from './useSyncOnFocus';
@@ -14,14 +15,17 @@ export function MedicationsPane(): ReactElement {
   useSyncOnFocus();
 
   return (
-    <QueryView query={query}>
-      {(day) => (
-        <>
-          <MedicationChangeNotices />
-          {hasDoses(day) && <TodayDosesCard day={day} />}
-          <MedicationLists medications={day.medications} today={today} />
-        </>
-      )}
-    </QueryView>
+    <>
+      <MedicationChangeNotices />
+      <YesterdayDosesNotice />
+      <QueryView query={query}>
+        {(day) => (
+          <>
+            {hasDoses(day) && <TodayDosesCard day={day} />}
+            <MedicationLists medications={day.medications} today={today} />
+          </>
+        )}
+      </QueryView>
+    </>
   );
 }

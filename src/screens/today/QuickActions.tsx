@@ -5,12 +5,14 @@ import { countDoses } from '../../../domain/medications/doseCounts.ts';
 import { Row } from '../../components/layout/Row';
 import { translate } from '../../i18n/translate';
 import { useDayDoses } from '../../services/medications/useDayDoses';
+import { useDoseVerbs } from '../../services/medications/useDoseVerbs';
 import { useHasCompletedFirstPull } from '../../services/sync/useHasCompletedFirstPull';
 import { QuickActionButton } from './QuickActionButton';
 
 export function QuickActions({ date }: { date: LocalDate }): ReactElement {
   const navigation = useNavigation();
   const hasCompletedFirstPull = useHasCompletedFirstPull();
+  const verb = useDoseVerbs().given;
   const dayDoses = useDayDoses(date).data;
   const { givenCount, dueCount } = countDoses(dayDoses && hasCompletedFirstPull ? [dayDoses] : []);
 
@@ -31,7 +33,9 @@ export function QuickActions({ date }: { date: LocalDate }): ReactElement {
       <QuickActionButton
         label={translate('today.quickActions.medication')}
         detail={
-          dueCount > 0 ? translate('medications.doses.progress', { givenCount, dueCount }) : null
+          dueCount > 0
+            ? translate(`medications.verbs.${verb}.progress`, { givenCount, dueCount })
+            : null
         }
         icon="medical-outline"
         tone="blue"

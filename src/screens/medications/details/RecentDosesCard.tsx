@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalDate } from '../../../../domain/dates/dateTypes.ts';
-import { addDays, toLocalTime } from '../../../../domain/dates/localDate.ts';
+import { addDays } from '../../../../domain/dates/localDate.ts';
 import type { DayDoses } from '../../../../domain/medications/dayDoses.ts';
 import {
   countDoses,
@@ -15,6 +15,7 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { translate } from '../../../i18n/translate';
 import { mapQuery } from '../../../services/data/localQuery';
 import { useRecords } from '../../../services/data/useRecords';
+import { useLocalTime } from '../../../services/diary/useToday';
 import type { StoredMedication } from '../../../services/medications/useDayDoses';
 import { useDoseVerbs } from '../../../services/medications/useDoseVerbs';
 import { QueryView } from '../../shared/QueryView';
@@ -33,7 +34,7 @@ function omitLeadingEmptyDays<Day extends DayDoses>(days: Day[]): Day[] {
 
 export function RecentDosesCard({ medication, today }: RecentDosesCardProps): ReactElement {
   const verb = useDoseVerbs().given;
-  const time = toLocalTime(new Date());
+  const time = useLocalTime();
   const range = { from: addDays(today, 1 - DAY_COUNT), to: today };
   const query = mapQuery(useRecords('dose-entries', range), (entries) =>
     omitLeadingEmptyDays(listMedicationDays(medication, entries, range)),

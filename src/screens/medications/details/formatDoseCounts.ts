@@ -1,4 +1,7 @@
-import type { DoseCounts } from '../../../../domain/medications/doseCounts.ts';
+import {
+  countUnrecordedDoses,
+  type DoseCounts,
+} from '../../../../domain/medications/doseCounts.ts';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
 import type { DoseVerbs } from '../../../services/medications/useDoseVerbs';
@@ -11,7 +14,7 @@ export function formatDoseCounts(
   const { dueCount, givenCount, skippedCount, duplicateCount, unscheduledCount } = counts;
   const otherCounts = {
     skippedCount,
-    unrecordedCount: dueCount - givenCount - skippedCount - upcomingCount,
+    unrecordedCount: countUnrecordedDoses(counts) - upcomingCount,
     upcomingCount,
     duplicateCount,
     unscheduledCount,

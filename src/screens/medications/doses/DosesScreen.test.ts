@@ -4,13 +4,13 @@ import { buildRegistration } from '../../../../dev/testing/factories';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createTestPhone } from '../../../../dev/testing/testPhone';
 
-async function renderDoses(profile) {
+async function renderDoses(profile, params = { date: '2026-01-10' }) {
   const records = ['Isoleucine', 'Valine'].map((name) => ({
     collection: 'medications',
     fields: buildMedication({ name }),
   }));
   const { phone } = await createTestPhone({ profile, records });
-  renderScreen(phone, 'Doses', { params: { date: '2026-01-10' } });
+  renderScreen(phone, 'Doses', { params });
   await screen.findByText(/^0 of 4/);
 }
 
@@ -42,4 +42,13 @@ it('says "taken" to a patient who records their own dose', async () => {
   pressButton(/^Mark taken: Valine, 8:30/);
 
   expect(await screen.findByText(/^100 mg · taken 8:30\sAM$/)).toBeTruthy();
+});
+
+it("opens yesterday's unrecorded doses from today's", async () => {
+  await renderDoses({}, {});
+  await screen.findByText('4 doses from yesterday aren’t recorded.');
+
+  pressButton('See yesterday');
+
+  expect(await screen.findByRole('heading', { name: 'Yesterday' })).toBeTruthy();
 });

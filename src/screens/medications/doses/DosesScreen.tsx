@@ -15,6 +15,7 @@ import { useSyncOnFocus } from '../useSyncOnFocus';
 import { DayDoseList } from './DayDoseList';
 import { DayStepper } from './DayStepper';
 import { DoseFreshness } from './DoseFreshness';
+import { YesterdayDosesNotice } from './YesterdayDosesNotice';
 
 export function DosesScreen({ navigation, route }: StackScreenProps<'Doses'>): ReactElement {
   const profile = useCurrentProfile();
@@ -47,6 +48,7 @@ export function DosesScreen({ navigation, route }: StackScreenProps<'Doses'>): R
       />
       <SyncBanner />
       <MedicationChangeNotices />
+      {date === today && <YesterdayDosesNotice />}
       <DoseFreshness />
       <QueryView query={query}>
         {(day) => <DayDoseList day={day} reminderTime={route.params?.time} />}

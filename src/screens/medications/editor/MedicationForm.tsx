@@ -42,6 +42,7 @@ export function MedicationForm({ medication }: { medication?: StoredMedication }
   const { field: reminderField } = useController({ control, name: 'hasReminder' });
   const timingKind = useWatch({ control, name: 'timing.kind' });
   const changeStart = useChangeStart(control, medication, today);
+  const startsTomorrow = changeStart?.value === 'tomorrow';
   const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);
   const hasTimes = timingKind !== null && timingKind !== 'asNeeded';
   // Keeps a retry from adding the medication again when only its reminder failed to save.
@@ -49,7 +50,6 @@ export function MedicationForm({ medication }: { medication?: StoredMedication }
 
   async function saveForm(output: MedicationFormOutput): Promise<void> {
     const draft = toMedicationDraft(output);
-    const startsTomorrow = changeStart?.value === 'tomorrow';
     const medicationId = await saveMedication(
       (context) => applyMedicationDraft(medication, draft, { ...context, startsTomorrow }),
       savedId,
@@ -65,6 +65,7 @@ export function MedicationForm({ medication }: { medication?: StoredMedication }
     <FormScreen
       title={translate(medication ? 'medications.editor.editTitle' : 'medications.editor.addTitle')}
       subtitle={profile.name}
+      submitLabel={translate(startsTomorrow ? 'medications.editor.saveForTomorrow' : 'common.save')}
       onSubmit={handleSubmit(saveForm)}
       fieldErrors={formState.errors}
     >
