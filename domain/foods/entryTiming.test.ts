@@ -17,6 +17,15 @@ describe('createDefaultTiming', () => {
 
     expect(loggedAt).toBe(new Date('2026-03-08T08:00:00').toISOString());
   });
+
+  it.each([
+    ['formula', '23:59'],
+    ['lunch', '12:30'],
+  ])('logs %s for the day that has just ended at %s', (meal, time) => {
+    const { loggedAt } = createDefaultTiming('2026-03-09', meal, new Date('2026-03-10T00:04:00'));
+
+    expect(loggedAt).toBe(new Date(`2026-03-09T${time}:00`).toISOString());
+  });
 });
 
 describe('selectMealForFood', () => {

@@ -1,6 +1,7 @@
 import type { LocalDate, LocalTime } from '../dates/dateTypes.ts';
 import { toInstant, toLocalDate } from '../dates/localDate.ts';
 import type { FoodEntry, Meal } from '../diary/foodEntry.ts';
+import { getMealAtTime } from '../diary/meals.ts';
 import { createPortionContent, type EntryTiming } from './createEntry.ts';
 import type { ProfileFood } from './profileFood.ts';
 import { containsMedicalFormula } from './nutrientAmounts.ts';
@@ -14,11 +15,21 @@ const TYPICAL_MEAL_TIMES: Record<Meal, LocalTime> = {
   formula: '12:00',
 };
 
+const LAST_MINUTE: LocalTime = '23:59';
+const MIDNIGHT_GRACE_PERIOD_MS = 30 * 60_000;
+
+/** A feed or a snack that is saved just after midnight is from the end of `date`. */
+function getPastMealTime(date: LocalDate, meal: Meal, now: Date): LocalTime {
+  const hasJustEnded = toLocalDate(new Date(now.getTime() - MIDNIGHT_GRACE_PERIOD_MS)) === date;
+  const isLateMeal = meal === 'formula' || meal === getMealAtTime(LAST_MINUTE);
+  return hasJustEnded && isLateMeal ? LAST_MINUTE : TYPICAL_MEAL_TIMES[meal];
+}
+
 /** An entry for today is logged at `now`, and one for an earlier day at the meal's typical time. */
 export function createDefaultTiming(date: LocalDate, meal: Meal, now: Date): EntryTiming {
   const today = toLocalDate(now);
   return date < today
-    ? { meal, localDate: date, loggedAt: toInstant(date, TYPICAL_MEAL_TIMES[meal]) }
+    ? { meal, localDate: date, loggedAt: toInstant(date, getPastMealTime(date, meal, now)) }
     : { meal, localDate: today, loggedAt: now.toISOString() };
 }
 

@@ -22,11 +22,8 @@ export type ProfileFood = {
 };
 
 /** Returns the portion of `entry`, or null if `food` can no longer be logged in it. */
-export function getRepeatablePortion(
-  entry: FoodEntry | undefined,
-  food: FoodSnapshot,
-): Portion | null {
-  const portion = entry ? getEntryPortion(entry, food.foodDetails) : null;
+export function getRepeatablePortion(entry: FoodEntry, food: FoodSnapshot): Portion | null {
+  const portion = getEntryPortion(entry, food.foodDetails);
   // An edit of an own food can enlarge its serving past the largest valid portion.
   const isValid =
     portion && isValidPortionGrams(calculatePortionGrams(portion, food.foodDetails.servings));
@@ -44,7 +41,7 @@ export function createProfileFood(food: FoodSnapshot, library: FoodLibrary): Pro
   const sourceFood = removeEstimates(food);
   return {
     food: isEstimated ? applyEstimates(sourceFood) : sourceFood,
-    lastPortion: getRepeatablePortion(lastEntry, food),
+    lastPortion: lastEntry ? getRepeatablePortion(lastEntry, food) : null,
     recentEntries,
     isFavorite: preference?.isFavorite ?? false,
     isCounted: preference?.isCounted ?? true,

@@ -19,10 +19,11 @@ describe('listUsualFoods', () => {
     expect(listUsualNames({ recentEntries }, 'breakfast')).toEqual(['Toast', 'Soup']);
   });
 
-  it('ranks medical formula before a more frequent food', () => {
-    const recentEntries = [soup, soup, formula].map((food) => buildPortionEntry(food));
+  it('ranks two medical formulas before a more frequent food', () => {
+    const shake = buildSnapshot({ protein_equivalent_g: 5 }, { name: 'Shake' });
+    const recentEntries = [soup, soup, formula, shake].map((food) => buildPortionEntry(food));
 
-    expect(listUsualNames({ recentEntries }, 'lunch')).toEqual(['Formula', 'Soup']);
+    expect(listUsualNames({ recentEntries }, 'lunch')).toEqual(['Formula', 'Shake', 'Soup']);
   });
 
   it.each([

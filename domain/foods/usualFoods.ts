@@ -6,6 +6,7 @@ import type { Portion } from './portion.ts';
 import { createProfileFood, getRepeatablePortion, type ProfileFood } from './profileFood.ts';
 
 const MAX_USUAL_FOOD_COUNT = 6;
+const MAX_LEADING_FORMULA_COUNT = 2;
 const USUAL_PORTION_ENTRY_COUNT = 5;
 const SAME_MEAL_WEIGHT = 3;
 const FAVORITE_WEIGHT = 5;
@@ -32,7 +33,7 @@ function findUsualPortion({ food, recentEntries }: ProfileFood): Portion | undef
 
 /**
  * Lists the foods to offer for one-tap logging at `meal`, each with its usual portion: the most
- * recent medical formula, then the foods that are logged most often.
+ * recent medical formulas, then the foods that are logged most often.
  */
 export function listUsualFoods(library: FoodLibrary, meal: Meal): UsualFood[] {
   const loggedFoods = library.recentFoodIndex.foods.flatMap((food) => {
@@ -40,9 +41,11 @@ export function listUsualFoods(library: FoodLibrary, meal: Meal): UsualFood[] {
     const portion = findUsualPortion(profileFood);
     return portion ? { ...profileFood, portion } : [];
   });
-  const formula = loggedFoods.find(({ food }) => containsMedicalFormula(food.per100g));
+  const formulas = loggedFoods
+    .filter(({ food }) => containsMedicalFormula(food.per100g))
+    .slice(0, MAX_LEADING_FORMULA_COUNT);
   const otherFoods = loggedFoods
-    .filter((usualFood) => usualFood !== formula)
+    .filter((usualFood) => !formulas.includes(usualFood))
     .sort((first, second) => scoreFood(second, meal) - scoreFood(first, meal));
-  return [...(formula ? [formula] : []), ...otherFoods].slice(0, MAX_USUAL_FOOD_COUNT);
+  return [...formulas, ...otherFoods].slice(0, MAX_USUAL_FOOD_COUNT);
 }

@@ -28,7 +28,7 @@ test('keeps the added foods when the search is closed with Back', async ({
 
   await getButton(page, 'Add Bananas, raw, 120 g').click();
   await getButton(page, 'Add Strawberries, raw, 120 g').click();
-  await expect(page.getByText('2 foods added · 84 mg')).toBeVisible();
+  await expect(page.getByText('2 added · 84 mg')).toBeVisible();
   await getButton(page, 'Back').click();
 
   await expect(getSummaryCard(page)).toContainText('84 / 300 mg');

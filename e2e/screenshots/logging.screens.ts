@@ -75,13 +75,13 @@ test('quick add and barcode', async ({ user, profile, openPhone }) => {
   await getButton(page, 'Scan barcode').click();
   await getField(page, 'Or type the barcode').fill('012345678900');
   await getButton(page, 'Look up').click();
-  await captureScreen(page, 'logging-barcode-denied');
+  await captureScreen(page, 'logging-barcode-denied', { isFullHeight: true });
 
   await goOffline();
   await getField(page, 'Or type the barcode').fill('4006381333931');
   await getButton(page, 'Look up').click();
   await expect(getButton(page, 'Add it from its label')).toBeAttached();
-  await captureScreen(page, 'logging-barcode-offline');
+  await captureScreen(page, 'logging-barcode-offline', { isFullHeight: true });
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Quick add').click();

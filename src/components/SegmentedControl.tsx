@@ -4,6 +4,7 @@ import { createThemedStyles } from '../design/theme';
 import { SIZE, SPACING } from '../design/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useClampedFontScale } from './useClampedFontScale';
 
 export type Option<Value> = { value: Value; label: string };
 
@@ -23,6 +24,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const paddingHorizontal = SPACING.xxs * useClampedFontScale(2);
   // Two segments are equally wide. More share the width by the length of their labels.
   const pairStyle = options.length === 2 && styles.half;
   return (
@@ -39,7 +41,7 @@ export function SegmentedControl<Value extends string | number>({
               onPress={() => onChange(option.value)}
               style={[styles.target, pairStyle]}
             >
-              <View style={[styles.segment, isSelected && styles.selected]}>
+              <View style={[styles.segment, { paddingHorizontal }, isSelected && styles.selected]}>
                 <AppText
                   variant="secondaryStrong"
                   color={isSelected ? 'buttonText' : 'secondaryText'}
@@ -77,7 +79,6 @@ const useStyles = createThemedStyles((colors) => ({
   segment: {
     minHeight: SIZE.touchTarget - 2 * SPACING.xxs,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xxs,
     borderRadius: SPACING.lg,
   },
   selected: { backgroundColor: colors.buttonFill },

@@ -8,7 +8,7 @@ import { importCatalog } from '../../src/modules/foods/import/importCatalog.ts';
 import type { TestServer } from '../support/testServer.ts';
 
 /** Maps a path under `FOOD_DATA_DIRECTORY`, or in an archive, to the file's content. */
-export type SourceFiles = Record<string, string | Uint8Array>;
+type SourceFiles = Record<string, string | Uint8Array>;
 
 export const NUTRIENT_IDS = { kcal: 1008, protein: 1003, phe: 1217, leu: 1213 };
 

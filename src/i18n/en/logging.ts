@@ -53,7 +53,7 @@ export const logging = {
     offlineTitle: 'You’re offline.',
     errorTitle: 'The food database didn’t answer.',
     fallback: 'Showing your recent, favorite and own foods.',
-    addedCount: { one: '1 food added', other: '%{count} foods added' },
+    addedCount: { one: '1 added', other: '%{count} added' },
     showAll: 'Search all foods',
     noMatchTitle: 'No match for “%{query}”',
     noMatchMessage: 'Try fewer words, or add it yourself from its label.',

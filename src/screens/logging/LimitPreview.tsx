@@ -38,12 +38,12 @@ export function LimitPreview(props: LimitPreviewProps): ReactElement | null {
         tone={getProgressTone(progress, index)}
       />
       <Row wrap>
-        {isOverLimit(progress) && <OverLimitBadge />}
         {balance !== null && (
           <AppText variant="secondary">
             {nextProgress ? translate('logging.portion.afterThis', { balance }) : balance}
           </AppText>
         )}
+        {isOverLimit(progress) && <OverLimitBadge />}
         {action}
       </Row>
     </>

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { DaySummary } from '../../../domain/diary/daySummary.ts';
 import type { FoodEntry } from '../../../domain/diary/foodEntry.ts';
 import { calculateNutrientProgress, isOverLimit } from '../../../domain/diary/nutrientProgress.ts';
@@ -10,7 +9,7 @@ import { AppText, type TextColor } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
-import { useClampedFontScale } from '../../components/useClampedFontScale';
+import { useFlexibleWidth } from '../../components/layout/useFlexibleWidth';
 import { SPACING } from '../../design/tokens';
 import { formatNutrientName, formatTotalParts } from '../../i18n/formatNutrient';
 import { translate } from '../../i18n/translate';
@@ -19,7 +18,6 @@ import { LimitPreview } from './LimitPreview';
 
 /** Fits the longest word of a name. A badge wraps under the name before the amount does. */
 const MIN_NAME_WIDTH = 120;
-const MAX_FONT_SCALE = 2;
 
 type NutrientEffectProps = {
   nutrient: TrackedNutrientKey;
@@ -36,7 +34,7 @@ type NutrientEffectProps = {
 export function NutrientEffect(props: NutrientEffectProps): ReactElement {
   const { index, draftEntry, day, action } = props;
   const { units } = useCurrentProfile();
-  const nameWidth = MIN_NAME_WIDTH * useClampedFontScale(MAX_FONT_SCALE);
+  const nameStyle = useFlexibleWidth(MIN_NAME_WIDTH);
   const nutrient = getComparedNutrient(props.nutrient, day?.limitSet ?? null);
   const total = draftEntry && sumNutrient([draftEntry], nutrient);
   const parts = total && formatTotalParts(total, nutrient, units);
@@ -54,7 +52,7 @@ export function NutrientEffect(props: NutrientEffectProps): ReactElement {
   return (
     <Column gap="xs" testID={`effect-${props.nutrient}`}>
       <Row wrap>
-        <Row wrap style={[styles.name, { flexBasis: nameWidth }]}>
+        <Row wrap style={[nameStyle, { rowGap: SPACING.xxs }]}>
           <AppText variant="cardLabel">{formatNutrientName(nutrient)}</AppText>
           {total?.hasEstimates && <Badge label={translate('nutrition.estimate')} tone="violet" />}
         </Row>
@@ -77,5 +75,3 @@ export function NutrientEffect(props: NutrientEffectProps): ReactElement {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ name: { flexGrow: 1, flexShrink: 1, rowGap: SPACING.xxs } });

@@ -5,7 +5,7 @@ import { findFoodsBySearchKey } from './foods.repository.ts';
 const MAX_CACHED_FOOD_COUNT = 20_000;
 
 /** Returns the JSON of the foods that have `searchKeys`, in their order. */
-export type FoodJsonReader = (searchKeys: readonly number[]) => Promise<string[]>;
+type FoodJsonReader = (searchKeys: readonly number[]) => Promise<string[]>;
 
 /** Only an import changes a food, so a reader is valid for one catalog version. */
 export function createFoodJsonReader(pool: Pool): FoodJsonReader {

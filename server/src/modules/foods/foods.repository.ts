@@ -106,7 +106,8 @@ export async function scanSearchableFoods(
                  FROM foods WHERE dataset ${kind === 'branded' ? '=' : '<>'} 'usdaBranded'
                  ORDER BY search_key`;
   await withTransaction(pool, async (transaction) => {
-    for await (const foods of readCursor<SearchableFood>(transaction, query))
+    for await (const foods of readCursor<SearchableFood>(transaction, query)) {
       foods.forEach(visitFood);
+    }
   });
 }

@@ -57,6 +57,7 @@ export function BarcodeForm({ target, library }: BarcodeFormProps): ReactElement
       header={<StackHeader title={translate('logging.barcode.title')} subtitle={profile.name} />}
       footer={<Button label={translate('logging.barcode.lookUp')} onPress={() => findFood(text)} />}
     >
+      <CameraCard isLookingUp={status === 'pending'} onScan={handleScan} />
       {status === 'unavailable' && (
         <Banner
           icon="cloud-offline-outline"
@@ -68,12 +69,12 @@ export function BarcodeForm({ target, library }: BarcodeFormProps): ReactElement
           }}
         />
       )}
-      <CameraCard isLookingUp={status === 'pending'} onScan={handleScan} />
       <TextField
         label={translate('logging.barcode.field')}
         icon="barcode-outline"
         inputMode="numeric"
         maxLength={20}
+        maxFontSizeMultiplier={1.6}
         value={text}
         error={status === 'invalid' ? translate('logging.barcode.invalid') : undefined}
         onChangeText={(nextText) => {

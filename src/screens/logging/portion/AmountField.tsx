@@ -5,6 +5,7 @@ import { FieldError } from '../../../components/forms/FieldError';
 import { TextField } from '../../../components/forms/TextField';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/layout/Row';
+import { useIsLargeTextLayout } from '../../../components/useIsLargeTextLayout';
 import { translate } from '../../../i18n/translate';
 import { formatMeasure } from '../formatPortion';
 import { LARGE_NUMBER_INPUT_PROPS } from '../largeNumberInput';
@@ -14,6 +15,8 @@ type AmountFieldProps = { input: PortionInput; autoFocus: boolean };
 
 export function AmountField({ input, autoFocus }: AmountFieldProps): ReactElement {
   const { measure, portion } = input;
+  // With large text the unit would cover a long amount, and the control below names it too.
+  const hasSuffix = !useIsLargeTextLayout() && measure.unit !== 'serving';
 
   function changeAmount(direction: 1 | -1): void {
     input.setAmount(stepAmount(portion ?? { ...measure, amount: 0 }, direction));
@@ -33,7 +36,7 @@ export function AmountField({ input, autoFocus }: AmountFieldProps): ReactElemen
           isLabelHidden
           value={input.text}
           onChangeText={input.setText}
-          suffix={measure.unit === 'serving' ? undefined : formatMeasure(measure)}
+          suffix={hasSuffix ? formatMeasure(measure) : undefined}
           autoFocus={autoFocus}
           style={styles.field}
         />

@@ -53,7 +53,7 @@ describe('FoodSearchScreen', () => {
 
     fireEvent.press(await screen.findByText('Berry formula'));
     fireEvent.press(await screen.findByRole('button', { name: 'Add & next' }));
-    await screen.findByText(/1 food added/);
+    await screen.findByText(/1 added/);
 
     expect(screen.getByText('Add to dinner')).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import type { ProfileFood } from '../../../../domain/foods/profileFood.ts';
 import type { FoodFilter } from '../../../../domain/foods/searchResults.ts';
 import { Button } from '../../../components/Button';
 import { ScreenLayout } from '../../../components/layout/ScreenLayout';
+import { useIsLargeTextLayout } from '../../../components/useIsLargeTextLayout';
 import { translate } from '../../../i18n/translate';
 import type { StackScreenProps } from '../../../navigation/routeTypes';
 import { useFoodLibrary } from '../../../services/foods/useFoodLibrary';
@@ -13,8 +14,8 @@ import { FoodBrowser } from './FoodBrowser';
 import { FoodRow } from './FoodRow';
 import { ManualEntryButtons } from './ManualEntryButtons';
 import { SearchHeader } from './SearchHeader';
-import { useSearchSession } from './useSearchSession';
 import { SearchSessionSummary } from './SearchSessionSummary';
+import { useSearchSession } from './useSearchSession';
 
 export function FoodSearchScreen(props: StackScreenProps<'FoodSearch'>): ReactElement {
   const { route, navigation } = props;
@@ -26,6 +27,8 @@ export function FoodSearchScreen(props: StackScreenProps<'FoodSearch'>): ReactEl
   const [search, setSearch] = useState({ text: '', lastEntryId });
   const query = search.lastEntryId === lastEntryId ? search.text : '';
   const hasAddedFoods = searchSession.entries.length > 0;
+  // With large text the buttons stack, and would leave the list no room above the keyboard.
+  const areButtonsPinned = !useIsLargeTextLayout() && !hasAddedFoods;
   const manualEntryButtons = <ManualEntryButtons target={target} query={query} />;
 
   function renderRow(profileFood: ProfileFood): ReactElement {
@@ -44,7 +47,7 @@ export function FoodSearchScreen(props: StackScreenProps<'FoodSearch'>): ReactEl
   function renderListFooter(filter: FoodFilter): ReactElement {
     return (
       <>
-        {hasAddedFoods && manualEntryButtons}
+        {!areButtonsPinned && manualEntryButtons}
         {filter === 'own' && (
           <Button
             variant="link"
@@ -70,7 +73,7 @@ export function FoodSearchScreen(props: StackScreenProps<'FoodSearch'>): ReactEl
             onDone={() => navigation.popTo('Tabs', { screen: 'Today' })}
           />
         ) : (
-          manualEntryButtons
+          areButtonsPinned && manualEntryButtons
         )
       }
     >

@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { BASE_UNITS, type BaseUnit } from '../../../../domain/foods/food.ts';
 import { FormNumberField } from '../../../components/forms/FormNumberField';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Row } from '../../../components/layout/Row';
+import { useFlexibleWidth } from '../../../components/layout/useFlexibleWidth';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { translate } from '../../../i18n/translate';
 import type { CustomFoodFieldsProps } from './customFoodValues';
 
+const MIN_FIELD_WIDTH = 150;
 const BASIS_OPTIONS = [...BASE_UNITS, 'serving'] as const;
 
 export function LabelBasisFields({ control }: CustomFoodFieldsProps): ReactElement {
+  const fieldStyle = useFlexibleWidth(MIN_FIELD_WIDTH);
   const labelBasis = useController({ control, name: 'labelBasis' }).field;
   const baseUnit = useController({ control, name: 'baseUnit' }).field;
   const isPerServing = labelBasis.value === 'perServing';
@@ -49,7 +51,7 @@ export function LabelBasisFields({ control }: CustomFoodFieldsProps): ReactEleme
           name="servingSize"
           label={translate(`ownFoods.food.${isPerServing ? 'servingSize' : 'optionalServingSize'}`)}
           suffix={translate(`logging.units.${baseUnit.value}`)}
-          style={styles.field}
+          style={fieldStyle}
         />
         <FormTextField
           control={control}
@@ -57,11 +59,9 @@ export function LabelBasisFields({ control }: CustomFoodFieldsProps): ReactEleme
           label={translate('ownFoods.food.servingLabel')}
           placeholder={translate('ownFoods.food.servingLabelExample')}
           autoCapitalize="none"
-          style={styles.field}
+          style={fieldStyle}
         />
       </Row>
     </>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 150 } });

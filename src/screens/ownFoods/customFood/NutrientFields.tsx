@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import {
   AMINO_ACID_KEYS,
   getNutrientUnit,
@@ -10,13 +9,17 @@ import {
 import { AppText } from '../../../components/AppText';
 import { FormNumberField } from '../../../components/forms/FormNumberField';
 import { Row } from '../../../components/layout/Row';
+import { useFlexibleWidth } from '../../../components/layout/useFlexibleWidth';
 import { formatNutrientName } from '../../../i18n/formatNutrient';
 import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import type { CustomFoodFieldsProps } from './customFoodValues';
 
+const MIN_FIELD_WIDTH = 130;
+
 /** The label's amounts, with the profile's tracked amino acids before the others. */
 export function NutrientFields({ control }: CustomFoodFieldsProps): ReactElement {
+  const fieldStyle = useFlexibleWidth(MIN_FIELD_WIDTH);
   const isFormula = useWatch({ control, name: 'isFormula' });
   const trackedAminoAcids = useCurrentProfile().trackedNutrients.filter(isAminoAcid);
   const nutrients = new Set<NutrientKey>([
@@ -42,12 +45,10 @@ export function NutrientFields({ control }: CustomFoodFieldsProps): ReactElement
             )}
             suffix={translate(`nutrition.units.${getNutrientUnit(nutrient)}`)}
             placeholder={translate('nutrition.unknown')}
-            style={styles.field}
+            style={fieldStyle}
           />
         ))}
       </Row>
     </>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 130 } });

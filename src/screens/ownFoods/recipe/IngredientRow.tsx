@@ -4,6 +4,7 @@ import { splitFoodName } from '../../../../domain/foods/foodName.ts';
 import { calculatePortionNutrients } from '../../../../domain/foods/portion.ts';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
+import { useIsLargeTextLayout } from '../../../components/useIsLargeTextLayout';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
 import { formatBaseAmount } from '../../logging/formatPortion';
@@ -16,6 +17,7 @@ type IngredientRowProps = {
 };
 
 export function IngredientRow({ ingredient, onPress, onRemove }: IngredientRowProps): ReactElement {
+  const isLargeText = useIsLargeTextLayout();
   const { title, detail } = splitFoodName(ingredient.foodName);
   const nutrients = calculatePortionNutrients(ingredient.per100g, ingredient.grams);
 
@@ -26,7 +28,7 @@ export function IngredientRow({ ingredient, onPress, onRemove }: IngredientRowPr
         formatBaseAmount(ingredient.grams, ingredient.foodDetails.baseUnit),
         detail,
       )}
-      trailing={<FoodAmounts source={{ ...ingredient, nutrients }} />}
+      trailing={<FoodAmounts source={{ ...ingredient, nutrients }} isInline={isLargeText} />}
       action={
         <IconButton
           icon="close"

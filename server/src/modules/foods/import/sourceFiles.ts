@@ -2,7 +2,7 @@ import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { OperatorError } from '../../../cli/OperatorError.ts';
 
-export type SourceFiles = {
+type SourceFiles = {
   getFilePath: (fileName: string) => string;
   /** Changes when a file is replaced. */
   fingerprint: string;
