@@ -9,11 +9,15 @@ import { listPeriods, type Period } from './periods.ts';
 /** `timing` is null for a medication that has only its `schedule` text. */
 export type Regimen = { dose: string; timing: DoseTiming | null };
 
-function findRegimenOnDate(medication: Medication, date: LocalDate): Regimen | null {
-  if (!isMedicationActiveOnDate(medication, date)) return null;
+/** Returns the regimen that applies on `date`, or would if `medication` were active. */
+export function getRegimenOnDate(medication: Medication, date: LocalDate): Regimen {
   // `medication.dose` is the latest dose, so days before the first revision use that revision's.
   const revision = findRevisionOnDate(medication, date) ?? medication.revisions[0];
   return { dose: revision?.dose ?? medication.dose, timing: revision?.timing ?? null };
+}
+
+function findActiveRegimen(medication: Medication, date: LocalDate): Regimen | null {
+  return isMedicationActiveOnDate(medication, date) ? getRegimenOnDate(medication, date) : null;
 }
 
 function areRegimensEqual(first: Regimen | null, second: Regimen | null): boolean {
@@ -37,8 +41,8 @@ export function listRegimenPeriods(
       .map(({ localDate }) => localDate),
   );
   const findRegimen = (date: LocalDate) =>
-    findRegimenOnDate(medication, date) ??
-    (recordedDates.has(date) ? findRegimenOnDate(medication, addDays(date, -1)) : null);
+    findActiveRegimen(medication, date) ??
+    (recordedDates.has(date) ? findActiveRegimen(medication, addDays(date, -1)) : null);
 
   return listPeriods(listDates(range), findRegimen, areRegimensEqual).flatMap(
     ({ value, ...period }) => (value ? { ...period, value } : []),

@@ -67,7 +67,7 @@ test('restores a target that was typed before its unit was chosen', async ({
   await page.getByLabel('Target up to').fill('6');
   await chooseUnit(page, 'Phenylalanine', 'mg/dL');
 
-  await page.getByRole('button', { name: 'The target was already in mg/dL' }).click();
+  await page.getByRole('button', { name: 'Undo: it was already in mg/dL' }).click();
 
   await expect(page.getByLabel('Target up to')).toHaveValue('6');
 });

@@ -1,6 +1,10 @@
 import { expect, it } from 'vitest';
 import { listDates } from '../../../domain/dates/localDate.ts';
 import { buildLabResult } from '../../../domain/labs/testing/buildLabResult.ts';
+import {
+  buildDoseEntry,
+  buildMedication,
+} from '../../../domain/medications/testing/medicationFactories.ts';
 import { COLLECTION_NAMES } from '../../src/modules/records/collections.ts';
 import { createProfile, type TestProfile } from '../support/profiles.ts';
 import { createRecord } from '../support/records.ts';
@@ -40,6 +44,17 @@ it('does not count the doses of a medication without dose entries as missed', as
   await createRecord(profile, 'medications', medications);
 
   expect(await readReportText(profile)).toContain('Started Mar 5, 2024 none recorded');
+});
+
+it('lists a dose that was given in another amount', async () => {
+  const profile = await createProfile(owner);
+  const fields = buildMedication({ startDate: '2024-01-01', revisions: [] });
+  const { id: medicationId } = await createRecord(profile, 'medications', fields);
+  const timing = { localDate: '2024-03-05', at: '2024-03-05T08:30:00.000Z' };
+  const entry = buildDoseEntry({ medicationId, ...timing, dose: '200 mg', note: 'Fever' });
+  await createRecord(profile, 'dose-entries', entry);
+
+  expect(await readReportText(profile)).toContain('1 dose given in another amount · 200 mg Fever');
 });
 
 it('prints no record from after the range', async () => {
@@ -83,7 +98,7 @@ it('says which sections are empty', async () => {
   );
 });
 
-it("converts a lab result to the profile's unit and keeps the reported value", async () => {
+it('prints a converted lab result beside the reported value', async () => {
   const profile = await createProfile(owner);
   const result = buildLabResult({ value: 6, unit: 'mg/dL', takenAt: '2024-03-05' });
   await createRecord(profile, 'lab-results', result);

@@ -119,7 +119,7 @@ it("uses the profile's exchanges", async () => {
   await logEntry(profile, '2024-03-05', { phe_mg: 225 });
 
   expect(await readReportText(profile)).toContain(
-    'Phenylalanine max 6 exch. of 50 mg 4.5 exch. of 50 mg',
+    'Phenylalanine max 6 exch. of 50 mg 4.5 exch. of 50 mg 225.0 mg',
   );
 });
 

@@ -69,7 +69,7 @@ export const labs = {
     rangeHint: 'Optional. Use the target from your clinic.',
     rangeConverted: 'The target was converted to %{unit}. The value was left as you typed it.',
     rangeCleared: 'The target couldn’t be converted to %{unit}, so it was cleared.',
-    restoreRange: 'The target was already in %{unit}',
+    restoreRange: 'Undo: it was already in %{unit}',
     rangeOrder: 'This can’t be below “Target from”',
     addAnalyte: 'Add another test from this sample',
     removeAnalyte: 'Remove this test',

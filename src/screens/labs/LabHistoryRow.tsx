@@ -36,7 +36,9 @@ export function LabHistoryRow({ point, unit, isSickDay }: LabHistoryRowProps): R
       trailing={
         <Row wrap justify="flex-end">
           {status !== 'inRange' && <RangeStatusBadge status={status} />}
-          <AppText variant="bodyStrong">{formatLabValue({ ...result, value, unit })}</AppText>
+          <AppText variant="bodyStrong" align="right">
+            {formatLabValue({ ...result, value, unit })}
+          </AppText>
         </Row>
       }
       onPress={() => navigation.navigate('LabResult', { labResultId: result.id })}

@@ -13,7 +13,7 @@ const SECTION_ICONS: Record<ReportSection, { icon: IconName; tone: Tone }> = {
   intake: { icon: 'nutrition-outline', tone: 'accent' },
   labs: { icon: 'flask-outline', tone: 'blue' },
   medications: { icon: 'medical-outline', tone: 'violet' },
-  diagnoses: { icon: 'clipboard-outline', tone: 'blue' },
+  diagnoses: { icon: 'document-text-outline', tone: 'teal' },
   mood: { icon: 'happy-outline', tone: 'teal' },
   activity: { icon: 'walk-outline', tone: 'violet' },
   foodDiary: { icon: 'restaurant-outline', tone: 'accent' },

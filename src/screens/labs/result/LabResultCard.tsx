@@ -24,11 +24,13 @@ import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import type { LocalRecord } from '../../../storage/recordTypes';
 import { RangeStatusBadge } from '../RangeStatusBadge';
 import { UnitCheckBanner } from '../UnitCheckBanner';
+import { useSickDates } from '../useSickDates';
 
 /** Shows the result as typed, and its equivalent when the profile displays another unit. */
 export function LabResultCard({ result }: { result: LocalRecord<'lab-results'> }): ReactElement {
   const profile = useCurrentProfile();
   const authorName = useAuthorName()(result.authorUserId);
+  const sickDates = useSickDates({ from: result.takenAt, to: result.takenAt });
   const status = getRangeStatus(result);
   const unit = getUnitSymbol(result.unit);
   const unitWarning = findUnitWarning(result);
@@ -49,6 +51,7 @@ export function LabResultCard({ result }: { result: LocalRecord<'lab-results'> }
         subtitle={joinDetails(
           translate('labs.result.takenOn', { date: formatDate(result.takenAt, 'dayMonthYear') }),
           result.specimen && translate(`labs.specimens.${result.specimen}`),
+          sickDates.has(result.takenAt) && translate('labs.sickDay'),
           authorName && translate('records.addedBy', { name: authorName }),
         )}
       />

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { ActivityMetric } from '../../../../domain/activity/dailyActivity.ts';
 import type { DateRange } from '../../../../domain/dates/dateTypes.ts';
+import { isBodyMeasurement } from '../../../../domain/labs/analytes.ts';
 import type { LabSeries } from '../../../../domain/labs/labSeries.ts';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -31,13 +32,15 @@ export function CorrelationCard({
   const [isAllHistory, setIsAllHistory] = useState(false);
   const labSeries = labSeriesList.find(({ key }) => key === labSeriesKey);
   const comparison = { labSeries, factor };
+  // A growing child's weight and height would be associated with anything that drifts over time.
+  const comparableSeriesList = labSeriesList.filter(({ analyte }) => !isBodyMeasurement(analyte));
   const actions = [
     {
       label: translate('trends.metrics.mood'),
       isSelected: !labSeries,
       onPress: () => setLabSeriesKey(null),
     },
-    ...listSeriesActions(labSeriesList, labSeries, setLabSeriesKey),
+    ...listSeriesActions(comparableSeriesList, labSeries, setLabSeriesKey),
   ];
 
   return (

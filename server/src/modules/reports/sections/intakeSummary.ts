@@ -25,7 +25,7 @@ function listColumns({ weight, hasUncountedFoods }: ReportData): Column[] {
   return [
     { title: 'Nutrient', width: 96 },
     { title: 'Daily limit' },
-    { title: 'Daily average', width: 84, align: 'right' },
+    { title: 'Daily average', width: 112, align: 'right' },
     ...(weight ? [perKgColumn] : []),
     ...(hasUncountedFoods ? [uncountedColumn] : []),
     { title: 'Days', width: 36, align: 'right' },
@@ -64,11 +64,14 @@ function createRow(data: ReportData, nutrient: TrackedNutrientKey): Row {
   if (!average) return { cells: [...cells, { text: 'no complete day', style: 'secondary' }] };
 
   const { counted, uncounted, dayCount } = average;
+  const text = formatTotalWithUnit(counted, nutrient, profile.units);
+  // A clinic prescribes in mg, whatever exchanges the family counts in.
+  const plainText = formatTotalWithUnit(counted, nutrient, DEFAULT_PROFILE_UNITS);
   const uncountedText = uncounted ? formatTotalWithUnit(uncounted, nutrient, profile.units) : '–';
   return {
     cells: [
       ...cells,
-      { text: formatTotalWithUnit(counted, nutrient, profile.units), style },
+      { text, style, details: text === plainText ? [] : [plainText] },
       ...(weight ? [formatPerKg(counted, nutrient, weight.weightKg)] : []),
       ...(data.hasUncountedFoods ? [uncountedText] : []),
       String(dayCount),

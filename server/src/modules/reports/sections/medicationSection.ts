@@ -1,6 +1,10 @@
 import type { DateRange } from '../../../../../domain/dates/dateTypes.ts';
 import { countDosesInRange } from '../../../../../domain/medications/doseCounts.ts';
 import type { IdentifiedMedication } from '../../../../../domain/medications/medication.ts';
+import {
+  listDoseDeviations,
+  type DoseDeviation,
+} from '../../../../../domain/reports/doseDeviations.ts';
 import { listRegimenPeriods } from '../../../../../domain/reports/regimenPeriods.ts';
 import { formatRegimen } from '../format/formatRegimen.ts';
 import { formatCount, formatDateRange, formatNumber, joinDetails } from '../format/formatValues.ts';
@@ -21,6 +25,12 @@ const COLUMNS: Column[] = [
   { title: 'No record', width: 50, align: 'right' },
   { title: 'Extra', width: 36, align: 'right' },
 ];
+
+function createDeviationRow({ dose, note, dates }: DoseDeviation): Row {
+  const [from = '', to = from] = [dates[0], dates.at(-1)];
+  const text = joinDetails(`${formatCount(dates.length, 'dose')} given in another amount`, dose);
+  return { cells: [formatDateRange({ from, to }), { text, style: 'strong', details: [note] }] };
+}
 
 function createRows({ doseEntries, range }: ReportData, medication: IdentifiedMedication): Row[] {
   const countDoses = (dates: DateRange) => countDosesInRange(medication, doseEntries, dates);
@@ -50,7 +60,11 @@ function createRows({ doseEntries, range }: ReportData, medication: IdentifiedMe
       ...(periods.length > 1 ? formatCounts(period) : []),
     ],
   }));
-  return [header, ...periodRows];
+  return [
+    header,
+    ...periodRows,
+    ...listDoseDeviations(medication, doseEntries).map(createDeviationRow),
+  ];
 }
 
 export function drawMedicationSection(pdf: Pdf, data: ReportData): void {
