@@ -6,6 +6,7 @@ import { translate } from '../../i18n/translate';
 import { Icon } from '../Icon';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
+import { useFlexibleWidth } from '../layout/useFlexibleWidth';
 import { ListRow } from '../ListRow';
 import { DateField } from './DateField';
 import { FieldError } from './FieldError';
@@ -28,6 +29,8 @@ export function DateTimeRow({
   isInitiallyExpanded = false,
 }: DateTimeRowProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const dateStyle = useFlexibleWidth(160);
+  const timeStyle = useFlexibleWidth(135);
 
   if (!isExpanded && !error) {
     return (
@@ -46,13 +49,13 @@ export function DateTimeRow({
           value={value.date}
           maximumDate={toLocalDate(new Date())}
           onChange={(date) => onChange({ ...value, date })}
-          style={{ flexGrow: 1, flexBasis: 160 }}
+          style={dateStyle}
         />
         <TimeField
           label={translate('common.time')}
           value={value.time}
           onChange={(time) => onChange({ ...value, time })}
-          style={{ flexGrow: 1, flexBasis: 135 }}
+          style={timeStyle}
         />
       </Row>
       <FieldError message={error} />

@@ -47,7 +47,7 @@ export function PickerField({
             <AppText
               variant="lead"
               color={valueText ? 'text' : 'secondaryText'}
-              style={{ flex: 1 }}
+              style={styles.pickerText}
             >
               {text}
             </AppText>

@@ -25,6 +25,7 @@ export const useInputStyles = createThemedStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  pickerText: { flex: 1, paddingVertical: SPACING.xs },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   trailingButton: { marginRight: -SPACING.sm },
 }));
