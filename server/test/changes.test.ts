@@ -5,7 +5,7 @@ import { changesPageSchema } from '../src/modules/sync/sync.schemas.ts';
 import { addMember, createProfile, type TestProfile } from './support/profiles.ts';
 import { createRecord } from './support/records.ts';
 import { startTestServer } from './support/testServer.ts';
-import { createUser } from './support/users.ts';
+import { createUser, TEST_PASSWORD } from './support/users.ts';
 
 const server = await startTestServer();
 const owner = await createUser(server, { email: 'owner@example.com' });
@@ -95,7 +95,27 @@ it.each(COLLECTION_NAMES)('returns a record of %s as its write did', async (coll
   expect(items).toEqual([{ collection, id, version: record.version, record }]);
 });
 
-it('starts over once after the epoch changes', async () => {
+it('returns text with quotes, format specifiers and multibyte characters unchanged', async () => {
+  const profile = await createProfile(owner);
+  const note = '{"%s\\} µ 🍑\n';
+  await createRecord(profile, 'diagnoses', { note });
+
+  expect((await pullChanges(profile)).items).toMatchObject([{ record: { note } }]);
+});
+
+it('returns no author for a record whose author deleted their account', async () => {
+  const profile = await createProfile(owner);
+  const caregiver = await addMember(server, profile);
+  await createRecord({ ...profile, owner: caregiver }, 'diagnoses');
+  const confirmation = { password: TEST_PASSWORD, confirmation: 'DELETE' };
+  await caregiver.api.delete('/account').send(confirmation).expect(204);
+
+  const { items } = await pullChanges(profile);
+
+  expect(items).toMatchObject([{ record: { authorUserId: null, updatedByUserId: null } }]);
+});
+
+it('starts over after the epoch changes', async () => {
   const profile = await createProfile(owner);
   const { id } = await createRecord(profile, 'diagnoses');
   const { cursor } = await pullChanges(profile);
@@ -104,10 +124,15 @@ it('starts over once after the epoch changes', async () => {
   const page = await pullChanges(profile, { cursor });
 
   expect(page).toMatchObject({ isReset: true, items: [{ id }] });
-  expect(await pullChanges(profile, { cursor: page.cursor })).toMatchObject({
-    isReset: false,
-    items: [],
-  });
+});
+
+it('does not start over for a cursor of the new epoch', async () => {
+  const profile = await createProfile(owner);
+  await createRecord(profile, 'diagnoses');
+  await rotateSyncEpoch(server.pool);
+  const { cursor } = await pullChanges(profile);
+
+  expect(await pullChanges(profile, { cursor })).toMatchObject({ isReset: false, items: [] });
 });
 
 it('assigns versions above those that a restore lost', async () => {

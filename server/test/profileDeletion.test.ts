@@ -38,16 +38,23 @@ async function listTablesContaining(text: string) {
   return matchingTables;
 }
 
-it("ends every member's access and every invite at once", async () => {
+it("ends every member's access at once", async () => {
   const profile = await createProfile(await createUser(server));
   const caregiver = await addMember(server, profile);
-  const code = await createInviteCode(profile);
 
   await profile.owner.api.delete(profile.path).expect(204);
 
   expect((await profile.owner.api.get(profile.path)).status).toBe(403);
   expect((await caregiver.api.get(`${profile.path}/changes`)).status).toBe(403);
-  expect((await acceptInvite(caregiver, code)).status).toBe(404);
+});
+
+it('ends every invite at once', async () => {
+  const profile = await createProfile(await createUser(server));
+  const code = await createInviteCode(profile);
+
+  await profile.owner.api.delete(profile.path).expect(204);
+
+  expect((await acceptInvite(await createUser(server), code)).status).toBe(404);
 });
 
 it('leaves no row of a deleted profile in any table after the purge', async () => {

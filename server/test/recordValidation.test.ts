@@ -67,7 +67,7 @@ it('fills the optional fields of a minimal food entry', async () => {
   });
 });
 
-it('stores an instant in UTC and keeps the local date', async () => {
+it('stores an instant in UTC without moving the local date', async () => {
   const record = await createRecord(profile, 'food-entries', {
     loggedAt: '2024-03-05T00:30:00+01:00',
     localDate: '2024-03-05',

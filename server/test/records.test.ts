@@ -24,13 +24,23 @@ describe.each(COLLECTION_NAMES)('%s', (collection) => {
     const profile = await createProfile(owner);
     const record = await createRecord(profile, collection);
 
-    const response = await owner.api.delete(record.path);
+    await owner.api.delete(record.path).expect(200);
 
-    expect(response.body).toEqual({ id: record.id, version: 3, deleted: true });
-    const table = collection.replaceAll('-', '_');
-    const stored = await server.pool.query(`TABLE ${table}`);
-    expect(stored.rows.filter((row) => row.profile_id === profile.id)).toEqual([]);
+    const { rows } = await server.pool.query(
+      `SELECT id FROM ${collection.replaceAll('-', '_')} WHERE profile_id = $1
+       UNION SELECT id FROM record_versions WHERE profile_id = $1 AND fields_json IS NOT NULL`,
+      [profile.id],
+    );
+    expect(rows).toEqual([]);
   });
+});
+
+it('answers a deletion with a tombstone of the next version', async () => {
+  const record = await createRecord(await createProfile(owner), 'diagnoses');
+
+  const response = await owner.api.delete(record.path);
+
+  expect(response.body).toEqual({ id: record.id, version: 3, deleted: true });
 });
 
 it('lets the last write win, and keeps the author', async () => {

@@ -53,3 +53,9 @@ it('keeps a record when an earlier deletion arrives', async () => {
 
   expect(response.body.name).toBe('Later');
 });
+
+it('gives a restored profile a version above those that phones hold', async () => {
+  const { profile } = await createRestoredResources();
+
+  expect((await owner.api.get(profile.path)).body.version).toBeGreaterThan(10);
+});

@@ -1,7 +1,12 @@
-import type { LocalDatabase } from './localDatabase';
-import { enqueueChanges } from './outbox';
+import type { LocalDatabase, Transaction } from './localDatabase';
+import { markRecordsUnconfirmed } from './lostRecords';
 import type { Author, Member, ServerCopy, ServerProfile, StoredCollection } from './recordTypes';
-import { mergeServerCopies, replaceServerCopy, toProfileCopy } from './serverCopies';
+import {
+  isProfileEditLost,
+  mergeServerCopies,
+  replaceServerCopy,
+  toProfileCopy,
+} from './serverCopies';
 
 export type ChangePage = {
   items: ServerCopy[];
@@ -25,6 +30,15 @@ export async function getCursor(
   return row?.cursor ?? undefined;
 }
 
+async function isFirstPull(transaction: Transaction, profileId: string): Promise<boolean> {
+  const rows = await transaction.query(
+    `SELECT 1 FROM profile_states
+     WHERE profile_id = ? AND (cursor IS NOT NULL OR last_synced_at IS NOT NULL)`,
+    [profileId],
+  );
+  return rows.length === 0;
+}
+
 /**
  * Stores a page and its cursor in one transaction, so an interrupted pull resumes exactly.
  * Returns the page's collections, which the caller publishes.
@@ -37,15 +51,16 @@ export async function storeChangePage(
   let collections: StoredCollection[] = [];
 
   await database.write(async (transaction) => {
-    const profileCopy = toProfileCopy(page.profile);
-    if (page.isReset) {
-      await transaction.query('UPDATE records SET is_unconfirmed = 1 WHERE profile_id = ?', [
-        profileId,
-      ]);
-      await replaceServerCopy(transaction, profileId, profileCopy);
+    // Without a cursor the server cannot report a restore, which may have lost records just sent.
+    if (page.isReset || (await isFirstPull(transaction, profileId))) {
+      await markRecordsUnconfirmed(transaction, profileId);
     }
-    const copies = [profileCopy, ...page.items];
-    collections = await mergeServerCopies(transaction, profileId, copies);
+    const profileCopy = toProfileCopy(page.profile);
+    if (!(await isProfileEditLost(transaction, profileCopy))) {
+      if (page.isReset) await replaceServerCopy(transaction, profileId, profileCopy);
+      else await mergeServerCopies(transaction, profileId, [profileCopy]);
+    }
+    collections = ['profiles', ...(await mergeServerCopies(transaction, profileId, page.items))];
     await transaction.query(
       `INSERT INTO profile_states (profile_id, cursor, members, authors, last_synced_at)
        VALUES (?, ?, ?, ?, ?)
@@ -63,45 +78,4 @@ export async function storeChangePage(
     return [];
   });
   return collections;
-}
-
-/**
- * After a complete pull, moves the copies that a restored server did not return into the outbox.
- * Returns whether there were any.
- */
-export async function requeueLostRecords(
-  database: LocalDatabase,
-  profileId: string,
-  createUuid: () => string,
-): Promise<boolean> {
-  const unconfirmedRows = 'records WHERE profile_id = ? AND is_unconfirmed';
-  const [firstRow] = await database.query(`SELECT 1 FROM ${unconfirmedRows} LIMIT 1`, [profileId]);
-  if (!firstRow) return false;
-
-  await database.write(async (transaction) => {
-    // An unsent change is newer than the lost copy, and replaces it.
-    const rows = await transaction.query<{
-      collection: StoredCollection;
-      id: string;
-      body: string | null;
-      recoveredVersion: number;
-    }>(
-      `SELECT collection, id, body, version AS recoveredVersion FROM ${unconfirmedRows}
-         AND (collection, profile_id, id) NOT IN (SELECT collection, profile_id, id FROM outbox)
-       ORDER BY version`,
-      [profileId],
-    );
-    const changes = rows.map(({ body, ...change }) => ({
-      ...change,
-      fields: JSON.parse(body ?? 'null'),
-    }));
-
-    // The next pull starts again, and replaces these rows with whatever the server holds.
-    await transaction.query(`DELETE FROM ${unconfirmedRows}`, [profileId]);
-    await transaction.query('UPDATE profile_states SET cursor = NULL WHERE profile_id = ?', [
-      profileId,
-    ]);
-    return [await enqueueChanges(transaction, profileId, changes, createUuid)];
-  });
-  return true;
 }

@@ -9,7 +9,7 @@ CREATE TABLE records (
   version INTEGER NOT NULL,
   sort_date TEXT NOT NULL,
   sort_time TEXT NOT NULL,
-  -- Set when the server's epoch changes, until the server returns this same version.
+  -- Set when a pull starts over, until the server returns this same version.
   is_unconfirmed INTEGER NOT NULL DEFAULT 0,
   body TEXT,
   PRIMARY KEY (collection, profile_id, id)

@@ -1,6 +1,6 @@
 import type { LocalDatabase, StorageChange, Transaction } from './localDatabase';
 import type { RecordKey, ServerCopy, StoredCollection } from './recordTypes';
-import { replaceServerCopy } from './serverCopies';
+import { isProfileEditLost, replaceServerCopy } from './serverCopies';
 import { getSortKey } from './sortKeys';
 import { omitMetadata } from './writableFields';
 
@@ -79,7 +79,9 @@ export function acknowledgeOutboxItem(
   serverCopy: ServerCopy,
 ): Promise<void> {
   return database.write(async (transaction) => {
-    await replaceServerCopy(transaction, profileId, serverCopy);
+    if (!(await isProfileEditLost(transaction, serverCopy))) {
+      await replaceServerCopy(transaction, profileId, serverCopy);
+    }
     await transaction.query(
       'DELETE FROM outbox WHERE collection = ? AND profile_id = ? AND id = ? AND sequence <= ?',
       [collection, profileId, id, sequence],

@@ -46,3 +46,20 @@ export async function replaceServerCopy(
 ): Promise<void> {
   await transaction.query(UPSERT_RECORDS, [profileId, serializeCopies([copy])]);
 }
+
+/**
+ * Returns whether `copy` is a profile that lacks an edit which the stored copy has. The stored copy
+ * must then stay until the next profile list has re-sent that edit.
+ */
+export async function isProfileEditLost(
+  transaction: Transaction,
+  { collection, id, record }: ServerCopy,
+): Promise<boolean> {
+  if (collection !== 'profiles') return false;
+  const rows = await transaction.query(
+    `SELECT 1 FROM records WHERE collection = 'profiles' AND profile_id = ?
+       AND (body ->> 'fieldsVersion') > (? ->> 'fieldsVersion')`,
+    [id, JSON.stringify(record)],
+  );
+  return rows.length > 0;
+}

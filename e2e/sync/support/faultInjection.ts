@@ -1,4 +1,4 @@
-import type { Fetch } from '../../../src/api/apiTypes.ts';
+import type { Fetch, ServerErrorCode } from '../../../src/api/apiTypes.ts';
 
 /** Replaces one request. `sendRequest` passes it to the server. */
 type Fault = (sendRequest: () => Promise<Response>) => Promise<Response>;
@@ -16,4 +16,17 @@ export function injectWriteFault(isTarget: (writeNumber: number) => boolean, fau
 export async function dropResponse(sendRequest: () => Promise<Response>): Promise<never> {
   await (await sendRequest()).text();
   throw new TypeError('Network request failed');
+}
+
+/** Returns a `fetch` that answers in the server's place while a request matches `failingRequests`. */
+export function createFailingNetwork(status: number, code: ServerErrorCode) {
+  const network = {
+    /** Matches the method and the path, such as `GET /profiles`. */
+    failingRequests: null as RegExp | null,
+    fetch: (url: string, init: RequestInit) =>
+      network.failingRequests?.test(`${init.method} ${new URL(url).pathname}`)
+        ? Promise.resolve(Response.json({ code, message: 'injected' }, { status }))
+        : fetch(url, init),
+  };
+  return network;
 }

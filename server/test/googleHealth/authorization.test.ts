@@ -27,7 +27,7 @@ it('requests offline access to exactly three read-only scopes, with PKCE', async
 });
 
 describe('GET /google-health/callback', () => {
-  it('redirects to the app and links nothing', async () => {
+  it('redirects to the app', async () => {
     const wearer = await createWearer();
     const { state, code } = await grantConsent(wearer);
 
@@ -35,6 +35,16 @@ describe('GET /google-health/callback', () => {
 
     expect(response.status).toBe(302);
     expect(response.headers.location).toBe(`plumtally://google-health?state=${state}&code=${code}`);
+  });
+
+  it('links nothing', async () => {
+    const wearer = await createWearer();
+
+    await server.api
+      .get('/google-health/callback')
+      .query(await grantConsent(wearer))
+      .expect(302);
+
     expect(await listLinks(wearer.profile)).toEqual([]);
   });
 
@@ -114,13 +124,21 @@ describe('POST /profiles/:profileId/google-health/connection', () => {
     expect(await listLinks(wearer.profile)).toEqual([]);
   });
 
-  it("refuses another profile's Google account, and leaves that profile connected", async () => {
-    const { profile: firstProfile, account } = await createConnectedWearer();
+  it("refuses another profile's Google account", async () => {
+    const { account } = await createConnectedWearer();
     const { profile } = await createWearer();
 
     const response = await postConnection(profile, await grantConsent({ profile, account }));
 
     expect(response.body.code).toBe('vendor_account_in_use');
+  });
+
+  it('leaves a profile connected when another is refused its Google account', async () => {
+    const { profile: firstProfile, account } = await createConnectedWearer();
+    const { profile } = await createWearer();
+
+    await postConnection(profile, await grantConsent({ profile, account })).expect(409);
+
     await runPendingJobs(server);
     await postImport(firstProfile).expect(204);
     expect(await listLinks(firstProfile)).toMatchObject([{ status: 'connected' }]);

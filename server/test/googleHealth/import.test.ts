@@ -93,14 +93,29 @@ it('skips a metric whose scope was withdrawn later', async () => {
   expect(await listLinks(profile)).toMatchObject([{ missingMetrics: ['sleepMinutes'] }]);
 });
 
-it('marks the link revoked on invalid_grant, and keeps the imported days', async () => {
+it('marks the link revoked on invalid_grant', async () => {
   const { profile, account } = await createConnectedWearer();
   revokeGrant(account);
 
   await postImport(profile).expect(204);
 
   expect(await listLinks(profile)).toMatchObject([{ status: 'revoked' }]);
+});
+
+it('keeps the imported days on invalid_grant', async () => {
+  const { profile, account } = await createConnectedWearer();
+  revokeGrant(account);
+
+  await postImport(profile).expect(204);
+
   expect(await getActivities(profile)).toHaveProperty(RECENT_DATE);
+});
+
+it('has no connection to import after invalid_grant', async () => {
+  const { profile, account } = await createConnectedWearer();
+  revokeGrant(account);
+  await postImport(profile).expect(204);
+
   expect((await postImport(profile)).status).toBe(404);
 });
 
@@ -131,11 +146,19 @@ it.each([429, 503, 504])('retries after a %i', async (status) => {
   expect((await postImport(profile)).status).toBe(204);
 });
 
-it('connects although the first import fails, and completes it in a job', async () => {
+it('connects although the first import fails', async () => {
+  const wearer = await createWearer();
+  wearer.account.failureStatuses = [503, 503, 503];
+
+  await connectAccount(wearer);
+
+  expect(await listLinks(wearer.profile)).toMatchObject([{ status: 'error', lastSyncAt: null }]);
+});
+
+it('completes a failed first import in a job', async () => {
   const wearer = await createWearer();
   wearer.account.failureStatuses = [503, 503, 503];
   await connectAccount(wearer);
-  expect(await listLinks(wearer.profile)).toMatchObject([{ status: 'error', lastSyncAt: null }]);
 
   await runPendingJobs(server);
 

@@ -30,15 +30,13 @@ async function createWearerConnectedByCaregiver() {
 }
 
 describe('revocation', () => {
-  it('follows a disconnect, which keeps the imported days', async () => {
+  it('follows a disconnection', async () => {
     const { profile, account } = await createConnectedWearer();
 
     await deleteConnection(profile).expect(204);
 
     await runPendingJobs(server);
     expect(account.refreshTokens).toEqual([]);
-    expect(await listLinks(profile)).toEqual([]);
-    expect(await getActivities(profile)).not.toEqual({});
   });
 
   it("follows the profile's deletion, also when the purge runs first", async () => {
@@ -100,6 +98,24 @@ describe('revocation', () => {
     await runPendingJobs(server);
     expect(account.refreshTokens).toEqual([]);
     expect(await listLinks(profile)).toEqual([]);
+  });
+});
+
+describe('a disconnection', () => {
+  it('deletes the link', async () => {
+    const { profile } = await createConnectedWearer();
+
+    await deleteConnection(profile).expect(204);
+
+    expect(await listLinks(profile)).toEqual([]);
+  });
+
+  it('keeps the imported days', async () => {
+    const { profile } = await createConnectedWearer();
+
+    await deleteConnection(profile).expect(204);
+
+    expect(await getActivities(profile)).not.toEqual({});
   });
 });
 

@@ -1,9 +1,5 @@
-import {
-  getCursor,
-  requeueLostRecords,
-  storeChangePage,
-  type ChangePage,
-} from '../../storage/changePages';
+import { getCursor, storeChangePage, type ChangePage } from '../../storage/changePages';
+import { requeueLostRecords } from '../../storage/lostRecords';
 import type { StoredCollection } from '../../storage/recordTypes';
 import { fetchChanges } from './fetchChanges';
 import { pushChanges } from './pushChanges';

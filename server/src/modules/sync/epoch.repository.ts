@@ -15,7 +15,10 @@ const ROTATE_EPOCH_STATEMENT = `
   earlier_recoveries AS (
     UPDATE record_versions SET recovered_version = NULL WHERE recovered_version IS NOT NULL
   )
-  UPDATE profiles SET change_counter = greatest(change_counter, first_version) FROM new_epoch`;
+  UPDATE profiles
+  SET change_counter = greatest(change_counter, first_version),
+    version = greatest(change_counter, first_version)
+  FROM new_epoch`;
 
 /**
  * Invalidates every cursor after a restore from backup. It also withdraws every research consent,
@@ -29,4 +32,12 @@ export function rotateSyncEpoch(pool: Pool): Promise<void> {
       await incrementProfileVersion(client, profileId);
     }
   });
+}
+
+/** A backup can hold sessions, reset codes and invites that were ended or used after it was taken. */
+export async function revokeRestoredCredentials(pool: Pool): Promise<void> {
+  await pool.query(`
+    DELETE FROM sessions;
+    DELETE FROM password_reset_codes;
+    UPDATE invites SET status = 'revoked' WHERE status = 'open'`);
 }
