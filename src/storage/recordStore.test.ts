@@ -53,8 +53,8 @@ it('hides a record whose deletion is unsent', async () => {
   expect(await getEntry()).toBeNull();
 });
 
-it('restores a deleted record when it is saved again, and sends no metadata', async () => {
-  const { account, server, records, profileId, id, getEntry } = await createPhoneWithEntry();
+it('restores a deleted record when it is saved again', async () => {
+  const { account, records, profileId, id, getEntry } = await createPhoneWithEntry();
   const entry = await getEntry();
   await records.deleteRecords(profileId, 'food-entries', [id]);
 
@@ -62,6 +62,14 @@ it('restores a deleted record when it is saved again, and sends no metadata', as
   await account.sync.syncNow();
 
   expect(await getEntry()).toMatchObject({ ...buildFoodEntry(), syncState: 'synced' });
+});
+
+it('sends a stored record without its metadata', async () => {
+  const { account, server, records, profileId, id, getEntry } = await createPhoneWithEntry();
+
+  await records.saveRecord(profileId, 'food-entries', await getEntry(), id);
+  await account.sync.syncNow();
+
   expect(server.requests.findLast(({ method }) => method === 'PUT').body).toEqual(buildFoodEntry());
 });
 

@@ -17,9 +17,14 @@ describe('useProfiles', () => {
     return { phone, ...renderDataHook(phone, useProfiles) };
   }
 
-  it('is loading until the first list arrives', async () => {
-    const { phone, result } = await renderOnSecondPhone();
+  it('is loading before the first list arrives', async () => {
+    const { result } = await renderOnSecondPhone();
+
     expect(result.current.status).toBe('loading');
+  });
+
+  it('is ready with the first list', async () => {
+    const { phone, result } = await renderOnSecondPhone();
 
     await act(() => phone.account.sync.syncNow());
 

@@ -67,11 +67,22 @@ it("never renders the previous profile's rows for the next profile", async () =>
   expect(renderedQueries.flatMap(({ data }) => data ?? [])).toEqual([]);
 });
 
-it('reports a failed read as an error that can be retried, not as an empty day', async () => {
+async function renderFailingRead() {
   const { phone } = await createTestPhone({ records: [ENTRY_WRITE] });
   phone.databaseDriver.failingStatements = /^SELECT/;
   const { result } = renderDataHook(phone, () => useRecords('food-entries'));
-  await waitFor(() => expect(result.current).toMatchObject({ status: 'error', data: undefined }));
+  await waitFor(() => expect(result.current.status).not.toBe('loading'));
+  return { phone, result };
+}
+
+it('reports a failed read as an error, not as an empty day', async () => {
+  const { result } = await renderFailingRead();
+
+  expect(result.current).toMatchObject({ status: 'error', data: undefined });
+});
+
+it('reads again when a failed read is retried', async () => {
+  const { phone, result } = await renderFailingRead();
 
   phone.databaseDriver.failingStatements = null;
   act(() => result.current.retry());

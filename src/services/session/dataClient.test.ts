@@ -24,11 +24,19 @@ describe('launch', () => {
     expect(await listEntries()).toMatchObject([{ syncState: 'pending' }]);
   });
 
-  it('reports a database that does not open, and keeps its data for a retry', async () => {
-    const { phone, getSession, listEntries } = await createPhoneWithUnsentEntry();
+  it('reports a database that does not open', async () => {
+    const { phone, getSession } = await createPhoneWithUnsentEntry();
+    phone.databaseDriver.failingStatements = /./;
+
+    await phone.restart();
+
+    expect(getSession().status).toBe('unavailable');
+  });
+
+  it('keeps the data of a database that did not open for a retry', async () => {
+    const { phone, listEntries } = await createPhoneWithUnsentEntry();
     phone.databaseDriver.failingStatements = /./;
     await phone.restart();
-    expect(getSession().status).toBe('unavailable');
 
     phone.databaseDriver.failingStatements = null;
     await phone.client.restoreSession();

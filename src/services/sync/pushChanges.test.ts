@@ -151,10 +151,16 @@ it('replaces a failed item with its edit', async () => {
   expect(getStatus().failedCount).toBe(0);
 });
 
-it('sends a failed item again only when it is retried', async () => {
-  const { account, item, getEntry } = await createPhoneWithFailedEntry();
+it('does not send a failed item again by itself', async () => {
+  const { account, getEntry } = await createPhoneWithFailedEntry();
+
   await account.sync.syncNow();
+
   expect(await getEntry()).toMatchObject({ syncState: 'failed' });
+});
+
+it('sends a failed item again when it is retried', async () => {
+  const { account, item, getEntry } = await createPhoneWithFailedEntry();
 
   await retryUnsentItem(account.database, item);
   await account.sync.syncNow();
@@ -186,12 +192,19 @@ it("sends a corrected profile's PUT ahead of its earlier records", async () => {
   expect(await listUnsentItems(account.database)).toEqual([]);
 });
 
-it('reports a consent withdrawal as pending until the server has it', async () => {
+it('reports an unsent consent withdrawal as pending', async () => {
+  const { account, profileId, getStatus } = await createPhoneWithUnsentEntry();
+
+  await account.profiles.withdrawResearchConsent(profileId);
+
+  expect(getStatus().isConsentWithdrawalPending).toBe(true);
+});
+
+it('sends a consent withdrawal', async () => {
   const { server, account, profileId, getStatus } = await createPhoneWithUnsentEntry();
   server.profiles.get(profileId).fields.researchOptIn = true;
 
   await account.profiles.withdrawResearchConsent(profileId);
-  expect(getStatus().isConsentWithdrawalPending).toBe(true);
   await account.sync.syncNow();
 
   expect(getStatus().isConsentWithdrawalPending).toBe(false);

@@ -64,11 +64,18 @@ it('polls once a minute', async () => {
   expect([await advanceTime(59_000), await advanceTime(1_000)]).toEqual([0, 1]);
 });
 
-it('pauses in the background and syncs on return', async () => {
+it('pauses in the background', async () => {
   const { advanceTime } = await startScheduledPhone();
 
   scheduler.setForeground(false);
+
   expect(await advanceTime(600_000)).toBe(0);
+});
+
+it('syncs on return to the foreground', async () => {
+  const { advanceTime } = await startScheduledPhone();
+  scheduler.setForeground(false);
+
   scheduler.setForeground(true);
 
   expect(await advanceTime(0)).toBe(1);
