@@ -24,6 +24,14 @@ test('reports with history', async ({ demo, openPhone }) => {
   await captureScreen(page, 'reports-offline', { isFullHeight: true });
 });
 
+test('earlier reports that fail to load', async ({ user, profile, openPhone }) => {
+  const { page } = await openPhone({ user, profile });
+  await page.route('**/reports', (route) => route.abort());
+  await openReports(page);
+  await expect(page.getByText('Earlier reports couldn’t be loaded')).toBeVisible();
+  await captureScreen(page, 'reports-load-error', { isFullHeight: true });
+});
+
 test('reports without records', async ({ user, profile, openPhone }) => {
   const { page } = await openPhone({ user, profile });
   await logPendingMood(page);

@@ -12,6 +12,9 @@ test('trends with six months of data', async ({ demo, openPhone }) => {
   await expect(page.getByText('Still fetching')).toHaveCount(0);
   await captureScreen(page, 'trends-30-days', { isFullHeight: true });
 
+  await getTrendCard(page, 'Steps').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'trends-steps');
+
   await page.getByRole('radio', { name: '6 months' }).click();
   await expect(page.getByText(/of 1\d\d days over/)).toBeVisible();
   await captureScreen(page, 'trends-6-months', { isFullHeight: true });

@@ -55,8 +55,7 @@ export const reports = {
     share: 'Share report for %{range}',
     delete: 'Delete report for %{range}',
     deleteTitle: 'Delete this report?',
-    deleteMessage:
-      'The report for %{range} is deleted for everyone on the care team. The records in it are kept.',
+    deleteMessage: 'The report for %{range} is deleted for everyone. Its records stay.',
     deleted: 'Report deleted',
   },
 };

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Row } from '../../components/layout/Row';
 import { ListRow } from '../../components/ListRow';
 import { SyncBadge } from '../../components/SyncBadge';
+import { useIsLargeTextLayout } from '../../components/useIsLargeTextLayout';
 import { formatDate } from '../../i18n/formatDate';
 import { formatLabValue } from '../../i18n/formatLab';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -21,6 +22,7 @@ type LabHistoryRowProps = {
 
 export function LabHistoryRow({ point, unit, isSickDay }: LabHistoryRowProps): ReactElement {
   const navigation = useNavigation();
+  const isStacked = useIsLargeTextLayout();
   const { result, value, status } = point;
 
   return (
@@ -34,9 +36,9 @@ export function LabHistoryRow({ point, unit, isSickDay }: LabHistoryRowProps): R
       )}
       badges={<SyncBadge syncState={result.syncState} />}
       trailing={
-        <Row wrap justify="flex-end">
+        <Row wrap justify={isStacked ? 'flex-start' : 'flex-end'}>
           {status !== 'inRange' && <RangeStatusBadge status={status} />}
-          <AppText variant="bodyStrong" align="right">
+          <AppText variant="bodyStrong" align={isStacked ? 'left' : 'right'}>
             {formatLabValue({ ...result, value, unit })}
           </AppText>
         </Row>
