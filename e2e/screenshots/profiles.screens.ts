@@ -1,5 +1,9 @@
-import { fillNewProfile, openProfileRow } from '../profiles/profileActions.ts';
+import { createProfile } from '../../dev/node/api/profiles.ts';
+import { fillNewProfile, openProfileRow, signIn } from '../profiles/profileActions.ts';
+import { confirmDialog } from '../support/dialogs.ts';
+import { pickDate } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
+import { getDateDaysAgo, putPheMaximum } from '../today/todayPage.ts';
 import { captureScreen } from './support/captureScreen.ts';
 
 test('first profile', async ({ user, openPhone }) => {
@@ -16,7 +20,7 @@ test('first profile', async ({ user, openPhone }) => {
 
   await fillNewProfile(page);
   await page.getByRole('textbox', { name: 'Phenylalanine maximum' }).fill('300');
-  await captureScreen(page, 'profiles-editor');
+  await captureScreen(page, 'profiles-editor', { isFullHeight: true });
 
   await page.getByRole('radio', { name: 'Organic acidemia' }).click();
   await page.getByRole('textbox', { name: 'Protein maximum' }).fill('14');
@@ -38,11 +42,15 @@ test('profile tab', async ({ demo, openPhone }) => {
   await page.getByRole('tab', { name: 'Profile' }).click();
   await expect(page.getByRole('button', { name: 'Limits and units Phe' })).toBeVisible();
   await expect(page.getByText('Still fetching')).toHaveCount(0, { timeout: 120_000 });
-  await captureScreen(page, 'profiles-tab');
+  await captureScreen(page, 'profiles-tab', { isFullHeight: true });
 
   await openProfileRow(page, 'Limits and units');
   await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
   await captureScreen(page, 'profiles-limits', { isFullHeight: true });
+
+  await page.getByRole('button', { name: 'Formula (protein equivalent) options' }).click();
+  await captureScreen(page, 'profiles-nutrient-options');
+  await page.getByRole('button', { name: 'Close' }).click();
 
   await page.getByRole('button', { name: 'Track formula or another nutrient' }).click();
   await captureScreen(page, 'profiles-add-nutrient');
@@ -51,9 +59,48 @@ test('profile tab', async ({ demo, openPhone }) => {
 
   await openProfileRow(page, 'Emergency card');
   await expect(page.getByRole('button', { name: 'Share as text' })).toBeVisible();
-  await captureScreen(page, 'profiles-emergency-card');
+  await captureScreen(page, 'profiles-emergency-card', { isFullHeight: true });
 
   await page.getByRole('button', { name: 'Edit emergency card' }).click();
   await expect(page.getByRole('textbox', { name: 'Sick-day plan' })).toBeVisible();
   await captureScreen(page, 'profiles-emergency-editor');
+});
+
+test('a long name, exchanges and an empty emergency card', async ({ user, openPhone }) => {
+  const profile = await createProfile(user, { name: 'Maximiliana Featherstonehaugh-Wolfe' });
+  await putPheMaximum(user, profile.id, 300, { effectiveFrom: getDateDaysAgo(3) });
+  const { page } = await openPhone({ user, profile });
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByRole('button', { name: 'Limits and units Phe' })).toBeVisible();
+  await captureScreen(page, 'profiles-tab-long-name');
+
+  await openProfileRow(page, 'Emergency card');
+  await expect(page.getByRole('button', { name: 'Fill in the card' })).toBeVisible();
+  await captureScreen(page, 'profiles-emergency-empty', { isFullHeight: true });
+
+  await page.getByRole('button', { name: 'Fill in the card' }).click();
+  await page.getByRole('textbox', { name: 'Contact 1 phone' }).fill('ask at the desk');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Enter a phone number')).toBeVisible();
+  await captureScreen(page, 'profiles-emergency-errors', { isFullHeight: true });
+  await page.getByRole('button', { name: 'Back' }).click();
+  await confirmDialog(page, 'Discard');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await openProfileRow(page, 'Limits and units');
+  await page.getByRole('radio', { name: 'Exchanges' }).click();
+  await page.getByRole('textbox', { name: 'One exchange is' }).fill('50');
+  await pickDate(page, 'Changed limits apply from', getDateDaysAgo(10));
+  await captureScreen(page, 'profiles-limits-exchanges', { isFullHeight: true });
+
+  await page.getByRole('button', { name: 'Delete the limits from' }).click();
+  await captureScreen(page, 'profiles-limit-deletion');
+});
+
+test('profiles that cannot be fetched', async ({ user, openPhone }) => {
+  const { page } = await openPhone();
+  await page.route('**/profiles', (route) => route.abort());
+  await signIn(page, user);
+  await expect(page.getByText('Your profiles couldn’t be fetched')).toBeVisible();
+  await captureScreen(page, 'profiles-picker-error');
 });

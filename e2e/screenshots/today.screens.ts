@@ -3,6 +3,7 @@ import { findFood } from '../../dev/node/api/foods.ts';
 import { addCaregiver, createProfile } from '../../dev/node/api/profiles.ts';
 import { putRecord } from '../../dev/node/api/records.ts';
 import type { ApiCaller } from '../../dev/node/api/sendRequest.ts';
+import { toInstant } from '../../domain/dates/localDate.ts';
 import { createPortionContent } from '../../domain/foods/createEntry.ts';
 import { applyEstimates } from '../../domain/foods/estimates.ts';
 import { createCatalogSnapshot } from '../../domain/foods/snapshots.ts';
@@ -14,6 +15,7 @@ import {
   getDateDaysAgo,
   getSummaryCard,
   getWeekDay,
+  markDay,
   putLimits,
   putPheMaximum,
 } from '../today/todayPage.ts';
@@ -65,6 +67,10 @@ test('a shared PKU day and its sheets', async ({ user, profile, createUser, open
   await captureScreen(page, 'today-meal-options');
   await page.getByRole('button', { name: 'Copy this meal' }).click();
   await captureScreen(page, 'today-copy-meal');
+  await page.getByRole('button', { name: 'Close' }).last().click();
+
+  await page.getByRole('button', { name: 'Copy this day' }).click();
+  await captureScreen(page, 'today-copy-day');
   await page.getByRole('button', { name: 'Close' }).last().click();
 
   await getWeekDay(page, 6).click();
@@ -161,13 +167,40 @@ test('a profile without a limit', async ({ user, profile, openPhone }) => {
   const { page } = await openPhone({ user, profile });
   await expect(page.getByRole('button', { name: 'Set a limit' })).toBeVisible();
   await captureScreen(page, 'today-no-limit');
+
+  await markDay(page, 'Not fully logged');
+  await captureScreen(page, 'today-not-fully-logged');
+
+  await markDay(page, 'Sick day');
+  await expect(page.getByRole('button', { name: 'Fill in the card' })).toBeVisible();
+  await captureScreen(page, 'today-sick-day-without-card', { isFullHeight: true });
+});
+
+test('a long food name, at lunchtime', async ({ user, profile, openPhone }) => {
+  const localDate = getDateDaysAgo(1);
+  const lunch = { localDate: getDateDaysAgo(2), meal: 'lunch' } as const;
+  await putPheMaximum(user, profile.id, 300);
+  await logFood(user, profile.id, { query: 'potatoes', grams: 90, ...lunch });
+  await logFood(user, profile.id, { query: 'apple', grams: 60, ...lunch });
+  await putRecord(user, profile.id, 'food-entries', {
+    ...buildFoodEntry(await findFood(user, 'banana'), 120, { localDate }),
+    foodName:
+      'Grandmother’s low-protein blueberry and cinnamon pancakes with maple syrup and a spoonful of coconut cream on the side',
+  });
+  const { page } = await openPhone({ user, profile, now: new Date(toInstant(localDate, '12:15')) });
+  await expect(page.getByRole('button', { name: 'Copy yesterday’s lunch' })).toBeVisible();
+  await captureScreen(page, 'today-repeat-meal', { isFullHeight: true });
 });
 
 test('a profile whose first pull has not completed', async ({ user, profile, openPhone }) => {
-  const { page } = await openPhone();
+  const { page, goOffline } = await openPhone();
   await page.route('**/changes*', (route) => route.abort());
   await signIn(page, user);
   await page.getByRole('button', { name: profile.name }).click();
   await expect(page.getByText('Getting Maya’s diary')).toBeVisible();
   await captureScreen(page, 'today-first-sync');
+
+  await goOffline();
+  await expect(page.getByText('isn’t on this phone yet')).toBeVisible();
+  await captureScreen(page, 'today-first-sync-offline');
 });

@@ -7,6 +7,7 @@ import {
   getMealCard,
   getSummaryCard,
   getWeekDay,
+  markDay,
   putPheMaximum,
 } from './todayPage.ts';
 
@@ -86,8 +87,7 @@ test('replaces the limit with the emergency card on a sick day', async ({
   const { page } = await openPhone({ user, profile });
   await expect(getSummaryCard(page)).toContainText('over limit');
 
-  await page.getByRole('button', { name: 'Mark this day' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sick day' }).click();
+  await markDay(page, 'Sick day');
 
   await expect(page.getByText('Call the clinic first.')).toBeVisible();
   await expect(getSummaryCard(page)).toContainText('350 mg');

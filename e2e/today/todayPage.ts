@@ -52,3 +52,9 @@ export async function chooseDay(page: Page, date: string): Promise<void> {
   await page.getByLabel('Date', { exact: true }).fill(date);
   await page.getByRole('button', { name: 'Done' }).click();
 }
+
+export async function markDay(page: Page, statusName: string): Promise<void> {
+  await page.getByRole('button', { name: 'Mark this day' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: statusName }).click();
+  await page.getByRole('button', { name: `Mark this day ${statusName}` }).waitFor();
+}

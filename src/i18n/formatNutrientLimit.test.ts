@@ -39,6 +39,14 @@ describe('formatProgress', () => {
     );
   });
 
+  it('labels a limit that has only a minimum', () => {
+    const limitSet = buildLimitSet({ phe_mg: { min: 300, max: null } });
+
+    expect(formatProgress(buildProgress([536], { limitSet }), DEFAULT_PROFILE_UNITS)).toBe(
+      '536 / min 300 mg',
+    );
+  });
+
   it('names the exchange size', () => {
     expect(formatProgress(buildProgress([125]), EXCHANGE_UNITS)).toBe('2.5 / 4–6 exch. of 50 mg');
   });

@@ -28,10 +28,10 @@ function formatBounds(
   nutrient: TrackedNutrientKey,
   units: ProfileUnits,
 ): string {
-  return [...new Set([min, max])]
+  const numbers = [...new Set([min, max])]
     .flatMap((bound) => bound ?? [])
-    .map((bound) => formatNumber(toDisplayAmount(bound, nutrient, units), 2))
-    .join('–');
+    .map((bound) => formatNumber(toDisplayAmount(bound, nutrient, units), 2));
+  return `${numbers.join('–')} ${formatNutrientUnit(nutrient, units)}`;
 }
 
 /** Returns "max 300 mg", "min 40 g PE", "350–500 mg", or "no limit" when `limit` is absent. */
@@ -41,12 +41,12 @@ export function formatLimit(
   units: ProfileUnits,
 ): string {
   if (!limit) return translate('nutrition.noLimit');
-  const amount = `${formatBounds(limit, nutrient, units)} ${formatNutrientUnit(nutrient, units)}`;
+  const amount = formatBounds(limit, nutrient, units);
   if (limit.min === null) return translate('nutrition.maximum', { amount });
   return limit.max === null ? translate('nutrition.minimum', { amount }) : amount;
 }
 
-/** Returns "187 / 300 mg", or the total alone when it is not compared with a limit. */
+/** Returns "187 / 300 mg", "536 / min 300 mg", or the total alone when it is not compared with a limit. */
 export function formatProgress(
   { nutrient, total, limit, status }: NutrientProgress,
   units: ProfileUnits,
@@ -55,7 +55,10 @@ export function formatProgress(
   if (!limit || !status) return joinAmountParts(parts);
 
   const amount = joinAmountParts({ ...parts, unit: null });
-  return `${amount} / ${formatBounds(limit, nutrient, units)} ${formatNutrientUnit(nutrient, units)}`;
+  // A bare bound reads as a maximum, except for formula, which is always an amount to reach.
+  const hasMinimumLabel = limit.max === null && nutrient !== 'protein_equivalent_g';
+  const formatLimitText = hasMinimumLabel ? formatLimit : formatBounds;
+  return `${amount} / ${formatLimitText(limit, nutrient, units)}`;
 }
 
 function formatBalanceQualifier(kind: BalanceKind, total: NutrientTotal): string | null {
