@@ -64,6 +64,6 @@ test('shares the card as text, without inactive medications', async ({
     'Contacts:\nMetabolic clinic: (555) 010-0199',
     'Sick-day plan from the clinic:\nRing the clinic first.',
     'Active medications:\nSapropterin · 100 mg · With breakfast',
-    'Other diagnoses:\nAsthma',
+    'Diagnoses:\nAsthma',
   ]);
 });

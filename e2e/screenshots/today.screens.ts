@@ -169,7 +169,7 @@ test('a profile without a limit', async ({ user, profile, openPhone }) => {
   await captureScreen(page, 'today-no-limit');
 
   await markDay(page, 'Not fully logged');
-  await captureScreen(page, 'today-not-fully-logged');
+  await captureScreen(page, 'today-not-fully-logged', { isFullHeight: true });
 
   await markDay(page, 'Sick day');
   await expect(page.getByRole('button', { name: 'Fill in the card' })).toBeVisible();

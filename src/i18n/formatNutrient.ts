@@ -24,8 +24,9 @@ export function formatMealName(meal: Meal): string {
 /** Returns "mg", "g", "g PE", "kcal" or, for exchanges, their size: "exch. of 50 mg". */
 export function formatNutrientUnit(nutrient: TrackedNutrientKey, units: ProfileUnits): string {
   const sizeMg = getExchangeSizeMg(nutrient, units);
-  if (sizeMg !== null)
+  if (sizeMg !== null) {
     return translate('nutrition.units.exchanges', { sizeMg: formatNumber(sizeMg, 2) });
+  }
   if (nutrient === 'protein_equivalent_g') return translate('nutrition.units.proteinEquivalent');
   return translate(`nutrition.units.${getNutrientUnit(nutrient)}`);
 }
@@ -72,8 +73,9 @@ export function formatTotalParts(
   nutrient: TrackedNutrientKey,
   units: ProfileUnits,
 ): AmountParts {
-  if (isTotalUnknown(total))
+  if (isTotalUnknown(total)) {
     return { qualifier: null, number: translate('nutrition.unknown'), unit: null };
+  }
 
   const isTrace = total.knownAmount === 0 && total.hasTraceAmount;
   const displayAmount = toDisplayAmount(total.knownAmount, nutrient, units);

@@ -15,7 +15,7 @@ export const emergency = {
   contacts: 'Contacts',
   call: 'Call %{name}',
   medications: 'Active medications',
-  diagnoses: 'Other diagnoses',
+  diagnoses: 'Diagnoses',
   updated: 'Typed by the family · updated %{date}',
   share: 'Share as text',
   emptyTitle: 'Add your clinic’s plan',

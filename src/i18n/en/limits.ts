@@ -57,6 +57,7 @@ export const limits = {
     savedBy: 'Saved by %{name} · %{time}',
     delete: 'Delete the limits from %{date}',
     deleteTitle: 'Delete this change?',
+    deleteFirstMessage: 'No limits came before it, so none will apply from %{date}.',
     deleteMessage: 'From %{date}, the limits that came before it will apply instead.',
   },
 };

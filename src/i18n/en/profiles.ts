@@ -79,7 +79,6 @@ export const profiles = {
     editDetail: 'Name, birth date and condition',
     noLimits: 'No limits yet',
     limitsFrom: 'From %{date}',
-    primaryLimit: '%{nutrient} %{limit}, from %{date}',
     emergencyCardDetail: 'Clinic plan and contacts, offline',
     ownFoods: 'My foods',
     ownFoodsDetail: 'Custom foods, formula and recipes',

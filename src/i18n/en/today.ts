@@ -28,7 +28,7 @@ export const today = {
   },
   firstSync: {
     title: 'Getting %{name}’s diary',
-    message: 'Totals appear once it is all on this phone. You can log in the meantime.',
+    message: 'Totals appear once it is all on this phone. You can add food while you wait.',
     interruptedTitle: '%{name}’s diary isn’t on this phone yet',
     offlineMessage:
       'You’re offline. Totals appear when you reconnect. Anything you log now is kept.',

@@ -10,6 +10,7 @@ import { Row } from '../../components/layout/Row';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
+import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import { getTintColor } from '../../design/colors';
 import { useColors } from '../../design/theme';
 import { translate } from '../../i18n/translate';
@@ -18,13 +19,14 @@ import type { EmergencyCardContent } from './emergencyCardContent';
 
 export function EmergencyCardView({ content }: { content: EmergencyCardContent }): ReactElement {
   const colors = useColors();
+  const isNarrow = useIsNarrowLayout();
   const { links } = usePlatformServices();
 
   return (
     <>
       <Card style={{ borderColor: getTintColor(colors, 'error', 0.5) }}>
         <Row gap="sm">
-          <IconBox icon="medkit-outline" tone="error" />
+          {!isNarrow && <IconBox icon="medkit-outline" tone="error" />}
           <Column fill>
             <PageHeader title={content.name} subtitle={content.summary} />
           </Column>

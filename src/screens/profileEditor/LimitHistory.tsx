@@ -33,9 +33,13 @@ export function LimitHistory({ limitSets, onDeleted }: LimitHistoryProps): React
   }
 
   async function deleteLimitSet({ id, effectiveFrom }: LocalRecord<'limit-sets'>): Promise<void> {
+    const isFirst = id === limitSets[0]?.id;
     const isConfirmed = await requestDeletionConfirmation({
       title: translate('limits.history.deleteTitle'),
-      message: translate('limits.history.deleteMessage', { date: formatDate(effectiveFrom) }),
+      message: translate(
+        isFirst ? 'limits.history.deleteFirstMessage' : 'limits.history.deleteMessage',
+        { date: formatDate(effectiveFrom) },
+      ),
     });
     if (!isConfirmed) return;
     await deleteRecord('limit-sets', id);

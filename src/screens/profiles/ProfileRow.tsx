@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { SyncBadge } from '../../components/SyncBadge';
+import { useIsLargeTextLayout } from '../../components/useIsLargeTextLayout';
+import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import type { PressHandler } from '../../components/usePressHandler';
 import { formatAge, formatConditionName } from '../../i18n/formatProfile';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -18,16 +20,25 @@ type ProfileRowProps = {
 
 export function ProfileRow({ profile, onPress, trailing }: ProfileRowProps): ReactElement {
   const today = useToday();
+  const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeTextLayout();
+  const accessory = trailing ?? <RoleBadge memberRole={profile.role} />;
+
   return (
     <ListRow
-      leading={<Avatar name={profile.name} size={52} />}
+      leading={!isLargeText && <Avatar name={profile.name} size={52} />}
       title={profile.name}
       subtitle={joinDetails(
         formatConditionName(profile.condition),
         formatAge(profile.birthDate, today),
       )}
-      badges={<SyncBadge syncState={profile.syncState} />}
-      trailing={trailing ?? <RoleBadge memberRole={profile.role} />}
+      badges={
+        <>
+          {isNarrow && accessory}
+          <SyncBadge syncState={profile.syncState} />
+        </>
+      }
+      trailing={!isNarrow && accessory}
       hasChevron={onPress !== undefined}
       onPress={onPress}
     />

@@ -29,18 +29,18 @@ type MenuItem = {
   subtitle?: string;
 };
 
-/** Describes the limit set in force or, without one, the first upcoming set. */
 function describeLimits(limitSets: LimitSet[], profile: ProfileFields, today: LocalDate): string {
-  const limitSet = findLimitSetOnDate(limitSets, today) ?? limitSets[0];
-  if (!limitSet) return translate('profiles.tab.noLimits');
-
+  const currentLimitSet = findLimitSetOnDate(limitSets, today);
   const nutrient = getPrimaryNutrient(profile);
-  const limit = limitSet.limits[nutrient];
-  return translate(limit ? 'profiles.tab.primaryLimit' : 'profiles.tab.limitsFrom', {
-    nutrient: formatNutrientShortName(nutrient),
-    limit: formatLimit(limit, nutrient, profile.units),
-    date: formatDate(limitSet.effectiveFrom),
-  });
+  const limit = currentLimitSet?.limits[nutrient];
+  if (limit) {
+    return `${formatNutrientShortName(nutrient)} ${formatLimit(limit, nutrient, profile.units)}`;
+  }
+
+  const limitSet = currentLimitSet ?? limitSets[0];
+  return limitSet
+    ? translate('profiles.tab.limitsFrom', { date: formatDate(limitSet.effectiveFrom) })
+    : translate('profiles.tab.noLimits');
 }
 
 function describeDevices(deviceLinks: DeviceLink[]): string {

@@ -3,9 +3,8 @@ import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { addDays } from '../../../domain/dates/localDate.ts';
 import { MEALS, type FoodEntry, type Meal } from '../../../domain/diary/foodEntry.ts';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
 import { DateField } from '../../components/forms/DateField';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatMealName } from '../../i18n/formatNutrient';
 import { translate } from '../../i18n/translate';
 import { useToday } from '../../services/diary/useToday';
@@ -44,18 +43,13 @@ export function CopyForm({
         maximumDate={today}
         onChange={setDate}
       />
-      {sourceMeal && (
-        <ChipRow wrap>
-          {MEALS.map((option) => (
-            <Chip
-              key={option}
-              label={formatMealName(option)}
-              selectionRole="radio"
-              isSelected={option === meal}
-              onPress={() => setMeal(option)}
-            />
-          ))}
-        </ChipRow>
+      {meal && (
+        <SegmentedControl
+          label={translate('logging.meal')}
+          options={MEALS.map((option) => ({ value: option, label: formatMealName(option) }))}
+          value={meal}
+          onChange={setMeal}
+        />
       )}
       <Button
         label={translate('today.copy.submit', { count: entries.length })}

@@ -4,6 +4,7 @@ import type { IconName } from '../../components/Icon';
 import { IconBox } from '../../components/IconBox';
 import { Column } from '../../components/layout/Column';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeTextLayout } from '../../components/useIsLargeTextLayout';
 import { useScaledWindowWidth } from '../../components/useScaledWindowWidth';
 import type { Tone } from '../../design/colors';
 import { createThemedStyles } from '../../design/theme';
@@ -30,16 +31,25 @@ export function QuickActionButton({
   const styles = useStyles();
   const scaledWidth = useScaledWindowWidth();
   const hasEqualColumns = scaledWidth >= MIN_EQUAL_COLUMNS_WIDTH;
+  const isLargeText = useIsLargeTextLayout();
+  const align = isLargeText ? 'left' : 'center';
 
   return (
-    <Touchable onPress={onPress} style={[styles.button, hasEqualColumns && styles.equalColumn]}>
+    <Touchable
+      onPress={onPress}
+      style={[
+        styles.button,
+        hasEqualColumns && styles.equalColumn,
+        isLargeText && styles.fullWidthRow,
+      ]}
+    >
       <IconBox icon={icon} tone={tone} />
-      <Column>
-        <AppText variant="secondaryStrong" align="center">
+      <Column fill={isLargeText}>
+        <AppText variant="secondaryStrong" align={align}>
           {label}
         </AppText>
         {detail ? (
-          <AppText variant="caption" align="center">
+          <AppText variant="caption" align={align}>
             {detail}
           </AppText>
         ) : null}
@@ -62,4 +72,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   equalColumn: { flexBasis: 0 },
+  fullWidthRow: { flexBasis: '100%', flexDirection: 'row', paddingHorizontal: SPACING.xs },
 }));

@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeTextLayout } from '../../components/useIsLargeTextLayout';
 import { SPACING } from '../../design/tokens';
 import { formatDate } from '../../i18n/formatDate';
 import { formatConditionShortName } from '../../i18n/formatProfile';
@@ -26,6 +27,7 @@ export function TodayHeader({ date, onSelectDate }: TodayHeaderProps): ReactElem
   const { name, condition } = useCurrentProfile();
   const { DatePicker } = usePlatformServices().pickers;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isLargeText = useIsLargeTextLayout();
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
   const dateText = formatDate(date, isCurrentYear ? 'shortWeekdayDayMonth' : 'dayMonthYear');
 
@@ -36,7 +38,7 @@ export function TodayHeader({ date, onSelectDate }: TodayHeaderProps): ReactElem
         onPress={() => navigation.navigate('ProfilePicker')}
         style={styles.profileButton}
       >
-        <Avatar name={name} />
+        {!isLargeText && <Avatar name={name} />}
         <Column fill>
           <Row gap="xxs">
             <AppText variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>

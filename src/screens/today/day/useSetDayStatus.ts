@@ -9,11 +9,8 @@ export function useSetDayStatus(date: LocalDate): (status: DayStatusKind | null)
   const { data: records = [] } = useRecords('day-statuses', { from: date, to: date });
 
   return async function setDayStatus(status) {
+    const ids = records.map(({ id }) => id);
     if (status) await saveRecord('day-statuses', { localDate: date, status });
-    else
-      await deleteRecords(
-        'day-statuses',
-        records.map(({ id }) => id),
-      );
+    else await deleteRecords('day-statuses', ids);
   };
 }

@@ -5,12 +5,14 @@ import { listDisplayedNutrients } from '../../../../domain/diary/nutrientProgres
 import { sumNutrient } from '../../../../domain/nutrition/nutrientTotal.ts';
 import { getPrimaryNutrient } from '../../../../domain/profiles/profile.ts';
 import { AppText } from '../../../components/AppText';
+import { useIsLargeTextLayout } from '../../../components/useIsLargeTextLayout';
 import { formatNutrientTotal } from '../../../i18n/formatNutrient';
 import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 
 export function EntryAmounts({ entry }: { entry: FoodEntry }): ReactElement {
   const profile = useCurrentProfile();
+  const align = useIsLargeTextLayout() ? 'left' : 'right';
   const nutrient = getPrimaryNutrient(profile);
   const total = sumNutrient([entry], nutrient);
   const [, formulaNutrient] = listDisplayedNutrients({ entries: [entry] }, [nutrient]);
@@ -21,13 +23,13 @@ export function EntryAmounts({ entry }: { entry: FoodEntry }): ReactElement {
     <>
       <AppText
         variant="bodyStrong"
-        align="right"
+        align={align}
         color={entry.isCounted && !total.isIncomplete ? 'text' : 'secondaryText'}
       >
         {formatNutrientTotal(total, nutrient, profile.units)}
       </AppText>
       {formulaNutrient && (
-        <AppText variant="secondary" align="right">
+        <AppText variant="secondary" align={align}>
           {formatNutrientTotal(
             sumNutrient([entry], formulaNutrient),
             formulaNutrient,
@@ -36,7 +38,7 @@ export function EntryAmounts({ entry }: { entry: FoodEntry }): ReactElement {
         </AppText>
       )}
       {hasOtherUnknowns && (
-        <AppText variant="secondary" align="right">
+        <AppText variant="secondary" align={align}>
           {translate('today.entry.othersUnknown')}
         </AppText>
       )}

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Contributor } from '../../../../domain/diary/contributors.ts';
 import { splitFoodName } from '../../../../domain/foods/foodName.ts';
 import type { TrackedNutrientKey } from '../../../../domain/nutrition/nutrients.ts';
@@ -7,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { useIsLargeTextLayout } from '../../../components/useIsLargeTextLayout';
 import { formatNutrientTotal } from '../../../i18n/formatNutrient';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
@@ -16,6 +16,7 @@ type ContributorRowProps = { contributor: Contributor; nutrient: TrackedNutrient
 
 export function ContributorRow({ contributor, nutrient }: ContributorRowProps): ReactElement {
   const { units } = useCurrentProfile();
+  const flexBasis = useIsLargeTextLayout() ? '100%' : 150;
   const { foodName, entryCount, total, fraction } = contributor;
   const name = joinDetails(
     splitFoodName(foodName).title,
@@ -25,12 +26,10 @@ export function ContributorRow({ contributor, nutrient }: ContributorRowProps): 
   return (
     <Column gap="xxs" role="listitem">
       <Row align="flex-end" wrap>
-        <AppText style={styles.name}>{name}</AppText>
+        <AppText style={{ flexGrow: 1, flexBasis }}>{name}</AppText>
         <AppText variant="bodyStrong">{formatNutrientTotal(total, nutrient, units)}</AppText>
       </Row>
       {fraction > 0 && <ProgressBar fraction={fraction} height={4} />}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ name: { flexGrow: 1, flexBasis: 150 } });

@@ -5,6 +5,7 @@ import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Divider';
 import { Row } from '../../../components/layout/Row';
+import { useIsLargeTextLayout } from '../../../components/useIsLargeTextLayout';
 import { SIZE, SPACING } from '../../../design/tokens';
 
 type SummaryNoticeProps = {
@@ -14,11 +15,12 @@ type SummaryNoticeProps = {
 };
 
 export function SummaryNotice({ badge, message, action }: SummaryNoticeProps): ReactElement {
+  const isLargeText = useIsLargeTextLayout();
   return (
     <>
       <Divider />
-      <Row style={styles.row}>
-        <Row wrap style={styles.text}>
+      <Row wrap={isLargeText} style={styles.row}>
+        <Row wrap style={[styles.text, isLargeText && styles.fullWidth]}>
           {badge && <Badge {...badge} />}
           <AppText variant="secondary" style={styles.message}>
             {message}
@@ -31,7 +33,8 @@ export function SummaryNotice({ badge, message, action }: SummaryNoticeProps): R
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: SIZE.touchTarget, marginVertical: -SPACING.xs },
-  text: { flex: 1, rowGap: SPACING.xxs, paddingVertical: SPACING.xxs },
+  row: { minHeight: SIZE.touchTarget, marginVertical: -SPACING.xs, rowGap: 0 },
+  fullWidth: { flexBasis: '100%' },
+  text: { flexGrow: 1, flexBasis: 0, rowGap: SPACING.xxs, paddingVertical: SPACING.xxs },
   message: { flexGrow: 1, flexBasis: 140 },
 });

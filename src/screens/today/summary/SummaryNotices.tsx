@@ -15,7 +15,7 @@ export function SummaryNotices({ day, progresses }: SummaryNoticesProps): ReactE
   const nutrients = progresses.map((progress) => progress.comparedNutrient);
   const incompleteEntries = listIncompleteEntries(day.entries, nutrients);
   const hasEstimates = progresses.some(({ total }) => total.hasEstimates);
-  const needsLimit = day.isInProgress && progresses[0]?.limit === null;
+  const needsLimit = day.isInProgress && day.dayStatus === null && progresses[0]?.limit === null;
 
   return (
     <>

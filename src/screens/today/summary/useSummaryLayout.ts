@@ -1,12 +1,13 @@
 import type { NutrientProgress } from '../../../../domain/diary/nutrientProgress.ts';
 import { getExchangeSizeMg } from '../../../../domain/nutrition/exchanges.ts';
 import type { ProfileUnits } from '../../../../domain/profiles/profile.ts';
+import { useIsNarrowLayout } from '../../../components/useIsNarrowLayout';
 import { useScaledWindowWidth } from '../../../components/useScaledWindowWidth';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 
 const RING_SIZE = { regular: 132, compact: 116 };
-/** Window widths at the default font size. */
-const MIN_WIDTH = { sideBySide: 300, regular: 360 };
+/** The window width at the default font size. */
+const MIN_SIDE_BY_SIDE_WIDTH = 300;
 const MAX_BAR_COUNT = { besideRegularRing: 2, besideCompactRing: 4 };
 
 type SummaryLayout = {
@@ -25,9 +26,9 @@ function hasLongLabel({ nutrient, total }: NutrientProgress, units: ProfileUnits
 export function useSummaryLayout(progresses: readonly NutrientProgress[]): SummaryLayout {
   const { units } = useCurrentProfile();
   const scaledWidth = useScaledWindowWidth();
-  const isNarrow = scaledWidth < MIN_WIDTH.regular;
+  const isNarrow = useIsNarrowLayout();
   const hasLongLabels = progresses.some((progress) => hasLongLabel(progress, units));
-  if (scaledWidth < MIN_WIDTH.sideBySide || (isNarrow && hasLongLabels)) {
+  if (scaledWidth < MIN_SIDE_BY_SIDE_WIDTH || (isNarrow && hasLongLabels)) {
     return { ringSize: RING_SIZE.regular, besideRingCount: 0 };
   }
 
@@ -36,7 +37,10 @@ export function useSummaryLayout(progresses: readonly NutrientProgress[]): Summa
     return { ringSize, besideRingCount: progresses.length, hasTotalsBesideRing: !isNarrow };
   }
 
+  const hasBars = progresses.some(({ status }) => status !== null);
   const fitsBesideRing =
-    !isNarrow && !hasLongLabels && progresses.length <= MAX_BAR_COUNT.besideCompactRing;
+    !(isNarrow && hasBars) &&
+    !hasLongLabels &&
+    progresses.length <= MAX_BAR_COUNT.besideCompactRing;
   return { ringSize: RING_SIZE.compact, besideRingCount: fitsBesideRing ? progresses.length : 1 };
 }
