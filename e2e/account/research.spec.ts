@@ -8,9 +8,6 @@ import { getBirthDate, openProfileRow } from '../profiles/profileActions.ts';
 import { confirmDialog } from '../support/dialogs.ts';
 import { expect, test } from '../support/test.ts';
 
-// The export covers every profile of the database.
-test.use({ isolatedEnvironment: {} });
-
 async function optIn(page) {
   await openProfileRow(page, 'Research');
   await page.getByRole('switch', { checked: false }).click();
@@ -25,22 +22,27 @@ async function countExportedFoodEntries(backend, outputDirectory) {
   return csv.trim().split('\n').length - 1;
 }
 
-test('acceptance check 12: after withdrawal researchOptIn is false and nothing is exported', async ({
-  user,
-  profile,
-  backend,
-  openPhone,
-}, testInfo) => {
-  const { page } = await openPhone({ user, profile });
-  await optIn(page);
-  await logFood(user, profile.id, { query: 'banana', grams: 100 });
-  expect(await countExportedFoodEntries(backend, testInfo.outputPath('before'))).toBe(1);
+test.describe('on a database of its own', () => {
+  // The export covers every profile of the database.
+  test.use({ isolatedEnvironment: {} });
 
-  await page.getByRole('switch', { checked: true }).click();
-  await expect.poll(() => listProfiles(user)).toMatchObject([{ researchOptIn: false }]);
-  await logFood(user, profile.id, { query: 'banana', grams: 50 });
+  test('acceptance check 12: after withdrawal researchOptIn is false and nothing is exported', async ({
+    user,
+    profile,
+    backend,
+    openPhone,
+  }, testInfo) => {
+    const { page } = await openPhone({ user, profile });
+    await optIn(page);
+    await logFood(user, profile.id, { query: 'banana', grams: 100 });
+    expect(await countExportedFoodEntries(backend, testInfo.outputPath('before'))).toBe(1);
 
-  expect(await countExportedFoodEntries(backend, testInfo.outputPath('after'))).toBe(0);
+    await page.getByRole('switch', { checked: true }).click();
+    await expect.poll(() => listProfiles(user)).toMatchObject([{ researchOptIn: false }]);
+    await logFood(user, profile.id, { query: 'banana', grams: 50 });
+
+    expect(await countExportedFoodEntries(backend, testInfo.outputPath('after'))).toBe(0);
+  });
 });
 
 test('a withdrawal made offline is pending until the phone reconnects', async ({

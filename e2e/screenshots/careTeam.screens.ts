@@ -10,7 +10,7 @@ test('an owner', async ({ user, createUser, openPhone }) => {
   const profile = await createProfile(user, { birthDate: getBirthDate(14) });
   await addCaregiver(user, profile.id, await createUser({ name: 'Sam' }));
   await addCaregiver(user, profile.id, await createUser({ name: LONG_NAME }));
-  const { page } = await openPhone({ user, profile });
+  const { page, goOffline } = await openPhone({ user, profile });
 
   await openProfileRow(page, 'Care team');
   await expect(page.getByText('Count together')).toBeVisible();
@@ -33,6 +33,11 @@ test('an owner', async ({ user, createUser, openPhone }) => {
   await confirmDialog(page, 'I agree');
   await expect(page.getByText('Agreed by you')).toBeVisible();
   await captureScreen(page, 'research', { isFullHeight: true });
+
+  await goOffline();
+  await page.getByRole('switch').click();
+  await expect(page.getByText('Your withdrawal is pending')).toBeVisible();
+  await captureScreen(page, 'research-withdrawal-pending');
 });
 
 test('a caregiver', async ({ user, profile, createUser, openPhone }) => {

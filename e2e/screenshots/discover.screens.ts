@@ -43,6 +43,12 @@ test('nearby', async ({ backend, user, profile, openPhone }) => {
   await expect(page.getByText('Check the spelling')).toBeVisible();
   await captureScreen(page, 'nearby-unknown-city');
 
+  // A route that is never fulfilled keeps the request pending.
+  await page.route('**/places?city=Rome*', () => undefined);
+  await searchCity(page, 'Rome');
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await captureScreen(page, 'nearby-loading');
+
   await page.route('**/places?*', (route) =>
     route.fulfill({ status: 500, json: { code: 'internal_error', message: 'failed' } }),
   );

@@ -30,6 +30,8 @@ describe('the worldwide Overpass export', () => {
     ['Boston, MA', 'US', 'Boston, MA'],
     ['10001', 'US', 'New York, NY 10001'],
     ['10115', 'DE', '10115, Berlin'],
+    ['Berlin 10115', 'US', '10115, Berlin'],
+    ['Sydney NSW', 'AU', 'Sydney, NSW, Australia'],
     ['wien', 'AT', 'Wien'],
     ['roma', 'IT', 'Roma'],
     ['EH1 1YZ', 'GB', 'EH1, Edinburgh'],

@@ -22,6 +22,7 @@ import { useToday } from '../../services/diary/useToday';
 import { useSessionActions } from '../../services/session/useSessionActions';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 import { ScreenIntroduction } from '../shared/ScreenIntroduction';
+import { createNextFieldProps } from './createNextFieldProps';
 import { emailSchema, newPasswordSchema, PASSWORD_RULE } from './credentialSchemas';
 import { FormEmailField } from './FormEmailField';
 
@@ -90,16 +91,12 @@ export function RegisterScreen({ navigation, route }: StackScreenProps<'Register
         hint={translate('auth.register.nameHint')}
         autoComplete="given-name"
         autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('email')}
+        {...createNextFieldProps(() => setFocus('email'))}
       />
       <FormEmailField
         control={control}
         name="email"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        {...createNextFieldProps(() => setFocus('password'))}
       />
       {isEmailTaken && (
         <Button

@@ -14,6 +14,7 @@ import { useSessionActions } from '../../services/session/useSessionActions';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 import { showErrorToast } from '../shared/describeError';
 import { ScreenIntroduction } from '../shared/ScreenIntroduction';
+import { createNextFieldProps } from './createNextFieldProps';
 import { newPasswordSchema, oneTimeCodeSchema, PASSWORD_RULE } from './credentialSchemas';
 import { FormCodeField } from './FormCodeField';
 
@@ -56,9 +57,7 @@ export function ResetPasswordScreen({ route }: StackScreenProps<'ResetPassword'>
         control={form.control}
         name="code"
         label={translate('settings.passwordReset.code')}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('newPassword')}
+        {...createNextFieldProps(() => form.setFocus('newPassword'))}
       />
       <FormPasswordField
         control={form.control}

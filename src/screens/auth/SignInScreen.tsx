@@ -19,6 +19,7 @@ import type { StackScreenProps } from '../../navigation/routeTypes';
 import { useSession } from '../../services/session/useSession';
 import { useSessionActions } from '../../services/session/useSessionActions';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
+import { createNextFieldProps } from './createNextFieldProps';
 import { currentPasswordSchema, emailSchema } from './credentialSchemas';
 import { FormEmailField } from './FormEmailField';
 
@@ -58,9 +59,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>):
         <FormEmailField
           control={control}
           name="email"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('password')}
+          {...createNextFieldProps(() => setFocus('password'))}
         />
         <Column>
           <FormPasswordField

@@ -9,6 +9,7 @@ import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChanges
 import { showToast } from '../../components/overlays/toastStore';
 import { translate } from '../../i18n/translate';
 import { useApiClient } from '../../services/session/useApiClient';
+import { createNextFieldProps } from '../auth/createNextFieldProps';
 import { currentPasswordSchema, newPasswordSchema, PASSWORD_RULE } from '../auth/credentialSchemas';
 import { createRequestSubmitter } from '../shared/createRequestSubmitter';
 import { ScreenIntroduction } from '../shared/ScreenIntroduction';
@@ -51,9 +52,7 @@ export function ChangePasswordScreen(): ReactElement {
         name="currentPassword"
         label={translate('settings.password.current')}
         autoFocus
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('newPassword')}
+        {...createNextFieldProps(() => form.setFocus('newPassword'))}
       />
       <FormPasswordField
         control={form.control}
