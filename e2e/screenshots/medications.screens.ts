@@ -118,7 +118,7 @@ test("a patient's own doses", async ({ user, createUser, openPhone }) => {
   const { page } = await openPhone({ user, profile });
   await openDoses(page);
 
-  await expect(getButton(page, /Mark all taken/)).toBeVisible();
+  await expect(getButton(page, /Isoleucine.*taken 8:35/)).toBeVisible();
   await expect(getButton(page, 'See yesterday')).toBeVisible();
   await captureScreen(page, 'medications-doses-patient', FULL_HEIGHT);
 });
