@@ -36,7 +36,8 @@ CREATE TABLE password_reset_codes (
 );
 
 -- The layout that rate-limiter-flexible requires. `expire` is in epoch milliseconds.
-CREATE TABLE rate_limits (
+-- Unlogged, so that requests from one address do not queue for a disk flush. A crash empties it.
+CREATE UNLOGGED TABLE rate_limits (
   key varchar(255) PRIMARY KEY,
   points integer NOT NULL DEFAULT 0,
   expire bigint
