@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { getNutrientUnit, type TrackedNutrientKey } from '../../../domain/nutrition/nutrients.ts';
 import { TextField } from '../../components/forms/TextField';
 import { Row } from '../../components/layout/Row';
-import { useIsLargeTextLayout } from '../../components/useIsLargeTextLayout';
+import { useFlexibleWidth } from '../../components/layout/useFlexibleWidth';
 import { formatNumber } from '../../i18n/formatNumber';
 import { formatNutrientName } from '../../i18n/formatNutrient';
 import { translate } from '../../i18n/translate';
@@ -19,7 +19,7 @@ type BoundFieldsProps = {
 const BOUND_NAMES: readonly BoundName[] = ['min', 'max'];
 
 export function BoundFields({ nutrient, input, errors, onChange }: BoundFieldsProps): ReactElement {
-  const flexBasis = useIsLargeTextLayout() ? '100%' : 110;
+  const fieldWidth = useFlexibleWidth(110);
   const { usesExchanges } = input;
 
   return (
@@ -43,7 +43,7 @@ export function BoundFields({ nutrient, input, errors, onChange }: BoundFieldsPr
                 : undefined
             }
             error={errors[boundName]}
-            style={{ flexGrow: 1, flexBasis }}
+            style={fieldWidth}
           />
         );
       })}

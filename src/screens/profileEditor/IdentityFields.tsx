@@ -13,6 +13,7 @@ import { FieldError } from '../../components/forms/FieldError';
 import { FormDateField } from '../../components/forms/FormDateField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Row } from '../../components/layout/Row';
+import { useFlexibleWidth } from '../../components/layout/useFlexibleWidth';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useIsLargeTextLayout } from '../../components/useIsLargeTextLayout';
 import { formatConditionName } from '../../i18n/formatProfile';
@@ -25,6 +26,8 @@ import { useProfileField } from './useProfileField';
 export function IdentityFields({ profile }: { profile?: ProfileFields }): ReactElement {
   const today = useToday();
   const isLargeText = useIsLargeTextLayout();
+  const nameWidth = useFlexibleWidth(130);
+  const birthDateWidth = useFlexibleWidth(170);
   const { control, setValue } = useFormContext<ProfileFormValues>();
   const condition = useProfileField('condition');
 
@@ -47,7 +50,7 @@ export function IdentityFields({ profile }: { profile?: ProfileFields }): ReactE
           name="name"
           label={translate('profiles.editor.name')}
           autoCapitalize="words"
-          style={[styles.name, isLargeText && styles.fullWidth]}
+          style={nameWidth}
         />
         <FormDateField
           control={control}
@@ -55,7 +58,7 @@ export function IdentityFields({ profile }: { profile?: ProfileFields }): ReactE
           label={translate('profiles.editor.birthDate')}
           maximumDate={today}
           isBirthDate
-          style={styles.birthDate}
+          style={birthDateWidth}
         />
       </Row>
       <SectionLabel label={translate('profiles.editor.condition')} />
@@ -90,8 +93,6 @@ export function IdentityFields({ profile }: { profile?: ProfileFields }): ReactE
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1, flexBasis: 130 },
-  birthDate: { flexGrow: 1, flexBasis: 170 },
   condition: { flexGrow: 1, flexBasis: '45%' },
   fullWidth: { flexBasis: '100%' },
 });

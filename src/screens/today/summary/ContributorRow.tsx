@@ -5,8 +5,8 @@ import type { TrackedNutrientKey } from '../../../../domain/nutrition/nutrients.
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
+import { useFlexibleWidth } from '../../../components/layout/useFlexibleWidth';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { useIsLargeTextLayout } from '../../../components/useIsLargeTextLayout';
 import { formatNutrientTotal } from '../../../i18n/formatNutrient';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translate } from '../../../i18n/translate';
@@ -16,7 +16,7 @@ type ContributorRowProps = { contributor: Contributor; nutrient: TrackedNutrient
 
 export function ContributorRow({ contributor, nutrient }: ContributorRowProps): ReactElement {
   const { units } = useCurrentProfile();
-  const flexBasis = useIsLargeTextLayout() ? '100%' : 150;
+  const nameWidth = useFlexibleWidth(150);
   const { foodName, entryCount, total, fraction } = contributor;
   const name = joinDetails(
     splitFoodName(foodName).title,
@@ -26,7 +26,7 @@ export function ContributorRow({ contributor, nutrient }: ContributorRowProps): 
   return (
     <Column gap="xxs" role="listitem">
       <Row align="flex-end" wrap>
-        <AppText style={{ flexGrow: 1, flexBasis }}>{name}</AppText>
+        <AppText style={nameWidth}>{name}</AppText>
         <AppText variant="bodyStrong">{formatNutrientTotal(total, nutrient, units)}</AppText>
       </Row>
       {fraction > 0 && <ProgressBar fraction={fraction} height={4} />}
