@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FormNumberField } from '../../../components/forms/FormNumberField';
 import { Row } from '../../../components/layout/Row';
+import { useFlexibleWidth } from '../../../components/layout/useFlexibleWidth';
 import { formatAnalyte } from '../../../i18n/formatLab';
 import { translate } from '../../../i18n/translate';
 import { AnalyteField } from './AnalyteField';
@@ -24,6 +25,8 @@ type MeasurementCardProps = {
   onRemove?: () => void;
 };
 
+const MIN_FIELD_WIDTH = 120;
+
 function describeRange({ originalRange, rangeLow, rangeHigh, unit }: MeasurementValues): string {
   if (!originalRange) return translate('labs.editor.rangeHint');
   const isCleared = rangeLow === '' && rangeHigh === '';
@@ -37,6 +40,7 @@ export function MeasurementCard({
   onRemove,
 }: MeasurementCardProps): ReactElement {
   const { control } = form;
+  const numberFieldStyle = useFlexibleWidth(MIN_FIELD_WIDTH);
   const name = `measurements.${index}` as const;
   const [measurement, specimen] = useWatch({ control, name: [name, 'specimen'] });
   const { errors, isSubmitted } = useFormState({ control });
@@ -70,7 +74,7 @@ export function MeasurementCard({
           name={`${name}.value`}
           label={translate('labs.editor.value')}
           selectTextOnFocus={false}
-          style={styles.half}
+          style={numberFieldStyle}
         />
         <UnitField
           analyte={analyte}
@@ -101,7 +105,7 @@ export function MeasurementCard({
             control={control}
             name={`${name}.${bound}`}
             label={translate(`labs.editor.${bound}`)}
-            style={styles.half}
+            style={numberFieldStyle}
           />
         ))}
       </Row>
@@ -130,7 +134,6 @@ export function MeasurementCard({
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: 120 },
   // Sized by its text, so that a long unit moves to a line of its own.
-  unit: { flexGrow: 1, flexShrink: 1, minWidth: 120 },
+  unit: { flexGrow: 1, flexShrink: 1, minWidth: MIN_FIELD_WIDTH },
 });
