@@ -61,5 +61,5 @@ export async function openRecords(page: Page): Promise<void> {
 
 export async function openMedication(page: Page, name = 'Sapropterin'): Promise<void> {
   await openRecords(page);
-  await getButton(page, new RegExp(`^${name}.*(since|until)`)).click();
+  await getButton(page, new RegExp(`^${name}.*(Since|Changed)`)).click();
 }

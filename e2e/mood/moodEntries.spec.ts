@@ -48,7 +48,7 @@ test('offers the emergency card after a severe symptom', async ({ user, profile,
   await page.getByRole('checkbox', { name: 'Headache' }).click();
   await page.getByRole('radio', { name: 'Severe' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('button', { name: 'Open emergency card' }).click();
+  await page.getByRole('button', { name: 'Open card' }).click();
 
   await expect(page.getByRole('heading', { name: 'Emergency card' })).toBeVisible();
 });

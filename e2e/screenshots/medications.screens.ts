@@ -8,8 +8,10 @@ import {
   putDose,
   putMedication,
 } from '../medications/medicationsPage.ts';
+import { signIn } from '../profiles/profileActions.ts';
 import { pickTime } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
+import { openTimeline } from '../timeline/timelinePage.ts';
 import { getDateDaysAgo } from '../today/todayPage.ts';
 import { captureScreen } from './support/captureScreen.ts';
 
@@ -160,4 +162,20 @@ test('an as-needed medication with a long name', async ({
   await getButton(page, 'Delete medication').click();
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen(page, 'medications-delete-dialog');
+});
+
+test('doses before the first pull has completed', async ({ user, profile, openPhone }) => {
+  const { page } = await openPhone();
+  await page.route('**/changes*', (route) => route.abort());
+  await signIn(page, user);
+  await getButton(page, profile.name).click();
+
+  await openDoses(page);
+  await expect(page.getByText('haven’t reached this phone yet')).toBeVisible();
+  await captureScreen(page, 'medications-doses-first-sync');
+
+  await getButton(page, 'Back').click();
+  await openTimeline(page);
+  await expect(page.getByRole('heading', { name: 'Timeline' })).toBeVisible();
+  await captureScreen(page, 'timeline-first-sync');
 });

@@ -18,7 +18,7 @@ test('each kind of row opens its editor', async ({ user, profile, createUser, op
     /Headache \(moderate\).*by you/,
     /Sapropterin.*by Sam.*Given/,
     /Phenylalanine.*by you.*410 µmol\/L.*High/,
-    /max 300 mg \(was max 250 mg\).*Limits changed · by you/,
+    /Limits changed.*max 300 mg \(was max 250 mg\).*by you/,
   ]) {
     await getButton(page, rowName).click();
     await expect(getButton(page, /^Save/)).toBeVisible();
@@ -36,9 +36,9 @@ test('a replaced limit says so before it opens the current limits', async ({
   await openTimeline(page);
   await expect(getButton(page, /Limits changed/)).toBeVisible();
 
-  await getButton(page, /max 250 mg.*Limits set/).click();
+  await getButton(page, /Limits set.*max 250 mg/).click();
 
-  await expect(page.getByRole('alertdialog')).toContainText(/were replaced on.*max 250 mg/);
+  await expect(page.getByRole('alertdialog')).toContainText(/Replaced on.*max 250 mg/);
 });
 
 test("a row names the member who edited another member's record", async ({

@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
     justifyContent: 'center',
     alignSelf: 'flex-start',
+    paddingVertical: SPACING.sm,
     marginTop: -SPACING.xxs,
     marginBottom: -SPACING.sm,
   },

@@ -9,12 +9,12 @@ export const medications = {
     asNeeded: 'As needed',
   },
   period: {
-    since: 'since %{date}',
-    starts: 'starts %{date}',
+    since: 'Since %{date}',
+    starts: 'Starts %{date}',
     until: 'until %{date}',
-    changed: 'changed %{date}',
-    restarted: 'restarted %{date}',
-    changesTomorrow: 'this dose and schedule start tomorrow',
+    changed: 'Changed %{date}',
+    restarted: 'Restarted %{date}',
+    changesTomorrow: 'This dose and schedule start tomorrow',
   },
   status: { upcoming: 'Not started yet', active: 'Active', stopped: 'Stopped' },
   list: {

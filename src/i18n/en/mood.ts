@@ -24,7 +24,7 @@ export const mood = {
   emergencyOffer: {
     title: 'Open the emergency card?',
     message: 'Your entry is saved. The card is where the clinic’s plan and phone numbers are kept.',
-    confirm: 'Open emergency card',
+    confirm: 'Open card',
     cancel: 'Not now',
   },
   deletion: { label: 'Delete entry', title: 'Delete this entry?', done: 'Entry deleted' },

@@ -15,10 +15,10 @@ export const timeline = {
   limitsChanged: 'Limits changed',
   limitsSet: 'Limits set',
   replacedLimits: {
-    title: 'These limits were replaced on %{date}',
+    title: 'Replaced on %{date}',
     message:
-      '%{limits}\n\nIf they were entered by mistake, you can delete them below the current limits.',
-    confirm: 'Open current limits',
+      '%{limits}\n\nIf these limits were entered by mistake, you can delete them below the current ones.',
+    confirm: 'Current limits',
   },
   emptyTitle: 'Nothing logged yet',
   emptyMessage: 'Food, symptoms, doses, labs and limit changes appear here, day by day.',

@@ -8,6 +8,7 @@ import { IconBox } from '../../components/IconBox';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { SyncBadge } from '../../components/SyncBadge';
+import { useIsLargeTextLayout } from '../../components/useIsLargeTextLayout';
 import type { Tone } from '../../design/colors';
 import { translate } from '../../i18n/translate';
 import type { LocalDeviceLink } from '../../services/health/healthStoreLink';
@@ -39,6 +40,7 @@ export function DeviceCard({
   description,
   children,
 }: DeviceCardProps): ReactElement {
+  const isLargeText = useIsLargeTextLayout();
   const name = formatProviderName(provider);
   const unlinkedSubtitle =
     description ?? (provider && translate(`devices.descriptions.${provider}`));
@@ -46,7 +48,9 @@ export function DeviceCard({
   return (
     <Card role="group" aria-label={name}>
       <Row gap="sm">
-        <IconBox icon="phone-portrait-outline" {...(provider && PROVIDER_ICONS[provider])} />
+        {!isLargeText && (
+          <IconBox icon="phone-portrait-outline" {...(provider && PROVIDER_ICONS[provider])} />
+        )}
         <Column fill>
           <Row justify="space-between" wrap gap="xxs">
             <AppText variant="header">{name}</AppText>

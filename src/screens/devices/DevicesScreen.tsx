@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
+import { AppText } from '../../components/AppText';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -37,7 +37,7 @@ export function DevicesScreen(): ReactElement {
           ))}
           <SectionLabel label={translate('devices.sections.accounts')} />
           <VendorCard link={links.vendorLink} />
-          <Banner message={translate('devices.note')} />
+          <AppText variant="caption">{translate('devices.note')}</AppText>
         </ScreenLayout>
       )}
     </QueryScreen>

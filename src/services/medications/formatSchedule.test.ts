@@ -16,12 +16,12 @@ afterEach(() => jest.useRealTimers());
 
 describe('formatPeriod', () => {
   it.each([
-    ['an unchanged medication', buildMedication(), 'since Jan 1'],
-    ['a changed dose', buildChangedMedication('2026-01-08'), 'since Jan 1 · changed Jan 8'],
+    ['an unchanged medication', buildMedication(), 'Since Jan 1'],
+    ['a changed dose', buildChangedMedication('2026-01-08'), 'Changed Jan 8'],
     [
       'a change that starts tomorrow',
       buildChangedMedication('2026-01-11'),
-      'since Jan 1 · this dose and schedule start tomorrow',
+      'This dose and schedule start tomorrow',
     ],
     ['a stopped medication', buildMedication({ stopDate: '2026-01-09' }), 'Jan 1 – Jan 9'],
   ])('describes %s', (_title, medication, expected) => {

@@ -52,7 +52,7 @@ function describeDate(
   return date && translate(`medications.period.${key}`, { date: formatDate(date) });
 }
 
-/** Dates the current dose and timing, which "since" alone would attribute to the start date. */
+/** Dates the current dose and timing, which "Since" would attribute to the start date. */
 function describeLatestChange(medication: Medication, today: LocalDate): string | null {
   const [change] = listMedicationChanges(medication);
   if (change?.kind !== 'changed' && change?.kind !== 'restarted') return null;
@@ -63,7 +63,7 @@ function describeLatestChange(medication: Medication, today: LocalDate): string 
     : describeDate(change.kind, effectiveFrom);
 }
 
-/** Returns text such as "since 3 Sep · until 10 Oct", which is empty when no date is known. */
+/** Returns text such as "Since 3 Sep · until 10 Oct", which is empty when no date is known. */
 export function formatPeriod(medication: Medication, today: LocalDate): string {
   const { startDate, stopDate } = medication;
   const status = getMedicationStatus(medication, today);
@@ -74,8 +74,9 @@ export function formatPeriod(medication: Medication, today: LocalDate): string {
       : joinDetails(describeDate('until', stopDate));
   }
   return joinDetails(
-    describeDate(status === 'upcoming' ? 'starts' : 'since', startDate),
-    status === 'active' && describeLatestChange(medication, today),
+    status === 'upcoming'
+      ? describeDate('starts', startDate)
+      : (describeLatestChange(medication, today) ?? describeDate('since', startDate)),
     describeDate('until', stopDate),
   );
 }

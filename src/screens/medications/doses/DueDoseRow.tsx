@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
+import { useIsLargeTextLayout } from '../../../components/useIsLargeTextLayout';
 import { SPACING } from '../../../design/tokens';
 import { formatLocalTime } from '../../../i18n/formatDate';
 import { joinDetails } from '../../../i18n/joinDetails';
@@ -18,6 +19,7 @@ type DueDoseRowProps = { dose: DueDose; timeText?: string; canSkip: boolean };
 export function DueDoseRow({ dose, timeText, canSkip }: DueDoseRowProps): ReactElement {
   const recordDose = useRecordDoses([dose]);
   const verb = useDoseVerbs().given;
+  const fillStyle = useIsLargeTextLayout() && styles.fill;
   const labelParameters = { name: dose.medicationName, time: formatLocalTime(dose.scheduledTime) };
 
   return (
@@ -29,7 +31,7 @@ export function DueDoseRow({ dose, timeText, canSkip }: DueDoseRowProps): ReactE
           <AppText variant="secondary">{joinDetails(timeText, dose.dose)}</AppText>
         </Column>
       </Row>
-      <Row wrap justify="flex-end" style={styles.buttons}>
+      <Row wrap justify="flex-end" style={[styles.buttons, fillStyle]}>
         {canSkip && (
           <Button
             variant="secondary"
@@ -37,6 +39,7 @@ export function DueDoseRow({ dose, timeText, canSkip }: DueDoseRowProps): ReactE
             label={translate('medications.verbs.skipped.mark')}
             accessibilityLabel={translate('medications.verbs.skipped.markLabel', labelParameters)}
             onPress={() => recordDose('skipped')}
+            style={fillStyle}
           />
         )}
         <Button
@@ -44,6 +47,7 @@ export function DueDoseRow({ dose, timeText, canSkip }: DueDoseRowProps): ReactE
           label={translate(`medications.verbs.${verb}.mark`)}
           accessibilityLabel={translate(`medications.verbs.${verb}.markLabel`, labelParameters)}
           onPress={() => recordDose('given')}
+          style={fillStyle}
         />
       </Row>
     </Row>
@@ -56,4 +60,5 @@ const styles = StyleSheet.create({
   description: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xxs },
   text: { flexShrink: 1 },
   buttons: { flexShrink: 1 },
+  fill: { flexGrow: 1 },
 });

@@ -48,10 +48,8 @@ export function TimelineLimitRow({ limitSet, limitSets }: TimelineLimitRowProps)
       record={{ ...limitSet, authorUserId: limitSet.updatedByUserId }}
       icon="options-outline"
       tone="neutral"
-      title={describeLimitChange(change, profile)}
-      details={[
-        translate(change.previousLimitSet ? 'timeline.limitsChanged' : 'timeline.limitsSet'),
-      ]}
+      title={translate(change.previousLimitSet ? 'timeline.limitsChanged' : 'timeline.limitsSet')}
+      details={[describeLimitChange(change, profile)]}
       onPress={openEditor}
     />
   );
