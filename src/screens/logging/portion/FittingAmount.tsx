@@ -28,7 +28,8 @@ export function FittingAmount({ food, day, input }: FittingAmountProps): ReactEl
   }
 
   const portion = { ...input.measure, amount: fittingAmount };
-  const amount = formatPortionWithWeight(portion, food);
+  // A no-break space keeps the last unit on the line of its number.
+  const amount = formatPortionWithWeight(portion, food).replace(/ (\S+)$/, '\u00a0$1');
   const sources = [...day.entries, { nutrients: food.per100g, estimates: food.estimates }];
   const messageKey = sumNutrient(sources, fit.nutrient).hasEstimates ? 'estimated' : 'limited';
   return (
