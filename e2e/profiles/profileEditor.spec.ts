@@ -34,7 +34,9 @@ test('acceptance check 2: a guardian owns a child’s PKU profile, which tracks 
     .toMatchObject([{ role: 'owner', trackedNutrients: ['phe_mg'] }]);
 });
 
-test('a profile for oneself takes the account’s identity', async ({ user, openPhone }) => {
+test('a profile for oneself takes the account’s identity', async ({ createUser, openPhone }) => {
+  const identity = { name: 'Priya', birthDate: '1995-07-21' };
+  const user = await createUser(identity);
   const { page } = await openPhone({ user });
   await page.getByRole('button', { name: 'Add profile' }).click();
 
@@ -42,9 +44,7 @@ test('a profile for oneself takes the account’s identity', async ({ user, open
   await page.getByRole('radio', { name: 'MSUD' }).click();
   await page.getByRole('button', { name: 'Save profile' }).click();
 
-  await expect
-    .poll(() => listProfiles(user))
-    .toMatchObject([{ name: user.name, birthDate: user.birthDate }]);
+  await expect.poll(() => listProfiles(user)).toMatchObject([identity]);
 });
 
 test('a profile created offline reaches the server with its limit', async ({ user, openPhone }) => {

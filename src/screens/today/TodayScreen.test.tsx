@@ -11,6 +11,7 @@ describe('TodayScreen on a shared profile', () => {
   async function renderMemberPhone() {
     const testPhone = await createTestPhone({ records: [buildEntryWrite({ phe_mg: 59 })] });
     renderScreen(await addMemberPhone(testPhone));
+    await screen.findByTestId('summary-card');
   }
 
   it('names the author of another member’s entry', async () => {

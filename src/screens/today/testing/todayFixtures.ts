@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createTestPhone } from '../../../../dev/testing/testPhone';
 import { toLocalDate } from '../../../../domain/dates/localDate.ts';
@@ -26,4 +27,5 @@ export async function renderToday(
   profile?: Partial<ProfileFields>,
 ): Promise<void> {
   renderScreen((await createTestPhone({ profile, records })).phone);
+  await screen.findByLabelText('Days');
 }
