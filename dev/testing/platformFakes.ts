@@ -42,7 +42,6 @@ export function createPlatformFakes(): Omit<PlatformServices, keyof DataServices
       openNotificationSettings: createAsyncMock(),
       openExactAlarmSettings: createAsyncMock(),
       replaceSchedule: createAsyncMock(),
-      cancelAll: createAsyncMock(),
       subscribeToPresses: jest.fn(() => () => undefined),
     },
     sharing: {

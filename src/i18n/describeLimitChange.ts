@@ -17,7 +17,7 @@ function describeLimit(
 }
 
 /** Names the changed limits or, when they equal the previous set again, the tracked ones. */
-export function describeLimitChange(
+export function describeChangedLimits(
   { limitSet, previousLimitSet, changedNutrients }: LimitChange,
   { trackedNutrients, units }: ProfileFields,
 ): string {
@@ -32,8 +32,12 @@ export function describeLimitChange(
       },
     ),
   );
+  return changes.join('; ');
+}
+
+export function describeLimitChange(change: LimitChange, profile: ProfileFields): string {
   return translate('today.limitChange.message', {
-    date: formatDate(limitSet.effectiveFrom),
-    changes: changes.join('; '),
+    date: formatDate(change.limitSet.effectiveFrom),
+    changes: describeChangedLimits(change, profile),
   });
 }

@@ -37,9 +37,6 @@ export function createRemindersStandIn(): Reminders {
     replaceSchedule: async ({ notifications }) => {
       pendingNotifications = notifications;
     },
-    cancelAll: async () => {
-      pendingNotifications = [];
-    },
     subscribeToPresses: (listener) => {
       pressListener = listener;
       return () => {

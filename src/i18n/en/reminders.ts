@@ -11,6 +11,10 @@ export const reminders = {
       body: 'It’s time for %{name}’s blood sample.',
       ownBody: 'It’s time for your blood sample.',
     },
+    signIn: {
+      title: 'Reminders have stopped',
+      body: 'You were signed out. Sign in to get your reminders again.',
+    },
     last: 'This is the last reminder until you open Plumtally.',
   },
   toggle: 'Remind me on this phone',

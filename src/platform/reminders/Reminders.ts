@@ -31,8 +31,6 @@ export type Reminders = {
   openExactAlarmSettings(): Promise<void>;
   /** Replaces every pending notification that is not in `retainedIds`. */
   replaceSchedule(schedule: ReminderSchedule): Promise<void>;
-  /** Cancels every pending and displayed notification. */
-  cancelAll(): Promise<void>;
   /** Also delivers the press that launched the app. Returns the function that unsubscribes. */
   subscribeToPresses(listener: ReminderPressListener): () => void;
 };

@@ -22,8 +22,8 @@ const CHANNEL_ID = 'reminders';
 /** Expo generates this resource from `android.adaptiveIcon.monochromeImage`. */
 const ANDROID_SMALL_ICON = 'ic_launcher_monochrome';
 
-/** Notifee throws for a timestamp that is not in the future when it validates the trigger. */
-const MINIMUM_LEAD_TIME_MS = 1000;
+/** Notifee throws for a timestamp that is not in the future, and truncates it to seconds on iOS. */
+const MINIMUM_LEAD_TIME_MS = 3000;
 
 async function getPermission(): Promise<ReminderPermission> {
   const { authorizationStatus, android } = await notifee.getNotificationSettings();
@@ -103,7 +103,6 @@ export function createNotifeeReminders(): Reminders {
       Platform.OS === 'ios' ? Linking.openSettings() : notifee.openNotificationSettings(),
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     replaceSchedule,
-    cancelAll: () => notifee.cancelAllNotifications(),
     subscribeToPresses: observeNotifeePresses(),
   };
 }

@@ -7,6 +7,8 @@ import { formatLocalTime } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
 import type { ReminderNotification, ReminderSchedule } from '../../platform/reminders/Reminders';
 
+const SIGN_IN_NOTICE_ID = 'signInNotice';
+
 type ReminderProfile = { id: string; name: string; isOwn: boolean };
 
 /** The id holds the whole target, so that a press needs no other state, even after a restart. */
@@ -49,6 +51,24 @@ export function buildReminderSchedule(
       return profile ? buildNotification(reminder, profile) : [];
     }),
     retainedIds: plan.overdue.map(toNotificationId),
+    channelName: translate('reminders.channelName'),
+  };
+}
+
+/** Holds no reminder. The notice is retained, so that a later background run does not dismiss it. */
+export function buildSignedOutSchedule(options: {
+  shouldNotify: boolean;
+  now: Date;
+}): ReminderSchedule {
+  const notice = {
+    id: SIGN_IN_NOTICE_ID,
+    title: translate('reminders.notification.signIn.title'),
+    body: translate('reminders.notification.signIn.body'),
+    fireAt: options.now.toISOString(),
+  };
+  return {
+    notifications: options.shouldNotify ? [notice] : [],
+    retainedIds: [SIGN_IN_NOTICE_ID],
     channelName: translate('reminders.channelName'),
   };
 }

@@ -34,9 +34,6 @@ function createFakeReminders() {
     replaceSchedule: jest.fn(async ({ notifications }) => {
       reminders.pending = notifications;
     }),
-    cancelAll: async () => {
-      reminders.pending = [];
-    },
   };
   return reminders;
 }
@@ -199,6 +196,40 @@ describe('createRescheduleTask', () => {
 });
 
 describe('refreshReminders', () => {
+  it('replaces the reminders with a notice when the session has expired', async () => {
+    const { server, phone, reminders } = await createPhoneWithReminder();
+    server.accounts.endSessions();
+
+    await refreshReminders(phone.client, reminders);
+
+    expect(reminders.pending).toMatchObject([{ title: 'Reminders have stopped' }]);
+  });
+
+  it('keeps that notice displayed on the next run', async () => {
+    const { server, phone, reminders } = await createPhoneWithReminder();
+    server.accounts.endSessions();
+    await refreshReminders(phone.client, reminders);
+    const [notice] = reminders.pending;
+    await phone.restart();
+
+    await refreshReminders(phone.client, reminders);
+
+    expect(reminders.replaceSchedule.mock.lastCall[0]).toMatchObject({
+      notifications: [],
+      retainedIds: [notice.id],
+    });
+  });
+
+  it('posts no notice on a phone without reminders', async () => {
+    const { server, phone } = await createTestPhone();
+    const reminders = createFakeReminders();
+    server.accounts.endSessions();
+
+    await refreshReminders(phone.client, reminders);
+
+    expect(reminders.pending).toEqual([]);
+  });
+
   it('removes the reminders of a medication that another member deleted', async () => {
     const testPhone = await createPhoneWithReminder();
     const { phone, profileId, medicationId, reminders } = testPhone;

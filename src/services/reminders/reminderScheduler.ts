@@ -5,6 +5,7 @@ import { createCoalescedTask } from '../data/coalescedTask';
 import type { Account } from '../session/account';
 import type { DataClient } from '../session/sessionTypes';
 import { readReminderSchedule } from './readReminderSchedule';
+import { buildSignedOutSchedule } from './reminderNotifications';
 import { useReminderStatusStore } from './reminderStatusStore';
 
 /** The phone reports no time zone change to JavaScript, so an open app checks at this interval. */
@@ -16,6 +17,7 @@ export function createRescheduleTask(
   reminders: Reminders,
 ): () => Promise<void> {
   let appliedFingerprint: string | null = null;
+  let hasPendingReminders = false;
 
   async function applySchedule(account: Account, user: User): Promise<void> {
     const permission = await reminders.getPermission();
@@ -25,6 +27,15 @@ export function createRescheduleTask(
     const fingerprint = JSON.stringify([schedule, permission]);
     if (fingerprint !== appliedFingerprint) await reminders.replaceSchedule(schedule);
     appliedFingerprint = fingerprint;
+    hasPendingReminders = schedule.notifications.length > 0;
+  }
+
+  // A background run can find the session expired, which would end the reminders unnoticed.
+  async function clearSchedule(isSessionExpired: boolean): Promise<void> {
+    const shouldNotify = isSessionExpired && hasPendingReminders;
+    appliedFingerprint = null;
+    await reminders.replaceSchedule(buildSignedOutSchedule({ shouldNotify, now: new Date() }));
+    hasPendingReminders = false;
   }
 
   // Runs are serialized, so a sign-out's cancellation follows any scheduling that is in progress.
@@ -32,10 +43,7 @@ export function createRescheduleTask(
     const session = client.sessionStore.getState();
     try {
       if (session.status === 'signedIn') await applySchedule(session.account, session.user);
-      if (session.status === 'signedOut') {
-        appliedFingerprint = null;
-        await reminders.cancelAll();
-      }
+      if (session.status === 'signedOut') await clearSchedule(session.reason === 'expired');
       useReminderStatusStore.setState({ hasFailed: false });
     } catch {
       appliedFingerprint = null;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { getLimitChange } from '../../../../domain/diary/limitChanges.ts';
 import type { LimitSet } from '../../../../domain/profiles/limitSet.ts';
 import { requestConfirmation } from '../../../components/overlays/confirmationStore';
-import { describeLimitChange } from '../../../i18n/describeLimitChange';
+import { describeChangedLimits, describeLimitChange } from '../../../i18n/describeLimitChange';
 import { formatDate } from '../../../i18n/formatDate';
 import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
@@ -49,7 +49,7 @@ export function TimelineLimitRow({ limitSet, limitSets }: TimelineLimitRowProps)
       icon="options-outline"
       tone="neutral"
       title={translate(change.previousLimitSet ? 'timeline.limitsChanged' : 'timeline.limitsSet')}
-      details={[describeLimitChange(change, profile)]}
+      details={[describeChangedLimits(change, profile)]}
       onPress={openEditor}
     />
   );
