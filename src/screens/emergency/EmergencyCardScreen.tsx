@@ -73,7 +73,7 @@ export function EmergencyCardScreen({
                 <SyncBadge syncState={card.syncState} />
               </Row>
             ) : (
-              hasCompletedFirstPull && <EmptyEmergencyCard />
+              <EmptyEmergencyCard />
             )}
           </ScreenLayout>
         );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { toDialString } from '../../../domain/profiles/emergencyCard.ts';
+import { toDialString } from '../../../domain/profiles/dialString.ts';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconBox } from '../../components/IconBox';

@@ -2,9 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { translate } from '../../i18n/translate';
+import { useHasCompletedFirstPull } from '../../services/sync/useHasCompletedFirstPull';
 
-export function EmptyEmergencyCard(): ReactElement {
+/** Renders nothing during the first pull, which may still bring a card. */
+export function EmptyEmergencyCard(): ReactElement | null {
   const navigation = useNavigation();
+  const hasCompletedFirstPull = useHasCompletedFirstPull();
+  if (!hasCompletedFirstPull) return null;
+
   return (
     <EmptyState
       icon="call-outline"

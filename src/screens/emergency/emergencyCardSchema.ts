@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { EMERGENCY_CARD_LIMITS, toDialString } from '../../../domain/profiles/emergencyCard.ts';
+import { toDialString } from '../../../domain/profiles/dialString.ts';
+import { EMERGENCY_CARD_LIMITS } from '../../../domain/profiles/emergencyCard.ts';
 import { createOptionalTextSchema } from '../../components/forms/fieldSchemas';
 import { translate } from '../../i18n/translate';
 
