@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Pool } from 'pg';
-import { encodeUtf8 } from '../../http/encodeUtf8.ts';
+import { encodeJsonList } from '../../http/encodeJsonList.ts';
 import { createFoodJsonReader } from './foodJsonCache.ts';
 import { getCatalogVersion, scanSearchableFoods } from './foods.repository.ts';
 import { rankFoods, type SearchRequest } from './search/rankFoods.ts';
@@ -51,9 +51,6 @@ export function createFoodSearch(pool: Pool): (request: SearchRequest) => Promis
 
   return async (request) => {
     const searchKeys = rankFoods(await getIndex(), request);
-    const items = (await readFoodJson(searchKeys)).map((json, itemIndex) =>
-      itemIndex > 0 ? `,${json}` : json,
-    );
-    return encodeUtf8(['{"items":[', ...items, ']}']);
+    return encodeJsonList(await readFoodJson(searchKeys));
   };
 }

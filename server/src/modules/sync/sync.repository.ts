@@ -48,7 +48,7 @@ const LIST_CHANGES_STATEMENT = `
   SELECT format(
     '{"collection":"%s","id":"%s","version":%s,"record":%s}',
     collection, id, version, CASE WHEN fields_json IS NULL THEN 'null' ELSE ${RECORD_JSON} END
-  ) AS json
+  )
   FROM record_versions
   WHERE profile_id = $1 AND version > $2 AND version <= $3 ORDER BY version LIMIT $4`;
 
@@ -58,10 +58,11 @@ export async function listSerializedChanges(
   profileId: string,
   page: { afterVersion: number; lastVersion: number; limit: number },
 ): Promise<string[]> {
-  const { rows } = await database.query<{ json: string }>({
+  const { rows } = await database.query<[string]>({
     name: 'listSerializedChanges',
+    rowMode: 'array',
     text: LIST_CHANGES_STATEMENT,
     values: [profileId, page.afterVersion, page.lastVersion, page.limit],
   });
-  return rows.map(({ json }) => json);
+  return rows.map(([json]) => json);
 }

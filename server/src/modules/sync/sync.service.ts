@@ -1,6 +1,6 @@
 import type { Queryable } from '../../db/pool.ts';
 import type { MemberCaller } from '../../http/authorize.ts';
-import { encodeUtf8 } from '../../http/encodeUtf8.ts';
+import { encodeJsonList } from '../../http/encodeJsonList.ts';
 import { getSyncState, listSerializedChanges } from './sync.repository.ts';
 import type { ChangesPage } from './sync.schemas.ts';
 
@@ -36,6 +36,5 @@ export async function pullChanges(
     hasMore: nextChange !== undefined,
     isReset: cursorVersion === null,
   };
-  const items = changes.slice(0, limit).map((json, index) => (index === 0 ? json : `,${json}`));
-  return encodeUtf8(['{"items":[', ...items, '],', JSON.stringify(summary).slice(1)]);
+  return encodeJsonList(changes.slice(0, limit), summary);
 }

@@ -32,6 +32,9 @@ type FoodBrowserProps = {
   renderFooter?: (filter: FoodFilter) => ReactNode;
 };
 
+/** Each keystroke mounts the list again, so it renders few rows beyond the visible ones. */
+const DRAW_DISTANCE = 100;
+
 function getFoodId({ foodId }: FoodSnapshot): string {
   return foodId;
 }
@@ -71,6 +74,7 @@ export function FoodBrowser(props: FoodBrowserProps): ReactElement {
         // A new search starts at its first result.
         key={searchKey}
         data={results}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={getFoodId}
         renderItem={({ item, index }) => (
           <ListCardItem isFirst={index === 0} isLast={index === results.length - 1}>
