@@ -10,7 +10,8 @@ export type Diet = (typeof DIETS)[number];
 export const STORE_CATEGORIES = ['healthFood', 'greengrocer'] as const;
 export type StoreCategory = (typeof STORE_CATEGORIES)[number];
 
-export const DEFAULT_RADIUS_KM = 25;
+// 40, 160 and 400 km are within 1% of 25, 100 and 250 miles, so each radius is round in both units.
+export const DEFAULT_RADIUS_KM = 40;
 export const MAX_RADIUS_KM = 400;
 const RADIUS_GROWTH_FACTOR = 4;
 

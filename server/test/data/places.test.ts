@@ -34,6 +34,9 @@ describe('the worldwide Overpass export', () => {
     ['Sydney NSW', 'AU', 'Sydney, NSW, Australia'],
     ['wien', 'AT', 'Wien'],
     ['roma', 'IT', 'Roma'],
+    ['Muenchen', 'DE', 'München'],
+    ['Den Haag', 'NL', 'The Hague, Netherlands'],
+    ['SW1A 1AA', 'GB', 'SW1A, London'],
     ['EH1 1YZ', 'GB', 'EH1, Edinburgh'],
   ])('finds places for %j in %s', async (city, country, expectedLabel) => {
     const { items, localities } = await searchCity(city, country);

@@ -116,6 +116,15 @@ describe('BLS', () => {
     expect((await findFood(server, 'bls-X654042'))?.name).toBe('Potato chips/french fries');
   });
 
+  it.each([
+    ['Pea green mature', 'Pea green mature, dried'],
+    ['Pea green mature, boiled', 'Pea green mature, boiled'],
+  ])('names the pulse %j as %j', async (sourceName, expectedName) => {
+    await importFiles(server, 'bls', buildBlsFiles([['G760400', sourceName, 300, 23, 1.1]]));
+
+    expect((await findFood(server, 'bls-G760400'))?.name).toBe(expectedName);
+  });
+
   it.each(['-', 'TR', '<LOD', '<LOQ'])('reads the marker %s as unknown', async (marker) => {
     await importFiles(server, 'bls', buildBlsFiles([['R141100', 'Ketchup', 98, 0, marker]]));
 

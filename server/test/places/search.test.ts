@@ -106,11 +106,15 @@ describe('GET /places by city or postcode', () => {
     ['saint louis', 'St. Louis, MO'],
     ['zurich', 'Zürich, Switzerland'],
     ['munchen', 'München'],
+    ['Muenchen', 'München'],
+    ['Duesseldorf, Germany', 'Düsseldorf, Germany'],
+    ['Den Haag', 'The Hague, Netherlands'],
     ['10001', 'New York, NY 10001'],
     ['10001-2345', 'New York, NY 10001'],
     ['Boston, MA 02115', 'Boston, MA 02115'],
     ['m5v 2t6', 'M5V, Ontario'],
     ['sw1a1aa', 'SW1A'],
+    ['SW1P 3PA', 'SW1P'],
     ['80331', '80331, München'],
   ])('resolves %j to %s', async (city, expectedLabel) => {
     expect((await searchPlaces({ city })).localities[0]?.label).toBe(expectedLabel);

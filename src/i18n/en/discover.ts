@@ -32,7 +32,8 @@ export const discover = {
     },
     unknownCity: {
       title: 'We couldn’t find “%{city}”',
-      message: 'Check the spelling, or try a postcode or a larger town nearby.',
+      message:
+        'Check the spelling, or try the name of a larger town nearby, in English if it has one.',
     },
     empty: {
       all: 'No places listed within %{radius}',

@@ -33,19 +33,19 @@ export async function findNearestPlaces(
   return rows[0]?.places ?? [];
 }
 
-/** Groups the places whose `column` is `key` by one-degree cell, largest group first. */
+/** Groups the places whose `column` is in `keys` by one-degree cell, largest group first. */
 export async function findPlaceClusters(
   database: Queryable,
   column: 'city_key' | 'postcode_key',
-  key: string,
+  keys: string[],
 ): Promise<PlaceCluster[]> {
   const { rows } = await database.query<PlaceCluster>({
     name: `findPlaceClusters:${column}`,
     text: `SELECT avg(lat) AS lat, avg(lng) AS lng, count(*) AS "placeCount",
              mode() WITHIN GROUP (ORDER BY city COLLATE "C") AS city
-           FROM places WHERE ${column} = $1
+           FROM places WHERE ${column} = ANY($1)
            GROUP BY round(lat), round(lng) ORDER BY 3 DESC, 1`,
-    values: [key],
+    values: [keys],
   });
   return rows;
 }

@@ -6,7 +6,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Row } from '../../../components/layout/Row';
 import { ListCard } from '../../../components/ListCard';
 import { translate } from '../../../i18n/translate';
-import { formatDistance } from './formatPlace';
+import { formatRadius } from './formatPlace';
 import { PlaceRow } from './PlaceRow';
 import type { PlaceList, PlaceSearch } from './usePlaceSearch';
 
@@ -18,13 +18,13 @@ type PlaceListCardProps = {
 
 export function PlaceListCard({ search, list, onSelect }: PlaceListCardProps): ReactElement {
   const { type = 'all', radiusKm } = search.criteria;
-  const radius = formatDistance(radiusKm);
+  const radius = formatRadius(radiusKm);
   const widerRadiusKm = list.isTruncated ? null : getWiderRadiusKm(radiusKm);
   const widenAction =
     widerRadiusKm === null
       ? undefined
       : {
-          label: translate('discover.nearby.widen', { radius: formatDistance(widerRadiusKm) }),
+          label: translate('discover.nearby.widen', { radius: formatRadius(widerRadiusKm) }),
           onPress: () => search.updateCriteria({ radiusKm: widerRadiusKm }),
         };
 

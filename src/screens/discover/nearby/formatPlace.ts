@@ -7,6 +7,7 @@ import { translate } from '../../../i18n/translate';
 
 const KM_PER_MILE = 1.609344;
 const MIN_DISPLAYED_DISTANCE = 0.1;
+const RADIUS_STEP = 5;
 
 export const PLACE_STYLES: Record<PlaceType, { icon: IconName; tone: Tone }> = {
   store: { icon: 'basket-outline', tone: 'accent' },
@@ -14,15 +15,22 @@ export const PLACE_STYLES: Record<PlaceType, { icon: IconName; tone: Tone }> = {
 };
 
 /** Uses miles in the regions whose road signs do. */
+function convertToLocalUnit(distanceKm: number): { value: number; unit: 'miles' | 'kilometers' } {
+  return ['US', 'GB'].includes(getLocales()[0]?.regionCode ?? '')
+    ? { value: distanceKm / KM_PER_MILE, unit: 'miles' }
+    : { value: distanceKm, unit: 'kilometers' };
+}
+
 export function formatDistance(distanceKm: number): string {
-  const usesMiles = ['US', 'GB'].includes(getLocales()[0]?.regionCode ?? '');
-  const distance = Math.max(
-    usesMiles ? distanceKm / KM_PER_MILE : distanceKm,
-    MIN_DISPLAYED_DISTANCE,
-  );
-  return translate(usesMiles ? 'discover.nearby.miles' : 'discover.nearby.kilometers', {
-    distance: formatNumber(distance, distance < 10 ? 1 : 0),
-  });
+  const { value, unit } = convertToLocalUnit(distanceKm);
+  const distance = formatNumber(Math.max(value, MIN_DISPLAYED_DISTANCE), value < 10 ? 1 : 0);
+  return translate(`discover.nearby.${unit}`, { distance });
+}
+
+export function formatRadius(radiusKm: number): string {
+  const { value, unit } = convertToLocalUnit(radiusKm);
+  const distance = formatNumber(Math.round(value / RADIUS_STEP) * RADIUS_STEP);
+  return translate(`discover.nearby.${unit}`, { distance });
 }
 
 /** States what the evidence says, and no more. */

@@ -9,6 +9,8 @@ import type { DatasetReader, ReaderContext, SourceFood } from './sourceFood.ts';
 const FILE_NAME = 'BLS_4_0_Daten_2025_DE.xlsx';
 /** BLS names are British: these are fries, with half the Phe of what US users call chips. */
 const BRITISH_CHIPS_PATTERN = /^Potato chips(?= with |$)/;
+/** These pulses are dried: "Pea green mature" has several times the protein of "Pea green, raw". */
+const DRIED_PULSE_PATTERN = / mature$/;
 /** Not analyzed, a trace, and below the limit of detection or of quantification. */
 const TEXT_MARKER_PATTERN = /^(-|TR|<LO[DQ].*)$/;
 
@@ -47,7 +49,9 @@ async function* readFoods({ getFilePath }: ReaderContext): AsyncGenerator<Source
     const getCell = (index: number) => String(row[index] ?? '').trim();
     const code = getCell(codeIndex);
     if (code === '') continue;
-    const name = getCell(nameIndex).replace(BRITISH_CHIPS_PATTERN, 'Potato chips/french fries');
+    const name = getCell(nameIndex)
+      .replace(BRITISH_CHIPS_PATTERN, 'Potato chips/french fries')
+      .replace(DRIED_PULSE_PATTERN, '$&, dried');
     const per100g = convertSourceAmounts((nutrient) => {
       const cell = getCell(nutrientIndexes[nutrient]).replace(TEXT_MARKER_PATTERN, '');
       return parseAmount(cell, `${FILE_NAME}: ${nutrient} of ${code}`);

@@ -4,7 +4,12 @@ import type { Locality } from '../../../../../domain/places/place.ts';
 import type { Queryable } from '../../../db/pool.ts';
 import { findPlaceClusters } from '../places.repository.ts';
 import { findCities } from './cityIndex.ts';
-import { toCityKey, toPostcodeKey } from './localityKeys.ts';
+import {
+  contractUmlauts,
+  listSiblingPostcodeKeys,
+  toCityKey,
+  toPostcodeKey,
+} from './localityKeys.ts';
 import { formatRegion } from './regions.ts';
 
 export const MAX_LOCALITY_COUNT = 12;
@@ -41,7 +46,7 @@ async function resolveCity(
     lng: city.loc.coordinates[0],
     weight: city.population * (city.country === country ? PREFERRED_COUNTRY_WEIGHT : 1),
   }));
-  const clusters = await findPlaceClusters(database, 'city_key', toCityKey(text));
+  const clusters = await findPlaceClusters(database, 'city_key', [toCityKey(text)]);
   const clusterCities = clusters.map(({ city, lat, lng, placeCount }) => ({
     label: city ?? text,
     lat,
@@ -53,14 +58,27 @@ async function resolveCity(
     .map(({ label, lat, lng }) => ({ label, lat, lng }));
 }
 
+/** A subdistrict that has no place resolves to the center of the places in its district. */
+async function findPostcodeClusters(database: Queryable, key: string): Promise<Locality[]> {
+  const ownClusters = await findPlaceClusters(database, 'postcode_key', [key]);
+  const siblingKeys = ownClusters.length > 0 ? [] : listSiblingPostcodeKeys(key);
+  const clusters =
+    siblingKeys.length > 0
+      ? await findPlaceClusters(database, 'postcode_key', siblingKeys)
+      : ownClusters;
+  return clusters.map(({ city, lat, lng }) => ({
+    label: city ? `${key}, ${city}` : key,
+    lat,
+    lng,
+  }));
+}
+
 async function resolvePostcode(
   database: Queryable,
   key: string,
   country: string,
 ): Promise<Locality[]> {
-  const clusters = (await findPlaceClusters(database, 'postcode_key', key)).map(
-    ({ city, lat, lng }) => ({ label: city ? `${key}, ${city}` : key, lat, lng }),
-  );
+  const clusters = await findPostcodeClusters(database, key);
   const zipCode = lookUpZipCode(key);
   // Military ZIP codes have no position, and the package matches Canadian codes by prefix.
   if (!zipCode?.latitude || zipCode.zip !== key) return omitKnown(clusters, []);
@@ -98,7 +116,7 @@ async function findNamedCities(
 ): Promise<Locality[]> {
   const cityText = text.replace(/[^\s,]*\d[^\s,]*/g, '');
   const [cityName = ''] = cityText.split(',');
-  for (const candidate of new Set([cityText, cityName])) {
+  for (const candidate of new Set([cityText, cityName, contractUmlauts(cityName)])) {
     const cities = candidate.trim() === '' ? [] : await resolveCity(database, candidate, country);
     if (cities.length > 0) return cities;
   }
