@@ -29,6 +29,12 @@ it('imports a product with a wrong check digit without its barcode', async () =>
   expect(await findFood(server, 'fdc-1')).toMatchObject({ barcode: null });
 });
 
+it('refuses a file whose barcodes a spreadsheet has rounded', async () => {
+  const importing = importProducts({ fdcId: 1, name: 'Chips', label: { gtin_upc: '4.2563E+10' } });
+
+  await expect(importing).rejects.toThrow('1 of 1 gtin_upc values are rounded');
+});
+
 it('keeps the newest label of a barcode', async () => {
   await importProducts(
     { fdcId: 1, name: 'New', publishedOn: '2023-01-01', label: { gtin_upc: '042563008123' } },

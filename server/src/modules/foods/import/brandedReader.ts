@@ -5,6 +5,7 @@ import {
   type BaseUnit,
 } from '../../../../../domain/foods/food.ts';
 import { roundHalfUp } from '../../../../../domain/numbers/rounding.ts';
+import { OperatorError } from '../../../cli/OperatorError.ts';
 import { parseAmount } from './amountCells.ts';
 import { formatBrandName, formatProductName } from './brandedNames.ts';
 import { joinFdcFiles, type FdcRow } from './fdcJoin.ts';
@@ -38,6 +39,9 @@ type LabelRow = FdcRow<(typeof FILES)['branded_food.csv']>;
 const BASE_UNITS: Record<string, BaseUnit> = { g: 'g', gm: 'g', grm: 'g', ml: 'ml', mlt: 'ml' };
 const EAN_8_LENGTH = 8;
 const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d/;
+const EXPONENT_PATTERN = /\dE\+\d/i;
+/** A few such barcodes are errors of the labels' submitters. A spreadsheet rounds nearly all. */
+const MAX_ROUNDED_BARCODE_SHARE = 0.05;
 
 function parseServing(label: LabelRow): Pick<SourceFood, 'baseUnit' | 'servingG' | 'servings'> {
   const baseUnit = BASE_UNITS[label.serving_size_unit.toLowerCase()];
@@ -56,9 +60,13 @@ function parseServing(label: LabelRow): Pick<SourceFood, 'baseUnit' | 'servingG'
 }
 
 async function* readFoods(context: ReaderContext): AsyncGenerator<SourceFood> {
+  let foodCount = 0;
+  let roundedBarcodeCount = 0;
   for await (const rows of joinFdcFiles(context, FILES)) {
     const [{ fdc_id, description, publication_date }] = rows['food.csv'];
     const [label] = rows['branded_food.csv'];
+    foodCount += 1;
+    if (EXPONENT_PATTERN.test(label.gtin_upc)) roundedBarcodeCount += 1;
     // The table has stored some barcodes as numbers, which drops every leading zero.
     const barcode = normalizeBarcode(label.gtin_upc.padStart(EAN_8_LENGTH, '0'));
     yield {
@@ -75,6 +83,12 @@ async function* readFoods(context: ReaderContext): AsyncGenerator<SourceFood> {
       foodGroup: getBrandedFoodGroup(label.branded_food_category, description, label.ingredients),
       ...parseServing(label),
     };
+  }
+
+  if (roundedBarcodeCount > foodCount * MAX_ROUNDED_BARCODE_SHARE) {
+    throw new OperatorError(
+      `branded_food.csv: ${roundedBarcodeCount} of ${foodCount} gtin_upc values are rounded to scientific notation, such as 4.2563E+10. Import the original file, or save that column as text.`,
+    );
   }
 }
 
