@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -16,6 +16,9 @@ const TABS = [
   { name: 'Profile', icon: 'person', labelKey: 'common.tabs.profile' },
 ] as const;
 
+// iOS has no trait for a tab, so VoiceOver would read it as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const selectedName = state.routeNames[state.index];
@@ -27,7 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}

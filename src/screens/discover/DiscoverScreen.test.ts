@@ -72,11 +72,11 @@ describe('Nearby', () => {
     const getCoordinates = jest.fn(async () => ({ lat: 42, lng: -71 }));
     const { listPlaces } = await renderNearby({ location: { getCoordinates } });
     await screen.findByText('Corner Market');
-    fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Profile' }));
     await screen.findByText('Care team');
     getCoordinates.mockResolvedValue({ lat: 41, lng: -74 });
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Discover' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Discover' }));
 
     await waitFor(() => expect(listPlaces.mock.lastCall[0].query.get('lat')).toBe('41'));
   });
