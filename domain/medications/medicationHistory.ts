@@ -1,3 +1,4 @@
+import type { Instant } from '../dates/dateTypes.ts';
 import { areTimingsEqual } from './doseTiming.ts';
 import type { Medication, MedicationRevision } from './medication.ts';
 
@@ -34,4 +35,8 @@ export function listMedicationChanges({ revisions }: Medication): MedicationChan
     })
     .filter((change) => change.kind !== 'changed' || change.previousDose || change.hasNewTiming)
     .reverse();
+}
+
+export function hasRevisionAt({ revisions }: Medication, changedAt: Instant): boolean {
+  return revisions.some((revision) => revision.changedAt === changedAt);
 }

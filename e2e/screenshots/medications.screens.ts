@@ -1,5 +1,6 @@
 import { addCaregiver, createProfile } from '../../dev/node/api/profiles.ts';
 import { buildRevision } from '../../domain/medications/testing/medicationFactories.ts';
+import { stopMedicationThenEditNote } from '../medications/concurrentEdits.ts';
 import {
   getButton,
   openDoses,
@@ -178,4 +179,12 @@ test('doses before the first pull has completed', async ({ user, profile, openPh
   await openTimeline(page);
   await expect(page.getByRole('heading', { name: 'Timeline' })).toBeVisible();
   await captureScreen(page, 'timeline-first-sync');
+});
+
+test('a replaced change', async ({ user, profile, createUser, openPhone }) => {
+  const phone = await openPhone({ user, profile });
+  const careTeam = { owner: user, caregiver: await createUser(), profileId: profile.id };
+  await stopMedicationThenEditNote(phone, careTeam, 'outdated');
+  await expect(phone.page.getByText(/was replaced/)).toBeVisible();
+  await captureScreen(phone.page, 'medications-change-replaced');
 });

@@ -177,5 +177,9 @@ export const medications = {
     restarted: '%{author} restarted %{name}.',
     regimen: 'From %{date}: %{regimen}',
     stoppedFrom: 'No doses are due from %{date}.',
+    replaced: 'Your change to %{name} was replaced.',
+    replacedActive: 'It was saved on a phone that hadn’t seen your change. It now says: %{regimen}',
+    replacedStopped: 'It was saved on a phone that hadn’t seen your change. It is now stopped.',
+    review: 'Check this medication',
   },
 };

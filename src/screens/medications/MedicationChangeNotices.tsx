@@ -5,6 +5,7 @@ import { translate } from '../../i18n/translate';
 import { formatChangedRegimen } from '../../services/medications/formatSchedule';
 import { useMedications, type StoredMedication } from '../../services/medications/useDayDoses';
 import { ChangeNotices, type ChangeNotice } from '../shared/ChangeNotices';
+import { ReplacedChangeNotices } from './ReplacedChangeNotices';
 
 function listNotices(medication: StoredMedication): ChangeNotice[] {
   const [change] = listMedicationChanges(medication);
@@ -22,8 +23,13 @@ function listNotices(medication: StoredMedication): ChangeNotice[] {
   return [{ id: medication.id, changedAt, changedByUserId, formatTitle, message }];
 }
 
-/** Announces each medication's latest change, if another member made it. */
+/** Announces each medication's latest change, if another member made it or overwrote it. */
 export function MedicationChangeNotices(): ReactElement {
   const medications = useMedications().data ?? [];
-  return <ChangeNotices icon="medical-outline" notices={medications.flatMap(listNotices)} />;
+  return (
+    <>
+      <ReplacedChangeNotices medications={medications} />
+      <ChangeNotices icon="medical-outline" notices={medications.flatMap(listNotices)} />
+    </>
+  );
 }

@@ -4,10 +4,12 @@ import {
   exceedsRevisionLimit,
   type EditContext,
 } from '../../../domain/medications/medicationEdits.ts';
+import { hasRevisionAt } from '../../../domain/medications/medicationHistory.ts';
 import { showToast } from '../../components/overlays/toastStore';
 import { translate } from '../../i18n/translate';
 import { useRecordWriter } from '../../services/data/useRecordWriter';
 import { useCurrentUser } from '../../services/session/useCurrentUser';
+import { useOwnChangeTimes } from './useOwnChangeTimes';
 
 type SaveMedication = (
   buildMedication: (context: EditContext) => Medication,
@@ -18,16 +20,21 @@ type SaveMedication = (
 export function useSaveMedication(): SaveMedication {
   const { saveRecord } = useRecordWriter();
   const user = useCurrentUser();
+  const { rememberChange } = useOwnChangeTimes();
 
   return async function saveMedication(buildMedication, medicationId) {
     const now = new Date();
     const context = { today: toLocalDate(now), now: now.toISOString(), userId: user.id };
     const medication = buildMedication(context);
-    if (!exceedsRevisionLimit(medication))
-      return saveRecord('medications', medication, medicationId);
+    if (exceedsRevisionLimit(medication)) {
+      const count = MEDICATION_LIMITS.revisionCount;
+      showToast({ message: translate('medications.historyFull', { count }), tone: 'error' });
+      return null;
+    }
 
-    const count = MEDICATION_LIMITS.revisionCount;
-    showToast({ message: translate('medications.historyFull', { count }), tone: 'error' });
-    return null;
+    const id = await saveRecord('medications', medication, medicationId);
+    if (medicationId && hasRevisionAt(medication, context.now))
+      await rememberChange(id, context.now);
+    return id;
   };
 }
