@@ -57,6 +57,16 @@ it('lists a dose that was given in another amount', async () => {
   expect(await readReportText(profile)).toContain('1 dose given in another amount · 200 mg Fever');
 });
 
+it('does not call the doses of a schedule that is only text "as needed"', async () => {
+  const profile = await createProfile(owner);
+  const fields = buildMedication({ startDate: '2024-01-01', revisions: [] });
+  const { id: medicationId } = await createRecord(profile, 'medications', fields);
+  const timing = { localDate: '2024-03-05', at: '2024-03-05T08:30:00.000Z', scheduledTime: null };
+  await createRecord(profile, 'dose-entries', buildDoseEntry({ medicationId, ...timing }));
+
+  expect(await readReportText(profile)).toContain('1 unscheduled');
+});
+
 it('prints no record from after the range', async () => {
   const profile = await createProfile(owner);
   await createSampleRecords(profile, 'Later', '2024-03-31');

@@ -26,12 +26,12 @@ export function formatRegimen({ dose, timing }: Regimen, { schedule }: Medicatio
   return joinDetails(dose, timing ? formatTiming(timing) : schedule);
 }
 
-/** Returns "56 of 60", "56 of 60 + 2 extra", or "2 as needed" when no dose was due. */
+/** Returns "56 of 60", "56 of 60 + 2 extra", or "2 unscheduled" when no dose was due. */
 export function formatGivenDoses(counts: DoseCounts): string {
   const { dueCount, givenCount, skippedCount, unscheduledCount } = counts;
   // "0 of 60" would read as missed doses for a family that does not record them.
   if (givenCount + skippedCount + unscheduledCount === 0) return 'none recorded';
-  if (dueCount === 0) return `${formatNumber(unscheduledCount)} as needed`;
+  if (dueCount === 0) return `${formatNumber(unscheduledCount)} unscheduled`;
   const scheduled = `${formatNumber(givenCount)} of ${formatNumber(dueCount)}`;
   return unscheduledCount > 0
     ? `${scheduled} + ${formatNumber(unscheduledCount)} extra`
