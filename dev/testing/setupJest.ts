@@ -7,7 +7,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// FlashList renders no rows until it has measured a viewport.
+// FlashList renders no rows until it has measured a viewport. Its own `jestSetup` mocks this module
+// too, but also replaces the list with a `RecyclerView` that the package does not export.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 390, height: 844 };
   return {

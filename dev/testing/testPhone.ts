@@ -30,7 +30,9 @@ export async function addMemberPhone(
   { name = 'Sam', role = 'caregiver' }: { name?: string; role?: MemberRole } = {},
 ) {
   const registration = buildRegistration({ name });
-  addMember(server.profiles.get(profileId)!, server.accounts.createUser(registration), role);
+  const profile = server.profiles.get(profileId);
+  if (!profile) throw new Error(`server has no profile with id ${profileId}`);
+  addMember(profile, server.accounts.createUser(registration), role);
 
   const phone = createSimulatedPhone(server);
   await phone.client.signIn(registration);

@@ -76,6 +76,7 @@ const QUALIFIER_PATTERN = /^(blood|plasma|serum|l)[\s-]+|\s+levels?$/gi;
 
 /** Resolves a code, name or abbreviation in any letter case. Returns null for other text. */
 export function findAnalyteCode(analyte: string): AnalyteCode | null {
+  // Most stored analytes are codes, and normalizing each one slows long histories.
   if (ANALYTE_CODE_SET.has(analyte)) return analyte as AnalyteCode;
   return CODES_BY_KEY.get(toComparisonKey(analyte.trim().replace(QUALIFIER_PATTERN, ''))) ?? null;
 }

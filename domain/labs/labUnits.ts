@@ -60,5 +60,6 @@ export function getUnitSymbol(unit: string): string {
 }
 
 export function areUnitsEqual(first: string, second: string): boolean {
+  // The first comparison skips normalization, which slows long histories.
   return first === second || toUnitKey(getUnitSymbol(first)) === toUnitKey(getUnitSymbol(second));
 }

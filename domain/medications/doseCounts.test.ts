@@ -22,13 +22,11 @@ describe('countDosesInRange', () => {
     });
   });
 
-  it('ignores other medications and dates outside the range', () => {
-    const entries = [
-      buildDoseEntry({ medicationId: 'tyrosine' }),
-      buildDoseEntry({ localDate: '2026-01-12' }),
-    ];
-
-    expect(countDosesInRange(buildMedication(), entries, RANGE)).toMatchObject({
+  it.each([
+    ['of another medication', { medicationId: 'tyrosine' }],
+    ['outside the range', { localDate: '2026-01-12' }],
+  ])('ignores an entry %s', (_, overrides) => {
+    expect(countDosesInRange(buildMedication(), [buildDoseEntry(overrides)], RANGE)).toMatchObject({
       dueCount: 6,
       givenCount: 0,
     });

@@ -43,17 +43,24 @@ it('answers a deletion with a tombstone of the next version', async () => {
   expect(response.body).toEqual({ id: record.id, version: 3, deleted: true });
 });
 
-it('lets the last write win, and keeps the author', async () => {
+async function listAfterCaregiverEdit() {
   const profile = await createProfile(owner);
   const caregiver = await addMember(server, profile);
   const record = await createRecord(profile, 'diagnoses');
-
   await caregiver.api.put(record.path).send({ name: 'Edited', authorUserId: caregiver.id });
+  return { caregiver, items: (await owner.api.get(`${profile.path}/diagnoses`)).body.items };
+}
 
-  const response = await owner.api.get(`${profile.path}/diagnoses`);
-  expect(response.body.items).toMatchObject([
-    { name: 'Edited', note: '', authorUserId: owner.id, updatedByUserId: caregiver.id },
-  ]);
+it('replaces the whole record with the last write', async () => {
+  const { items } = await listAfterCaregiverEdit();
+
+  expect(items).toMatchObject([{ name: 'Edited', note: '' }]);
+});
+
+it('keeps the author of a record that another member edits', async () => {
+  const { caregiver, items } = await listAfterCaregiverEdit();
+
+  expect(items).toMatchObject([{ authorUserId: owner.id, updatedByUserId: caregiver.id }]);
 });
 
 it('restores a deleted record with its author', async () => {

@@ -28,13 +28,20 @@ async function rotateTwice(user: TestUser) {
   return (await sendRefresh(first.body.refreshToken).expect(200)).body;
 }
 
-it('refuses an expired access token and accepts the refreshed one', async () => {
+it('refuses an expired access token', async () => {
+  const user = await createUser(server);
+
+  await ageTokens(user, server.config.ACCESS_TOKEN_TTL_SECONDS);
+
+  expect(await getAccountStatus(user.accessToken)).toBe(401);
+});
+
+it('refreshes an expired access token', async () => {
   const user = await createUser(server);
   await ageTokens(user, server.config.ACCESS_TOKEN_TTL_SECONDS);
 
   const { body } = await sendRefresh(user.refreshToken);
 
-  expect(await getAccountStatus(user.accessToken)).toBe(401);
   expect(await getAccountStatus(body.accessToken)).toBe(200);
 });
 

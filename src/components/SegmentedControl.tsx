@@ -24,7 +24,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  const paddingHorizontal = SPACING.xxs * useClampedFontScale(2);
+  const paddingHorizontal = SPACING.xxs * useClampedFontScale();
   // Two segments are equally wide. More share the width by the length of their labels.
   const pairStyle = options.length === 2 && styles.half;
   return (

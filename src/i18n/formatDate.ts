@@ -51,9 +51,9 @@ export function formatTime(instant: Instant): string {
   return formatLocalTime(toLocalTime(new Date(instant)));
 }
 
-/** Returns the time alone for an instant of today, and the date and time otherwise. */
-export function formatTimestamp(instant: Instant): string {
+/** Returns the time alone for an instant on `impliedDate`, and the date and time otherwise. */
+export function formatTimestamp(instant: Instant, impliedDate = toLocalDate(new Date())): string {
   const date = toLocalDate(new Date(instant));
   const time = formatTime(instant);
-  return date === toLocalDate(new Date()) ? time : `${formatDate(date)}, ${time}`;
+  return date === impliedDate ? time : `${formatDate(date)}, ${time}`;
 }

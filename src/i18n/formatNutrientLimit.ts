@@ -46,7 +46,7 @@ export function formatLimit(
   return limit.max === null ? translate('nutrition.minimum', { amount }) : amount;
 }
 
-/** Returns "187 / 300 mg", "536 / min 300 mg", or the total alone when it is not compared with a limit. */
+/** Returns "187 / 300 mg", "536 / min 300 mg", or the total alone when no limit applies. */
 export function formatProgress(
   { nutrient, total, limit, status }: NutrientProgress,
   units: ProfileUnits,

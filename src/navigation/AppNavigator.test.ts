@@ -14,6 +14,10 @@ async function openTimeline() {
   await screen.findByRole('heading', { name: 'Timeline' });
 }
 
+// With real timers, a slow render could outlast the toast.
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
 describe('a toast', () => {
   beforeEach(openToday);
 

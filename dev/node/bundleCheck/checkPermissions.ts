@@ -33,6 +33,7 @@ type NativeSettings = {
 /** Returns one line per permission that the config plugins declare and the allowlist lacks. */
 export async function checkPermissions(): Promise<string[]> {
   const config = JSON.parse(await runExpoCommand(['config', '--type', 'introspect', '--json']));
+  // The introspection command prints its result under this key.
   const { android, ios }: NativeSettings = config._internal.modResults;
   const permissions = [
     ...android.manifest.manifest['uses-permission']

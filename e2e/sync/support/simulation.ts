@@ -26,7 +26,7 @@ export async function startSimulation(users: ApiUser[], profileId: string) {
     const key = new Headers(init.headers).get('Idempotency-Key');
     if (key && !arrivedWrites.has(key)) {
       const fields = JSON.parse(String(init.body ?? null));
-      arrivedWrites.set(key, { phoneIndex, id: url.split('/').at(-1)!, fields });
+      arrivedWrites.set(key, { phoneIndex, id: url.slice(url.lastIndexOf('/') + 1), fields });
     }
     return fetch(url, init);
   }
@@ -56,11 +56,11 @@ export async function startSimulation(users: ApiUser[], profileId: string) {
   async function runWrite({ kind, phoneIndex, targetIndex }: WriteStep) {
     const { records } = phones[phoneIndex].account;
     const uniqueAmount = userWrites.length + 1;
-    const entryId = kind === 'createEntry' ? undefined : sharedEntryIds[targetIndex];
+    const sharedEntryId = sharedEntryIds[targetIndex];
 
     if (kind === 'deleteEntry') {
-      await records.deleteRecords(profileId, 'food-entries', [entryId!]);
-      userWrites.push({ phoneIndex, id: entryId!, fields: null });
+      await records.deleteRecords(profileId, 'food-entries', [sharedEntryId]);
+      userWrites.push({ phoneIndex, id: sharedEntryId, fields: null });
     } else if (kind === 'saveLimitSet') {
       const limits = { phe_mg: { min: null, max: uniqueAmount } };
       const fields = { effectiveFrom: `2025-03-0${targetIndex + 1}`, limits, proteinBasis: null };
@@ -68,6 +68,7 @@ export async function startSimulation(users: ApiUser[], profileId: string) {
       userWrites.push({ phoneIndex, id, fields });
     } else {
       const fields = buildFoodEntry({ grams: uniqueAmount });
+      const entryId = kind === 'createEntry' ? undefined : sharedEntryId;
       const id = await records.saveRecord(profileId, 'food-entries', fields, entryId);
       userWrites.push({ phoneIndex, id, fields });
     }

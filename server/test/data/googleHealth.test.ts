@@ -58,6 +58,12 @@ function findMethod({ method, url }: { method: string; url: URL }) {
   );
 }
 
+function getMethod(request: { method: string; url: URL }) {
+  const method = findMethod(request);
+  if (!method) throw new Error(`${request.method} ${request.url.pathname} is not documented`);
+  return method;
+}
+
 const { double, createConnectedWearer } = await startVendorServer();
 await createConnectedWearer();
 const exchanges = double.exchanges.filter(({ request }) => request.url.pathname.startsWith('/v4/'));
@@ -80,7 +86,7 @@ it('requests only documented scopes', () => {
 
 it('sends only documented query parameters and bodies', () => {
   for (const { request } of exchanges) {
-    const { parameters, request: bodySchema } = findMethod(request)!;
+    const { parameters, request: bodySchema } = getMethod(request);
 
     for (const name of request.url.searchParams.keys()) expect(parameters).toHaveProperty(name);
     if (bodySchema) expect(listViolations(bodySchema.$ref, request.body)).toEqual([]);
@@ -90,7 +96,7 @@ it('sends only documented query parameters and bodies', () => {
 
 it('receives documented responses from the double', () => {
   for (const { request, response } of exchanges) {
-    const schemaName = findMethod(request)!.response.$ref;
+    const schemaName = getMethod(request).response.$ref;
 
     expect(listViolations(schemaName, JSON.stringify(response.body))).toEqual([]);
   }

@@ -51,6 +51,9 @@ it('does not derive a zero from a protein of 0', () => {
   expect(applyRules({ protein_g: 0 }).phe_mg).toBeNull();
 });
 
-it('removes more energy than pure fat has, and more than 100 g of protein', () => {
-  expect(applyRules({ kcal: 903, protein_g: 101 })).toEqual(UNKNOWN_NUTRIENTS);
+it.each([
+  ['more energy than pure fat has', { kcal: 903 }],
+  ['more than 100 g of protein', { protein_g: 101 }],
+])('removes %s', (_, amounts) => {
+  expect(applyRules(amounts)).toEqual(UNKNOWN_NUTRIENTS);
 });

@@ -63,7 +63,7 @@ export async function grantConsent(
   if (!hasHealthProfile) body.set('hasNoHealthProfile', 'on');
   const consentUrl = await startAuthorization(profile, user);
   const response = await fetch(consentUrl, { method: 'POST', body, redirect: 'manual' });
-  return Object.fromEntries(new URL(response.headers.get('Location')!).searchParams);
+  return Object.fromEntries(new URL(response.headers.get('Location') ?? '').searchParams);
 }
 
 export function postConnection(profile: TestProfile, body: object, user = profile.owner) {

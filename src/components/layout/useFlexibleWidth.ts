@@ -1,12 +1,10 @@
 import type { ViewStyle } from 'react-native';
 import { useClampedFontScale } from '../useClampedFontScale';
 
-const MAX_FONT_SCALE = 2;
-
 /**
  * Returns the style for a child of a wrapping row that shares its line while it has `minWidth`.
  * The width grows with the font scale, so that large text wraps sooner.
  */
 export function useFlexibleWidth(minWidth: number): ViewStyle {
-  return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * useClampedFontScale(MAX_FONT_SCALE) };
+  return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * useClampedFontScale() };
 }

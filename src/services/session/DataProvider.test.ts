@@ -41,9 +41,14 @@ const TIMER_APIS = [
 beforeEach(() => jest.useFakeTimers({ now: NOW, doNotFake: TIMER_APIS }));
 afterEach(() => jest.useRealTimers());
 
-it('shows an entry as pending without waiting for a slow server, until it answers', async () => {
-  const server = await launchWithUnsentEntry({ slow: true });
+it('shows an entry as pending without waiting for a slow server', async () => {
+  await launchWithUnsentEntry({ slow: true });
+
   expect(screen.getByText(PENDING_BADGE)).toBeOnTheScreen();
+});
+
+it('shows the entry as synced once a slow server answers', async () => {
+  const server = await launchWithUnsentEntry({ slow: true });
 
   server.setSwitches({ slow: false });
 
@@ -51,10 +56,16 @@ it('shows an entry as pending without waiting for a slow server, until it answer
   expect(screen.getByText('Bananas, raw')).toBeOnTheScreen();
 });
 
-it('shows an inline error and keeps the entry pending when the server fails', async () => {
+it('shows an inline error when the server fails', async () => {
   await launchWithUnsentEntry({ refuse: 500 });
 
   expect(await screen.findByText(translate('sync.banner.errors.server'))).toBeOnTheScreen();
+});
+
+it('keeps the entry pending when the server fails', async () => {
+  await launchWithUnsentEntry({ refuse: 500 });
+  await screen.findByText(translate('sync.banner.errors.server'));
+
   expect(screen.getByText(PENDING_BADGE)).toBeOnTheScreen();
 });
 

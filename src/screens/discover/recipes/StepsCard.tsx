@@ -16,7 +16,7 @@ const NUMBER_SIZE = 26;
 
 export function StepsCard({ steps }: { steps: string[] }): ReactElement {
   const styles = useStyles();
-  const numberSize = NUMBER_SIZE * useClampedFontScale(2);
+  const numberSize = NUMBER_SIZE * useClampedFontScale();
   return (
     <Card>
       <SectionLabel label={translate('discover.recipe.steps')} />

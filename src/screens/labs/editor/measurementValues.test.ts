@@ -39,13 +39,16 @@ describe('createMeasurementValues', () => {
 describe('changeUnit', () => {
   const measurement = toMeasurementValues(buildLabResult());
 
-  it('converts the range and leaves the value as typed', () => {
+  it('converts the range', () => {
     expect(changeUnit(measurement, 'mg/dL', null)).toMatchObject({
-      value: '240',
       unit: 'mg/dL',
       rangeLow: '1.98',
       rangeHigh: '5.95',
     });
+  });
+
+  it('leaves the value as typed', () => {
+    expect(changeUnit(measurement, 'mg/dL', null).value).toBe('240');
   });
 
   it.each([

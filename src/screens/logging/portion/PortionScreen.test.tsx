@@ -11,6 +11,9 @@ async function openPortion(food, profile = {}) {
   return { phone, profileId, amountField: await screen.findByLabelText('Amount') };
 }
 
+beforeEach(() => jest.useFakeTimers({ now: new Date('2026-03-10T12:30'), advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
 describe('PortionScreen', () => {
   it('keeps the amount after it reports a failed save', async () => {
     const { phone, amountField } = await openPortion(buildSnapshot({ phe_mg: 76 }));

@@ -26,6 +26,9 @@ async function openSearch(records = []) {
   return { server, searchField: await screen.findByLabelText('Search foods') };
 }
 
+beforeEach(() => jest.useFakeTimers({ now: new Date('2026-03-10T18:30'), advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
 describe('FoodSearchScreen', () => {
   it('shows only the results of the last search when an earlier one answers later', async () => {
     const { server, searchField } = await openSearch();

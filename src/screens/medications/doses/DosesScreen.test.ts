@@ -18,6 +18,9 @@ function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
+beforeEach(() => jest.useFakeTimers({ now: new Date('2026-01-12T12:00'), advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
 it('records every dose of one time with one press', async () => {
   await renderDoses();
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Badge } from '../../../components/Badge';
+import { formatTimestamp } from '../../../i18n/formatDate';
 import { translate } from '../../../i18n/translate';
 import type { StoredDoseEntry } from '../../../services/medications/useDayDoses';
 import { useDoseVerbs } from '../../../services/medications/useDoseVerbs';
-import { formatDoseTime } from '../../medications/formatDoseTime';
 import { AuthoredRow } from './AuthoredRow';
 
 export function TimelineDoseRow({ entry }: { entry: StoredDoseEntry }): ReactElement {
@@ -18,7 +18,7 @@ export function TimelineDoseRow({ entry }: { entry: StoredDoseEntry }): ReactEle
       icon="medical-outline"
       tone={isGiven ? 'blue' : 'neutral'}
       title={entry.medicationName}
-      details={[formatDoseTime(entry), entry.dose, entry.note]}
+      details={[formatTimestamp(entry.at, entry.localDate), entry.dose, entry.note]}
       trailing={
         <Badge
           label={translate(`medications.verbs.${verb}.status`)}

@@ -15,7 +15,9 @@ export function EntryAmounts({ entry }: { entry: FoodEntry }): ReactElement {
   const align = useIsLargeTextLayout() ? 'left' : 'right';
   const nutrient = getPrimaryNutrient(profile);
   const total = sumNutrient([entry], nutrient);
-  const [, formulaNutrient] = listDisplayedNutrients({ entries: [entry] }, [nutrient]);
+  const formulaNutrient = listDisplayedNutrients({ entries: [entry] }, [nutrient]).find(
+    (key) => key !== nutrient,
+  );
   const hasOtherUnknowns =
     !total.isIncomplete && listUnknownNutrients(entry, profile.trackedNutrients).length > 0;
 

@@ -1,5 +1,8 @@
 import type { DateRange } from '../../../../../domain/dates/dateTypes.ts';
-import { countDosesInRange } from '../../../../../domain/medications/doseCounts.ts';
+import {
+  countDosesInRange,
+  countUnrecordedDoses,
+} from '../../../../../domain/medications/doseCounts.ts';
 import type { IdentifiedMedication } from '../../../../../domain/medications/medication.ts';
 import {
   listDoseDeviations,
@@ -35,8 +38,9 @@ function createDeviationRow({ dose, note, dates }: DoseDeviation): Row {
 function createRows({ doseEntries, range }: ReportData, medication: IdentifiedMedication): Row[] {
   const countDoses = (dates: DateRange) => countDosesInRange(medication, doseEntries, dates);
   function formatCounts(dates: DateRange): string[] {
-    const { dueCount, givenCount, skippedCount, unscheduledCount } = countDoses(dates);
-    const counts = [dueCount, givenCount, skippedCount, dueCount - givenCount - skippedCount];
+    const doseCounts = countDoses(dates);
+    const { dueCount, givenCount, skippedCount, unscheduledCount } = doseCounts;
+    const counts = [dueCount, givenCount, skippedCount, countUnrecordedDoses(doseCounts)];
     const scheduledCounts = counts.map((count) => (dueCount > 0 ? formatNumber(count) : '–'));
     return [...scheduledCounts, formatNumber(unscheduledCount)];
   }
