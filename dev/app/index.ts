@@ -1,7 +1,6 @@
 import '@expo/metro-runtime';
 import { randomUUID } from 'expo-crypto';
 import { readApiUrl } from '../../src/platform/readApiUrl';
-import { expoDatabaseDriver } from '../../src/platform/database/expoDatabaseDriver';
 import { registerApp } from '../../src/registerApp';
 import { mountDevPanel } from './devPanel/mountDevPanel';
 import { backgroundTaskStandIn } from './standIns/backgroundTaskStandIn';
@@ -9,6 +8,7 @@ import { browserLinks } from './standIns/browserLinks';
 import { browserConnectivity, fetchInBrowser } from './standIns/browserNetwork';
 import { browserPickers } from './standIns/browserPickers';
 import { browserSharing } from './standIns/browserSharing';
+import { faultInjectingDatabaseDriver } from './standIns/faultInjectingDatabaseDriver';
 import { healthSourceStandIn } from './standIns/healthSourceStandIn';
 import { localStorageSecureStore } from './standIns/localStorageSecureStore';
 import { createRemindersStandIn } from './standIns/remindersStandIn';
@@ -26,7 +26,7 @@ registerApp({
   barcodeScanner: simulatedBarcodeScanner,
   connectivity: browserConnectivity,
   createUuid: randomUUID,
-  databaseDriver: expoDatabaseDriver,
+  databaseDriver: faultInjectingDatabaseDriver,
   fetch: fetchInBrowser,
   healthSource: healthSourceStandIn,
   links: browserLinks,

@@ -35,3 +35,14 @@ test('password reset', async ({ user, openPhone }) => {
   await expect(page.getByText('That code isn’t right')).toBeVisible();
   await captureScreen(page, 'auth-reset-password', { isFullHeight: true });
 });
+
+test('an expired session', async ({ user, profile, openPhone, runSql }) => {
+  const { page, restartApp } = await openPhone({ user, profile });
+  await expect(page.getByText('Nothing logged today')).toBeVisible();
+  await runSql('DELETE FROM sessions WHERE user_id = $1', [user.user.id]);
+
+  await restartApp();
+
+  await expect(page.getByText('Please sign in again.')).toBeVisible();
+  await captureScreen(page, 'auth-session-expired', { isFullHeight: true });
+});

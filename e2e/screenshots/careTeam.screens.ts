@@ -1,8 +1,11 @@
 import { addCaregiver, createProfile } from '../../dev/node/api/profiles.ts';
+import { MAX_MEMBER_COUNT } from '../../domain/invites/invite.ts';
 import { getBirthDate, openProfileRow } from '../profiles/profileActions.ts';
 import { confirmDialog } from '../support/dialogs.ts';
 import { expect, test } from '../support/test.ts';
+import { captureDialog } from './support/captureDialog.ts';
 import { captureScreen } from './support/captureScreen.ts';
+import { holdRequests, sendServerError } from './support/routes.ts';
 
 const LONG_NAME = 'Rosalind Featherstonehaugh-Okonkwo';
 
@@ -19,12 +22,13 @@ test('an owner', async ({ user, createUser, openPhone }) => {
   await page.getByRole('button', { name: 'Invite a caregiver' }).click();
   await expect(page.getByTestId('invite-code')).toBeVisible();
   await captureScreen(page, 'care-team-invite', { isFullHeight: true });
+  await captureDialog(page, 'Revoke', 'care-team-revoke-dialog');
 
   await page.getByRole('button', { name: `Options for ${LONG_NAME}` }).click();
   await captureScreen(page, 'care-team-member-menu');
-  await page.getByRole('button', { name: 'Make owner' }).click();
-  await captureScreen(page, 'care-team-transfer-dialog');
-  await confirmDialog(page, 'Cancel');
+  await captureDialog(page, 'Make owner', 'care-team-transfer-dialog');
+  await page.getByRole('button', { name: 'Options for Sam' }).click();
+  await captureDialog(page, 'Remove from care team', 'care-team-remove-dialog');
   await page.getByRole('button', { name: 'Back' }).click();
 
   await openProfileRow(page, 'Research');
@@ -48,6 +52,32 @@ test('a caregiver', async ({ user, profile, createUser, openPhone }) => {
   await openProfileRow(page, 'Care team');
   await expect(page.getByRole('button', { name: 'Leave this care team' })).toBeVisible();
   await captureScreen(page, 'care-team-caregiver', { isFullHeight: true });
+  await captureDialog(page, 'Leave this care team', 'care-team-leave-dialog');
+});
+
+test('invites that fail to load', async ({ user, profile, openPhone }) => {
+  const { page } = await openPhone({ user, profile });
+  const heldRequest = holdRequests(page, '**/invites');
+
+  await openProfileRow(page, 'Care team');
+  await expect(page.getByText('Dana (you)')).toBeVisible();
+  await captureScreen(page, 'care-team-loading');
+
+  await sendServerError(await heldRequest);
+  await expect(page.getByText('We couldn’t load the invites')).toBeVisible();
+  await captureScreen(page, 'care-team-invites-error');
+});
+
+test('a full care team', async ({ user, profile, createUser, openPhone }) => {
+  for (let memberCount = 1; memberCount < MAX_MEMBER_COUNT; memberCount += 1) {
+    await addCaregiver(user, profile.id, await createUser({ name: `Caregiver ${memberCount}` }));
+  }
+  const { page } = await openPhone({ user, profile });
+
+  await openProfileRow(page, 'Care team');
+
+  await expect(page.getByText('This care team is full.')).toBeVisible();
+  await captureScreen(page, 'care-team-full', { isFullHeight: true });
 });
 
 test('an owner under 18', async ({ createUser, openPhone }) => {

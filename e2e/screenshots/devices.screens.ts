@@ -6,7 +6,9 @@ import {
   openDevices,
   sendGrantRequest,
 } from '../devices/devicesPage.ts';
+import { confirmDialog } from '../support/dialogs.ts';
 import { expect, test } from '../support/test.ts';
+import { captureDialog } from './support/captureDialog.ts';
 import { captureScreen } from './support/captureScreen.ts';
 
 async function captureWhenVisible(page, text, screenName) {
@@ -30,6 +32,11 @@ test('devices: connecting', async ({ user, profile, openPhone }) => {
   await expect(getDeviceCard(page, 'Fitbit')).toContainText('Last synced');
   await expect(page.getByText('pending')).toHaveCount(0);
   await captureWhenVisible(page, 'Latest readings', 'devices-connected');
+
+  await page.getByRole('button', { name: 'Disconnect Apple Health' }).click();
+  await confirmDialog(page, 'Disconnect');
+  await captureWhenVisible(page, 'imported days', 'devices-disconnected');
+  await captureDialog(page, 'imported days', 'devices-remove-days-dialog');
 });
 
 test('devices: problems', async ({ user, profile, backend, openPhone }) => {
@@ -54,9 +61,7 @@ test('devices: problems', async ({ user, profile, backend, openPhone }) => {
   await syncProvider('Apple Health');
   await captureWhenVisible(page, 'The last sync didn’t finish', 'devices-read-failed');
 
-  await page.getByRole('button', { name: 'Disconnect Apple Health' }).click();
-  await expect(page.getByRole('alertdialog')).toBeVisible();
-  await captureScreen(page, 'devices-disconnect-dialog');
+  await captureDialog(page, 'Disconnect Apple Health', 'devices-disconnect-dialog');
 });
 
 test('devices: unavailable', async ({ user, profile, openPhone }) => {
@@ -68,9 +73,11 @@ test('devices: unavailable', async ({ user, profile, openPhone }) => {
     missingMetrics: [],
   });
   const { page, setDevSwitch, goOffline } = await openPhone({ user, profile });
+  await page.route('**/google-health', (route) => route.fulfill({ json: { isConfigured: false } }));
   await setDevSwitch('Health store is Health Connect', true);
   await setDevSwitch('Health store needs an update', true);
   await openDevices(page);
+  await expect(page.getByText('Not set up on this server')).toBeVisible();
   await captureWhenVisible(page, 'needs to be installed or updated', 'devices-update-required');
 
   await page.getByRole('button', { name: 'Back' }).click();

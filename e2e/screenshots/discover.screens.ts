@@ -12,11 +12,19 @@ import {
 import { expect, test } from '../support/test.ts';
 import { putPheMaximum } from '../today/todayPage.ts';
 import { captureScreen } from './support/captureScreen.ts';
+import { holdRequests, sendServerError } from './support/routes.ts';
 
 test('nearby', async ({ backend, user, profile, openPhone }) => {
   await seedSamplePlaces({ serverEnvironment: backend.environment });
-  const { page, setDevSwitch, goOffline } = await openPhone({ user, profile });
+  const { page, setDevSwitch, withDevPanel, goOffline } = await openPhone({ user, profile });
+  const requestLocation = () =>
+    page.getByRole('button', { name: 'Use my location' }).first().click();
+  await setDevSwitch('Location permission not asked', true);
   await openNearby(page);
+  await expect(page.getByText('Find places near you')).toBeVisible();
+  await captureScreen(page, 'nearby-not-asked');
+
+  await requestLocation();
   await expect(getListItem(page, 'Sample Market')).toBeVisible();
   await captureScreen(page, 'nearby-list', { isFullHeight: true });
 
@@ -25,8 +33,18 @@ test('nearby', async ({ backend, user, profile, openPhone }) => {
   await captureScreen(page, 'nearby-place');
   await page.getByRole('button', { name: 'Close' }).last().click();
 
+  await getListItem(page, 'Sample Market').click();
+  await expect(page.getByText('Menus and stock change')).toBeVisible();
+  await captureScreen(page, 'nearby-place-confirmed');
+  await page.getByRole('button', { name: 'Close' }).last().click();
+
+  await withDevPanel((panel) => panel.getByLabel('Latitude, longitude').clear());
+  await requestLocation();
+  await expect(page.getByText('We couldn’t find your location')).toBeVisible();
+  await captureScreen(page, 'nearby-location-failed');
+
   await setDevSwitch('Location permission denied', true);
-  await page.getByRole('button', { name: 'Use my location' }).click();
+  await requestLocation();
   await expect(page.getByText('Location is off for Plumtally')).toBeVisible();
   await captureScreen(page, 'nearby-denied');
 
@@ -43,16 +61,12 @@ test('nearby', async ({ backend, user, profile, openPhone }) => {
   await expect(page.getByText('Check the spelling')).toBeVisible();
   await captureScreen(page, 'nearby-unknown-city');
 
-  // A route that is never fulfilled keeps the request pending.
-  await page.route('**/places?city=Rome*', () => undefined);
+  const heldRequest = holdRequests(page, '**/places?*');
   await searchCity(page, 'Rome');
-  await expect(page.getByLabel('Loading')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen(page, 'nearby-loading');
 
-  await page.route('**/places?*', (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error', message: 'failed' } }),
-  );
-  await searchCity(page, 'Paris');
+  await sendServerError(await heldRequest);
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'nearby-error');
 
@@ -92,4 +106,35 @@ test('recipes without the partner', async ({ backend, user, profile, openPhone, 
   await searchRecipes(page, 'lasagna');
   await expect(page.getByText('Needs connection')).toBeVisible();
   await captureScreen(page, 'recipes-empty-partner-down');
+});
+
+test('recipes that fail to load, then a partner’s', async ({ user, profile, openPhone }) => {
+  const { page, goOffline, goOnline } = await openPhone({ user, profile });
+  const heldRequest = holdRequests(page, '**/recipes');
+  await openRecipes(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'recipes-loading');
+
+  await sendServerError(await heldRequest);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'recipes-error');
+
+  await goOffline();
+  await expect(page.getByText('Connect to the internet')).toBeVisible();
+  await captureScreen(page, 'recipes-offline');
+
+  await page.unroute('**/recipes');
+  await goOnline();
+  await page.getByRole('checkbox', { name: 'Fits today' }).click();
+  await expect(page.getByText('We can’t tell what fits today')).toBeVisible();
+  await captureScreen(page, 'recipes-fit-unknown');
+
+  await page.getByRole('button', { name: 'Show all recipes' }).click();
+  await searchRecipes(page, 'sample');
+  await expect(getListItem(page, 'Sample poached pears')).toBeVisible();
+  await captureScreen(page, 'recipes-partner-list');
+
+  await getListItem(page, 'Sample poached pears').click();
+  await expect(page.getByText('hasn’t checked them')).toBeVisible();
+  await captureScreen(page, 'recipes-partner-detail', { isFullHeight: true });
 });

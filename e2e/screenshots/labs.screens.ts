@@ -3,6 +3,7 @@ import { chooseUnit, getMeasurementCard, openRecordsPane, putLabResult } from '.
 import { pickDate } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
 import { getDateDaysAgo } from '../today/todayPage.ts';
+import { captureDialog } from './support/captureDialog.ts';
 import { captureScreen } from './support/captureScreen.ts';
 
 test('labs and diagnoses with history', async ({ demo, openPhone }) => {
@@ -31,6 +32,7 @@ test('labs and diagnoses with history', async ({ demo, openPhone }) => {
   await page.getByText('Mild asthma').click();
   await expect(page.getByText('Edit diagnosis')).toBeVisible();
   await captureScreen(page, 'diagnoses-editor');
+  await captureDialog(page, 'Delete diagnosis', 'diagnoses-delete-dialog');
 });
 
 test('labs and diagnoses without records', async ({ user, profile, openPhone }) => {
@@ -38,6 +40,12 @@ test('labs and diagnoses without records', async ({ user, profile, openPhone }) 
   await openRecordsPane(page, 'Diagnoses');
   await expect(page.getByText('No diagnoses yet')).toBeVisible();
   await captureScreen(page, 'diagnoses-empty');
+
+  await page.getByRole('button', { name: 'Add a diagnosis' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Enter the name of the diagnosis')).toBeVisible();
+  await captureScreen(page, 'diagnoses-editor-errors');
+  await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('radio', { name: 'Labs' }).click();
   await expect(page.getByText('No lab results yet')).toBeVisible();
@@ -106,9 +114,7 @@ test('labs and diagnoses with long text', async ({ user, profile, openPhone }) =
   await captureScreen(page, 'labs-result-undetermined', { isFullHeight: true });
 
   await page.getByRole('button', { name: 'Edit result' }).click();
-  await page.getByRole('button', { name: 'Delete result' }).click();
-  await expect(page.getByRole('alertdialog')).toBeVisible();
-  await captureScreen(page, 'labs-delete');
+  await captureDialog(page, 'Delete result', 'labs-delete');
 });
 
 test('labs without a target, offline', async ({ user, profile, openPhone }) => {

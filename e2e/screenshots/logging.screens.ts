@@ -1,4 +1,3 @@
-import type { Route } from '@playwright/test';
 import { logFood } from '../../dev/node/api/foodEntries.ts';
 import {
   getButton,
@@ -10,6 +9,7 @@ import {
 import { expect, test } from '../support/test.ts';
 import { getDateDaysAgo, putPheMaximum } from '../today/todayPage.ts';
 import { captureScreen } from './support/captureScreen.ts';
+import { holdRequests } from './support/routes.ts';
 
 test('food search', async ({ user, profile, openPhone }) => {
   await putPheMaximum(user, profile.id, 300);
@@ -47,11 +47,16 @@ test('food search', async ({ user, profile, openPhone }) => {
 
 test('food search without results', async ({ user, profile, openPhone }) => {
   const { page } = await openPhone({ user, profile });
-  const heldRequest = new Promise<Route>((resolve) => page.route('**/foods?*', resolve));
+  const heldRequest = holdRequests(page, '**/foods?*');
 
   await getButton(page, 'Food').click();
   await expect(page.getByText('What’s on the plate?')).toBeVisible();
   await captureScreen(page, 'logging-search-empty');
+
+  await getOption(page, 'My foods').click();
+  await expect(page.getByText('No foods of your own yet')).toBeVisible();
+  await captureScreen(page, 'logging-search-filter-empty');
+  await getOption(page, 'All').click();
 
   await getSearchField(page).fill('apple');
   const request = await heldRequest;
@@ -69,6 +74,17 @@ test('quick add and barcode', async ({ user, profile, openPhone }) => {
   await getButton(page, 'Scan barcode').click();
   await expect(page.getByText('Point the camera')).toBeVisible();
   await captureScreen(page, 'logging-barcode');
+
+  await getField(page, 'Or type the barcode').fill('4006381333931');
+  await getButton(page, 'Look up').click();
+  await expect(page.getByText('will be recognized next time')).toBeVisible();
+  await captureScreen(page, 'logging-barcode-unknown');
+
+  await getButton(page, 'Back').click();
+  await setDevSwitch('Camera fails to start', true);
+  await getButton(page, 'Scan barcode').click();
+  await expect(page.getByText('The camera didn’t start')).toBeVisible();
+  await captureScreen(page, 'logging-barcode-camera-failed');
 
   await getButton(page, 'Back').click();
   await setDevSwitch('Camera permission denied', true);

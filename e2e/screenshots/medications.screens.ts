@@ -14,6 +14,7 @@ import { pickTime } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
 import { openTimeline } from '../timeline/timelinePage.ts';
 import { getDateDaysAgo } from '../today/todayPage.ts';
+import { captureDialog } from './support/captureDialog.ts';
 import { captureScreen } from './support/captureScreen.ts';
 
 const FULL_HEIGHT = { isFullHeight: true };
@@ -26,10 +27,7 @@ test("the pane, a medication's page and its editor", async ({ demo, openPhone })
   await expect(page.getByText('30 of 30 given')).toBeVisible();
   await captureScreen(page, 'medications-page', FULL_HEIGHT);
 
-  await getButton(page, 'Stop this medication').click();
-  await expect(page.getByRole('alertdialog')).toBeVisible();
-  await captureScreen(page, 'medications-stop-dialog');
-  await getButton(page, 'Cancel').click();
+  await captureDialog(page, 'Stop this medication', 'medications-stop-dialog');
 
   await getButton(page, 'Edit medication').click();
   await pickTime(page, 'Time 1', '09:00');
@@ -42,6 +40,12 @@ test("the pane, a medication's page and its editor", async ({ demo, openPhone })
   await getButton(page, /Stopped medications/).click();
   await expect(getButton(page, /Amoxicillin/)).toBeVisible();
   await captureScreen(page, 'medications-stopped');
+
+  await getButton(page, /Amoxicillin/).click();
+  await expect(getButton(page, 'Restart this medication')).toBeVisible();
+  await captureScreen(page, 'medications-page-stopped', FULL_HEIGHT);
+  await captureDialog(page, 'Restart this medication', 'medications-restart-dialog');
+  await getButton(page, 'Back').click();
 
   await setDevSwitch('Notifications denied', true);
   await getButton(page, 'Back').click();
@@ -71,6 +75,7 @@ test("a day's doses and the dose editor", async ({ user, profile, createUser, op
 
   await getButton(page, /given 8:35/).click();
   await captureScreen(page, 'medications-dose-editor');
+  await captureDialog(page, 'Delete this record', 'medications-dose-delete-dialog');
   await getButton(page, 'Back').click();
 
   await goOffline();
@@ -91,12 +96,6 @@ test('empty states and new forms', async ({ user, profile, openPhone }) => {
   await expect(page.getByText('No medications yet')).toBeVisible();
   await captureScreen(page, 'medications-empty');
 
-  await page.getByRole('radio', { name: 'Labs' }).click();
-  await getButton(page, /sample reminder/i).click();
-  await captureScreen(page, 'medications-blood-sample');
-  await getButton(page, 'Back').click();
-
-  await page.getByRole('radio', { name: 'Medications' }).click();
   await getButton(page, 'Add medication').last().click();
   await page.getByRole('radio', { name: 'Certain days' }).click();
   await getButton(page, 'Save').click();
@@ -160,9 +159,7 @@ test('an as-needed medication with a long name', async ({
   await expect(page.getByText('No doses due or recorded')).toBeVisible();
   await captureScreen(page, 'medications-page-as-needed', FULL_HEIGHT);
 
-  await getButton(page, 'Delete medication').click();
-  await expect(page.getByRole('alertdialog')).toBeVisible();
-  await captureScreen(page, 'medications-delete-dialog');
+  await captureDialog(page, 'Delete medication', 'medications-delete-dialog');
 });
 
 test('doses before the first pull has completed', async ({ user, profile, openPhone }) => {

@@ -1,4 +1,6 @@
+import { confirmDialog } from '../support/dialogs.ts';
 import { expect, test } from '../support/test.ts';
+import { captureDialog } from './support/captureDialog.ts';
 import { captureScreen } from './support/captureScreen.ts';
 
 test('mood and symptoms', async ({ user, profile, openPhone }) => {
@@ -23,4 +25,10 @@ test('mood and symptoms', async ({ user, profile, openPhone }) => {
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen(page, 'mood-emergency-offer');
+
+  await confirmDialog(page, 'Not now');
+  await page.getByRole('button', { name: /After swimming/ }).click();
+  await expect(page.getByRole('button', { name: 'Delete entry' })).toBeVisible();
+  await captureScreen(page, 'mood-saved-entry', { isFullHeight: true });
+  await captureDialog(page, 'Delete entry', 'mood-delete-dialog');
 });

@@ -5,6 +5,7 @@ import { pickDate } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
 import { getDateDaysAgo, putPheMaximum } from '../today/todayPage.ts';
 import { captureScreen } from './support/captureScreen.ts';
+import { holdRequests } from './support/routes.ts';
 
 test('first profile', async ({ user, openPhone }) => {
   const { page } = await openPhone({ user });
@@ -74,6 +75,16 @@ test('a long name, exchanges and an empty emergency card', async ({ user, openPh
   await expect(page.getByRole('button', { name: 'Limits and units Phe' })).toBeVisible();
   await captureScreen(page, 'profiles-tab-long-name');
 
+  await page.getByRole('button', { name: 'Switch profile' }).click();
+  await expect(page.getByRole('button', { name: 'Add profile' })).toBeVisible();
+  await captureScreen(page, 'profiles-picker-switch');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await openProfileRow(page, 'Edit profile');
+  await expect(page.getByRole('radio', { name: 'MSUD' })).toBeVisible();
+  await captureScreen(page, 'profiles-edit', { isFullHeight: true });
+  await page.getByRole('button', { name: 'Back' }).click();
+
   await openProfileRow(page, 'Emergency card');
   await expect(page.getByRole('button', { name: 'Fill in the card' })).toBeVisible();
   await captureScreen(page, 'profiles-emergency-empty', { isFullHeight: true });
@@ -99,8 +110,13 @@ test('a long name, exchanges and an empty emergency card', async ({ user, openPh
 
 test('profiles that cannot be fetched', async ({ user, openPhone }) => {
   const { page } = await openPhone();
-  await page.route('**/profiles', (route) => route.abort());
+  const heldRequest = holdRequests(page, '**/profiles');
   await signIn(page, user);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'profiles-picker-loading');
+
+  await page.route('**/profiles', (route) => route.abort());
+  await (await heldRequest).abort();
   await expect(page.getByText('Your profiles couldn’t be fetched')).toBeVisible();
   await captureScreen(page, 'profiles-picker-error');
 });

@@ -1,8 +1,8 @@
-import type { Route } from '@playwright/test';
 import { clickCreate, logPendingMood, openReports } from '../reports/reportsPage.ts';
 import { pickDate } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
 import { captureScreen } from './support/captureScreen.ts';
+import { holdRequests } from './support/routes.ts';
 
 test('reports with history', async ({ demo, openPhone }) => {
   const { page, goOffline } = await openPhone({ user: demo.owner, profile: demo.profiles.PKU });
@@ -26,8 +26,12 @@ test('reports with history', async ({ demo, openPhone }) => {
 
 test('earlier reports that fail to load', async ({ user, profile, openPhone }) => {
   const { page } = await openPhone({ user, profile });
-  await page.route('**/reports', (route) => route.abort());
+  const heldRequest = holdRequests(page, '**/reports');
   await openReports(page);
+  await expect(page.getByText('Earlier reports')).toBeVisible();
+  await captureScreen(page, 'reports-loading', { isFullHeight: true });
+
+  await (await heldRequest).abort();
   await expect(page.getByText('Earlier reports couldn’t be loaded')).toBeVisible();
   await captureScreen(page, 'reports-load-error', { isFullHeight: true });
 });
@@ -43,7 +47,7 @@ test('reports without records', async ({ user, profile, openPhone }) => {
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen(page, 'reports-pending');
 
-  const heldRequest = new Promise<Route>((resolve) => page.route('**/reports/*', resolve));
+  const heldRequest = holdRequests(page, '**/reports/*');
   await page.getByRole('button', { name: 'Create anyway' }).click();
   await expect(page.getByText('Creating the PDF…')).toBeVisible();
   await captureScreen(page, 'reports-progress');

@@ -6,8 +6,8 @@ import {
   saveLimitOffline,
   submitAccountDeletion,
 } from '../account/accountActions.ts';
-import { confirmDialog } from '../support/dialogs.ts';
 import { expect, test } from '../support/test.ts';
+import { captureDialog } from './support/captureDialog.ts';
 import { captureScreen } from './support/captureScreen.ts';
 
 async function captureSubscreen(page, buttonName, screenName) {
@@ -24,6 +24,7 @@ test('settings', async ({ user, profile, createUser, openPhone }) => {
 
   await openSettings(page);
   await captureScreen(page, 'settings', { isFullHeight: true });
+  await captureDialog(page, 'Sign out', 'settings-sign-out-dialog');
   await page.getByRole('button', { name: 'Units' }).click();
   await captureScreen(page, 'settings-units');
   await page.getByRole('button', { name: 'Close' }).click();
@@ -46,10 +47,8 @@ test('unsent items', async ({ user, profile, openPhone }) => {
   const { page } = phone;
   await saveLimitOffline(phone);
   await openSettings(page);
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await expect(page.getByRole('alertdialog')).toBeVisible();
-  await captureScreen(page, 'settings-sign-out-dialog');
-  await confirmDialog(page, 'Cancel');
+  await captureDialog(page, 'Sign out', 'settings-sign-out-unsent-dialog');
+  await captureDialog(page, 'Export my data', 'settings-export-unsent-dialog');
 
   await page.getByRole('button', { name: 'Sync status' }).click();
   await expect(page.getByText('Limits', { exact: true })).toBeVisible();
@@ -59,10 +58,16 @@ test('unsent items', async ({ user, profile, openPhone }) => {
   await phone.goOnline();
   await expect(page.getByRole('button', { name: 'Discard' })).toBeVisible();
   await captureScreen(page, 'sync-failed', { isFullHeight: true });
+  await captureDialog(page, 'Discard', 'sync-discard-dialog');
+
+  await phone.restartApp();
+  await expect(page.getByText('1 item couldn’t sync.')).toBeVisible();
+  await captureScreen(page, 'sync-failed-banner');
 
   await sendRequest(user, 'DELETE', `/profiles/${profile.id}`);
   await phone.restartApp();
   await expect(page.getByText('Who are you counting for?')).toBeVisible();
+  await captureScreen(page, 'sync-lost-profile-banner');
   await page.getByRole('button', { name: 'Review' }).click();
   await expect(page.getByText('never sent')).toBeVisible();
   await captureScreen(page, 'sync-lost-profile', { isFullHeight: true });

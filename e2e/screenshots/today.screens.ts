@@ -2,14 +2,14 @@ import { buildFoodEntry, logFood } from '../../dev/node/api/foodEntries.ts';
 import { findFood } from '../../dev/node/api/foods.ts';
 import { addCaregiver, createProfile } from '../../dev/node/api/profiles.ts';
 import { putRecord } from '../../dev/node/api/records.ts';
-import type { ApiCaller } from '../../dev/node/api/sendRequest.ts';
+import { sendRequest, type ApiCaller } from '../../dev/node/api/sendRequest.ts';
 import { toInstant } from '../../domain/dates/localDate.ts';
 import { createPortionContent } from '../../domain/foods/createEntry.ts';
 import { applyEstimates } from '../../domain/foods/estimates.ts';
 import { createCatalogSnapshot } from '../../domain/foods/snapshots.ts';
 import { buildGramPortion, buildSnapshot } from '../../domain/foods/testing/foodFactories.ts';
 import { DEFAULT_PROFILE_UNITS } from '../../domain/profiles/profile.ts';
-import { signIn } from '../profiles/profileActions.ts';
+import { openProfileRow, signIn } from '../profiles/profileActions.ts';
 import { expect, test } from '../support/test.ts';
 import {
   getDateDaysAgo,
@@ -101,6 +101,12 @@ test('an over-limit, incomplete OA day, offline', async ({ user, openPhone }) =>
 
   await page.getByRole('button', { name: 'Review' }).click();
   await captureScreen(page, 'today-review');
+
+  await page.getByRole('button', { name: 'Close' }).last().click();
+  await page.getByRole('button', { name: 'Snack options' }).click();
+  await page.getByRole('button', { name: 'Delete this meal' }).click();
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await captureScreen(page, 'today-undo-toast');
 });
 
 test('an empty MSUD day, then a sick day', async ({ user, openPhone }) => {
@@ -162,6 +168,21 @@ test('exchanges, estimates, uncounted food and a limit change', async ({
   await captureScreen(page, 'today-exchanges', { isFullHeight: true });
 });
 
+test('a deleted limit', async ({ user, profile, openPhone }) => {
+  const effectiveFrom = getDateDaysAgo(2);
+  await putPheMaximum(user, profile.id, 300);
+  const { id } = await putPheMaximum(user, profile.id, 350, { effectiveFrom });
+  const { page, goOffline, goOnline } = await openPhone({ user, profile });
+  await expect(getSummaryCard(page)).toContainText('350');
+
+  await goOffline();
+  await sendRequest(user, 'DELETE', `/profiles/${profile.id}/limit-sets/${id}`);
+  await goOnline();
+
+  await expect(page.getByText('were deleted.')).toBeVisible();
+  await captureScreen(page, 'today-deleted-limit');
+});
+
 test('a profile without a limit', async ({ user, profile, openPhone }) => {
   await logFood(user, profile.id, { query: 'banana', grams: 118 });
   const { page } = await openPhone({ user, profile });
@@ -203,4 +224,8 @@ test('a profile whose first pull has not completed', async ({ user, profile, ope
   await goOffline();
   await expect(page.getByText('isn’t on this phone yet')).toBeVisible();
   await captureScreen(page, 'today-first-sync-offline');
+
+  await openProfileRow(page, 'Limits and units');
+  await expect(page.getByRole('heading', { name: 'Limits and units' })).toBeVisible();
+  await captureScreen(page, 'profiles-limits-first-sync');
 });

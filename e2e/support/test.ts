@@ -16,6 +16,8 @@ type PhoneOptions = BrowserContextOptions & {
   /** The phone's clock starts at this time and keeps running. */
   now?: Date;
   apiUrl?: string;
+  /** Matches a logged error that the test causes on purpose. */
+  expectedError?: RegExp;
 };
 
 type PhoneFixtures = {
@@ -38,7 +40,15 @@ export const test = backendTest.extend<PhoneFixtures, { previewUrl: string }>({
     const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
 
-    await use(async ({ user, profile, now, apiUrl = backend.apiUrl, ...contextOptions } = {}) => {
+    await use(async (options = {}) => {
+      const {
+        user,
+        profile,
+        now,
+        apiUrl = backend.apiUrl,
+        expectedError,
+        ...contextOptions
+      } = options;
       const localStorage = user ? await createSignedInStorage(apiUrl, user, profile?.id) : [];
       const storageState = { cookies: [], origins: [{ origin: previewUrl, localStorage }] };
       const context = await browser.newContext({ storageState, ...contextOptions });
@@ -48,8 +58,9 @@ export const test = backendTest.extend<PhoneFixtures, { previewUrl: string }>({
       });
       // React reports an error that a boundary caught to the console only.
       context.on('console', (message) => {
-        const isNetworkFailure = message.text().startsWith('Failed to load resource');
-        if (message.type() === 'error' && !isNetworkFailure) pageErrors.push(message.text());
+        const text = message.text();
+        const isExpected = text.startsWith('Failed to load resource') || expectedError?.test(text);
+        if (message.type() === 'error' && !isExpected) pageErrors.push(text);
       });
       if (now) await context.clock.install({ time: now });
       const appUrl = new URL(`/index.html?${new URLSearchParams({ apiUrl })}`, previewUrl);

@@ -10,12 +10,14 @@ import { IconBox } from './IconBox';
 import { Column } from './layout/Column';
 import type { PressHandler } from './usePressHandler';
 
+export type EmptyStateAction = { label: string; icon?: IconName; onPress: PressHandler };
+
 type EmptyStateProps = {
   icon: IconName;
   tone?: Tone;
   title: string;
   message?: string;
-  action?: { label: string; icon?: IconName; onPress: PressHandler };
+  action?: EmptyStateAction;
   children?: ReactNode;
 };
 

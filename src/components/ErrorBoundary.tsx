@@ -2,8 +2,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { translate } from '../i18n/translate';
 import { EmptyState } from './EmptyState';
-import { Column } from './layout/Column';
-import { ScreenLayout } from './layout/ScreenLayout';
+import { FailureLayout } from './layout/FailureLayout';
 
 type ErrorBoundaryProps = {
   /** Replaces the recovery screen, for a part that its screen can do without. */
@@ -30,20 +29,19 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     if (!this.state.hasError) return this.props.children;
     if (this.props.fallback !== undefined) return this.props.fallback;
     return (
-      <ScreenLayout>
-        <Column fill style={{ justifyContent: 'center' }}>
-          <EmptyState
-            icon="construct-outline"
-            tone="error"
-            title={translate('common.recovery.title')}
-            message={translate('common.recovery.message')}
-            action={{
-              label: translate('common.recovery.action'),
-              onPress: () => this.setState({ hasError: false }),
-            }}
-          />
-        </Column>
-      </ScreenLayout>
+      <FailureLayout>
+        <EmptyState
+          icon="construct-outline"
+          tone="error"
+          title={translate('common.recovery.title')}
+          message={translate('common.recovery.message')}
+          action={{
+            label: translate('common.recovery.action'),
+            icon: 'refresh-outline',
+            onPress: () => this.setState({ hasError: false }),
+          }}
+        />
+      </FailureLayout>
     );
   }
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { translate } from '../i18n/translate';
+import { createRetryAction } from './createRetryAction';
 import { EmptyState } from './EmptyState';
 import type { PressHandler } from './usePressHandler';
 
@@ -16,7 +17,7 @@ export function ErrorState({
       tone="error"
       title={title}
       message={message}
-      action={{ label: translate('common.retry'), icon: 'refresh-outline', onPress: onRetry }}
+      action={createRetryAction(onRetry)}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { ErrorState } from '../components/ErrorState';
-import { ScreenLayout } from '../components/layout/ScreenLayout';
+import { FailureLayout } from '../components/layout/FailureLayout';
 import { translate } from '../i18n/translate';
 import { AppNavigator } from '../navigation/AppNavigator';
 import { useSession } from '../services/session/useSession';
@@ -22,13 +22,13 @@ export function SessionSwitch(): ReactElement | null {
       return null;
     case 'unavailable':
       return (
-        <ScreenLayout>
+        <FailureLayout>
           <ErrorState
             title={translate('errors.storageUnavailable.title')}
             message={translate('errors.storageUnavailable.message')}
             onRetry={restoreSession}
           />
-        </ScreenLayout>
+        </FailureLayout>
       );
     case 'signedOut':
       return <AppNavigator isSignedIn={false} profileId={null} />;

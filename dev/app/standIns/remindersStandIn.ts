@@ -10,6 +10,7 @@ import { defineDevAction, defineDevSwitch } from '../devPanel/devControls';
 export function createRemindersStandIn(): Reminders {
   const isDenied = defineDevSwitch('Notifications denied');
   const areExactAlarmsDenied = defineDevSwitch('Exact alarms denied');
+  const isSchedulingFailing = defineDevSwitch('Reminder scheduling fails');
   let pendingNotifications: readonly ReminderNotification[] = [];
   let pressListener: ReminderPressListener | null = null;
 
@@ -35,6 +36,7 @@ export function createRemindersStandIn(): Reminders {
     openNotificationSettings: openSettings,
     openExactAlarmSettings: openSettings,
     replaceSchedule: async ({ notifications }) => {
+      if (isSchedulingFailing.getValue()) throw new Error('Simulated scheduling failure');
       pendingNotifications = notifications;
     },
     subscribeToPresses: (listener) => {

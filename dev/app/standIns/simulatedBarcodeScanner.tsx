@@ -13,16 +13,23 @@ const BAR_PATTERN =
   '10100011010100011001001101100010101111011110101010111001011100101001000110011011011001000010101';
 
 const permissionDenied = defineDevSwitch('Camera permission denied');
+const isStartFailing = defineDevSwitch('Camera fails to start');
+const isViewThrowing = defineDevSwitch('Camera view throws');
 const visibleBarcode = defineDevText('Barcode in view', '');
 
 /** Draws a package, and scans the dev panel's code as soon as that is a valid barcode. */
-function SimulatedScannerView({ onScan, isTorchOn }: ScannerViewProps): ReactElement {
+function SimulatedScannerView({ onScan, onError, isTorchOn }: ScannerViewProps): ReactElement {
   const code = useSyncExternalStore(visibleBarcode.subscribe, visibleBarcode.getValue);
 
   useEffect(() => {
     if (normalizeBarcode(code) !== null) onScan(code);
   }, [code, onScan]);
 
+  useEffect(() => {
+    if (isStartFailing.getValue()) onError();
+  }, [onError]);
+
+  if (isViewThrowing.getValue()) throw new Error('Simulated camera view exception');
   return (
     <View style={[StyleSheet.absoluteFill, styles.scene]}>
       <Svg width={170} height={96} viewBox="-10 -8 115 64" opacity={isTorchOn ? 1 : 0.6}>

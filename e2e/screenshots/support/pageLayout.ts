@@ -14,12 +14,13 @@ export async function waitForRendering(page: Page): Promise<void> {
   });
 }
 
-/** Returns the largest height, in pixels, that a vertical scroll view hides. */
+/** Returns the largest height, in pixels, that a scroll view of the front screen hides. */
 export function measureScrollOverflow(page: Page): Promise<number> {
   return page.evaluate(() =>
     Math.max(
       0,
       ...[...document.querySelectorAll('div')]
+        .filter((element) => !element.closest('[aria-hidden=true]'))
         .filter((element) => ['auto', 'scroll'].includes(getComputedStyle(element).overflowY))
         .map((element) => element.scrollHeight - element.clientHeight),
     ),

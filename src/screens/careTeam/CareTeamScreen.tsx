@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { MAX_MEMBER_COUNT } from '../../../domain/invites/invite.ts';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListCard } from '../../components/ListCard';
+import { OfflineState } from '../../components/OfflineState';
 import { SectionLabel } from '../../components/SectionLabel';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
@@ -26,13 +26,7 @@ export function CareTeamScreen(): ReactElement {
   if (members.length === 0) {
     return (
       <ScreenLayout header={header}>
-        <EmptyState
-          icon="cloud-offline-outline"
-          tone="blue"
-          title={translate('common.needsConnection')}
-          message={translate('careTeam.notSynced')}
-          action={{ label: translate('common.retry'), onPress: syncNow }}
-        />
+        <OfflineState message={translate('careTeam.notSynced')} onRetry={syncNow} />
       </ScreenLayout>
     );
   }

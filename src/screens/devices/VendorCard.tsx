@@ -41,11 +41,7 @@ export function VendorCard({ link }: { link: LocalDeviceLink | null }): ReactEle
       description={isUnconfigured ? translate('devices.vendor.notConfigured') : undefined}
     >
       {!isOnline && (
-        <Banner
-          tone="neutral"
-          icon="cloud-offline-outline"
-          message={translate('devices.vendor.offline')}
-        />
+        <Banner icon="cloud-offline-outline" message={translate('devices.vendor.offline')} />
       )}
       {link && <VendorNotice link={link} onReconnect={canConnect ? openSheet : undefined} />}
       {link && isOnline && (

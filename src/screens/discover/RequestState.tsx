@@ -2,11 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ApiError } from '../../api/ApiError';
 import { ErrorState } from '../../components/ErrorState';
+import { OfflineState } from '../../components/OfflineState';
 import { SkeletonCard } from '../../components/SkeletonCard';
 import { translate } from '../../i18n/translate';
 import { useIsOnline } from '../../services/sync/useIsOnline';
 import { describeError } from '../shared/describeError';
-import { NeedsConnection } from './NeedsConnection';
 
 type RequestStateProps = { query: UseQueryResult; section: 'nearby' | 'recipes' };
 
@@ -15,12 +15,12 @@ export function RequestState({ query, section }: RequestStateProps): ReactElemen
   const isOnline = useIsOnline();
   const { error, refetch } = query;
   const offlineMessage = translate(`discover.${section}.offline`);
-  if (!isOnline) return <NeedsConnection message={offlineMessage} />;
+  if (!isOnline) return <OfflineState message={offlineMessage} />;
   if (!error) return <SkeletonCard rowCount={4} />;
 
   const retryRequest = () => refetch();
   return error instanceof ApiError && error.status === 0 ? (
-    <NeedsConnection message={offlineMessage} onRetry={retryRequest} />
+    <OfflineState message={offlineMessage} onRetry={retryRequest} />
   ) : (
     <ErrorState
       title={translate(`discover.${section}.loadFailed`)}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ListCard } from '../../components/ListCard';
+import { OfflineState } from '../../components/OfflineState';
 import { SkeletonCard } from '../../components/SkeletonCard';
 import { translate } from '../../i18n/translate';
 import { useIsOnline } from '../../services/sync/useIsOnline';
@@ -13,15 +14,7 @@ export function EarlierReports({ reports }: { reports: Reports }): ReactElement 
   const isOnline = useIsOnline();
   const { data, error, refetch } = reports.query;
 
-  if (!isOnline) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="neutral"
-        title={translate('common.needsConnection')}
-      />
-    );
-  }
+  if (!isOnline) return <OfflineState />;
   if (error) {
     const title = translate('reports.earlier.loadFailed');
     return <ErrorState title={title} message={describeError(error)} onRetry={() => refetch()} />;
@@ -31,6 +24,7 @@ export function EarlierReports({ reports }: { reports: Reports }): ReactElement 
     return (
       <EmptyState
         icon="document-text-outline"
+        tone="violet"
         title={translate('reports.earlier.emptyTitle')}
         message={translate('reports.earlier.emptyMessage')}
       />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { OfflineState } from '../../components/OfflineState';
 import { useColors } from '../../design/theme';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
@@ -25,14 +26,12 @@ export function FirstSyncCard(): ReactElement {
     );
   }
   return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      tone="blue"
+    <OfflineState
       title={translate('today.firstSync.interruptedTitle', { name })}
       message={translate(
         isOnline && error ? `sync.banner.errors.${error}` : 'today.firstSync.offlineMessage',
       )}
-      action={{ label: translate('common.retry'), icon: 'refresh-outline', onPress: syncNow }}
+      onRetry={syncNow}
     />
   );
 }

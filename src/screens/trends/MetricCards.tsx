@@ -55,7 +55,7 @@ export function MetricCards({ range, metricValues, sickDates }: MetricCardsProps
       ) : (
         <EmptyState
           icon="watch-outline"
-          tone="violet"
+          tone="teal"
           title={translate('trends.activity.title')}
           message={translate('trends.activity.emptyMessage')}
           action={{

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { createRetryAction } from '../../../components/createRetryAction';
 import { EmptyState } from '../../../components/EmptyState';
 import { translate } from '../../../i18n/translate';
 import { usePlatformServices } from '../../../platform/PlatformServices';
@@ -13,7 +14,7 @@ export function LocationPrompt({ status, onLocate }: LocationPromptProps): React
   const actions = {
     undetermined: { label: translate('discover.nearby.useLocation'), onPress: onLocate },
     denied: { label: translate('common.openSettings'), onPress: links.openAppSettings },
-    failed: { label: translate('common.retry'), onPress: onLocate },
+    failed: createRetryAction(onLocate),
   };
   return (
     <EmptyState

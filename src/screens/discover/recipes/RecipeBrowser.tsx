@@ -6,12 +6,12 @@ import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
+import { OfflineState } from '../../../components/OfflineState';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { useIsLargeTextLayout } from '../../../components/useIsLargeTextLayout';
 import { SPACING } from '../../../design/tokens';
 import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
-import { NeedsConnection } from '../NeedsConnection';
 import { RecipeCard } from './RecipeCard';
 import { EMPTY_RECIPE_FILTER, filterRecipes } from './recipeFilter';
 import { RecipeFilterBar } from './RecipeFilterBar';
@@ -31,7 +31,7 @@ export function RecipeBrowser({ list, day, onRetry }: RecipeBrowserProps): React
       <View style={styles.item}>
         {item.kind === 'heading' && <SectionLabel label={item.label} detail={item.detail} />}
         {item.kind === 'partnerUnavailable' && (
-          <NeedsConnection
+          <OfflineState
             message={translate('discover.recipes.partnerUnavailable', { name: item.name })}
             onRetry={onRetry}
           />

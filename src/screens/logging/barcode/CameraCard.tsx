@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { createRetryAction } from '../../../components/createRetryAction';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { createThemedStyles } from '../../../design/theme';
@@ -21,7 +22,7 @@ export function CameraCard({ isLookingUp, onScan }: CameraCardProps): ReactEleme
   if (isGranted === false || hasFailed) {
     const cause = hasFailed ? 'failed' : 'denied';
     const action = hasFailed
-      ? { label: translate('common.retry'), onPress: () => setHasFailed(false) }
+      ? createRetryAction(() => setHasFailed(false))
       : { label: translate('common.openSettings'), onPress: links.openAppSettings };
     return (
       <EmptyState
