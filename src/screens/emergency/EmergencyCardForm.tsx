@@ -1,6 +1,5 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
-import { useFieldArray, useForm } from 'react-hook-form';
+import { useFieldArray } from 'react-hook-form';
 import {
   EMERGENCY_CARD_LIMITS,
   type EmergencyCard,
@@ -9,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
 import { IconButton } from '../../components/IconButton';
 import { playSaveHaptic } from '../../components/playSaveHaptic';
@@ -23,13 +23,10 @@ const EMPTY_CONTACT = { name: '', phone: '' };
 export function EmergencyCardForm({ card }: { card?: EmergencyCard }): ReactElement {
   const profile = useCurrentProfile();
   const { saveRecord } = useRecordWriter();
-  const { control, formState, handleSubmit } = useForm({
-    resolver: standardSchemaResolver(emergencyCardSchema),
-    defaultValues: {
-      conditionDetails: card?.conditionDetails ?? '',
-      sickDayPlan: card?.sickDayPlan ?? '',
-      contacts: card?.contacts ?? [EMPTY_CONTACT],
-    },
+  const { control, formState, handleSubmit } = useSchemaForm(emergencyCardSchema, {
+    conditionDetails: card?.conditionDetails ?? '',
+    sickDayPlan: card?.sickDayPlan ?? '',
+    contacts: card?.contacts ?? [EMPTY_CONTACT],
   });
   const contacts = useFieldArray({ control, name: 'contacts' });
   const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);

@@ -34,6 +34,7 @@ describe('formatEntryAmount', () => {
 
   it.each([
     ['Quick add', createQuickAddContent({ foodName: 'Cake', nutrient: 'phe_mg', amount: 5 })],
+    ['', createQuickAddContent({ foodName: 'Quick add', nutrient: 'phe_mg', amount: 5 })],
     ['Amount not measured', createUnmeasuredContent('Breastfeed')],
   ])('returns %p for an entry without a portion', (expected, entry) => {
     expect(formatEntryAmount(entry)).toBe(expected);

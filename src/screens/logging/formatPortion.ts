@@ -80,7 +80,11 @@ export function formatPortionWithWeight(portion: Portion, food: FoodSnapshot): s
 
 /** Returns "1 medium · 118 g", "180 of 240 ml", "Quick add" or "Amount not measured". */
 export function formatEntryAmount(entry: FoodEntry): string {
-  if (entry.kind === 'quickAdd') return translate('logging.quickAdd.title');
+  if (entry.kind === 'quickAdd') {
+    // An unnamed quick add has this label as its name.
+    const label = translate('logging.quickAdd.title');
+    return entry.foodName === label ? '' : label;
+  }
 
   const food = getEntrySnapshot(entry);
   const portion = food && getEntryPortion(entry, food.foodDetails);

@@ -1,17 +1,14 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { toInstant, toLocalTime } from '../../../domain/dates/localDate.ts';
-import {
-  hasMoodSymptomContent,
-  MOOD_SYMPTOM_LIMITS,
-} from '../../../domain/wellbeing/moodSymptomEntry.ts';
+import { MOOD_SYMPTOM_LIMITS } from '../../../domain/wellbeing/moodSymptomEntry.ts';
 import { AppText } from '../../components/AppText';
 import { DateTimeRow } from '../../components/forms/DateTimeRow';
 import { FieldError } from '../../components/forms/FieldError';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
 import { SectionLabel } from '../../components/SectionLabel';
 import { translate } from '../../i18n/translate';
@@ -30,10 +27,10 @@ type MoodEntryFormProps = { entry?: LocalRecord<'mood-symptom-entries'>; date?: 
 export function MoodEntryForm({ entry, date }: MoodEntryFormProps): ReactElement {
   const { name } = useCurrentProfile();
   const isPatient = useIsPatient();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: standardSchemaResolver(moodFormSchema),
-    defaultValues: entry ? toMoodFormValues(entry) : createMoodFormValues(new Date(), date),
-  });
+  const { control, handleSubmit, formState } = useSchemaForm(
+    moodFormSchema,
+    entry ? toMoodFormValues(entry) : createMoodFormValues(new Date(), date),
+  );
   const mood = useController({ control, name: 'mood' }).field;
   const symptoms = useController({ control, name: 'symptoms' }).field;
   const timing = useController({ control, name: 'timing' }).field;
@@ -41,9 +38,6 @@ export function MoodEntryForm({ entry, date }: MoodEntryFormProps): ReactElement
   const { errors, isDirty } = formState;
   const { leaveScreen } = useUnsavedChangesGuard(isDirty);
   const saveMoodEntry = useSaveMoodEntry(entry, leaveScreen);
-  // The error is attached to `mood`, which a change of another field does not revalidate.
-  const hasContent = hasMoodSymptomContent({ mood: mood.value, symptoms: symptoms.value, note });
-
   const { mood: contentError, ...fieldErrors } = errors;
 
   return (
@@ -51,7 +45,7 @@ export function MoodEntryForm({ entry, date }: MoodEntryFormProps): ReactElement
       title={translate('mood.title')}
       subtitle={name}
       onSubmit={handleSubmit(saveMoodEntry)}
-      submitError={hasContent ? undefined : contentError?.message}
+      submitError={contentError?.message}
       fieldErrors={fieldErrors}
     >
       <AppText variant="title" role="heading" aria-level={2}>

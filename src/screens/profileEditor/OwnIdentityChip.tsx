@@ -12,11 +12,11 @@ import type { ProfileFormValues } from './profileFormValues';
 export function OwnIdentityChip(): ReactElement | null {
   const user = useCurrentUser();
   const { profiles } = useProfiles();
-  const { setValue, formState } = useFormContext<ProfileFormValues>();
+  const { setValue } = useFormContext<ProfileFormValues>();
   if (profiles.some((profile) => isPresumedPatient(user, profile))) return null;
 
   function fillIdentity(): void {
-    const options = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+    const options = { shouldDirty: true };
     setValue('name', user.name ?? '', options);
     setValue('birthDate', user.birthDate, options);
   }

@@ -1,10 +1,10 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import type { LocalDate } from '../../../domain/dates/dateTypes.ts';
 import { findLimitSetOnDate } from '../../../domain/profiles/limitSet.ts';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard';
 import { playSaveHaptic } from '../../components/playSaveHaptic';
 import { translate } from '../../i18n/translate';
@@ -48,12 +48,10 @@ export function ProfileForm({
     createProfileFormValues(profile, findLimitSetOnDate(limitSets, initialDate), initialDate),
   );
   const isOwner = !profile || profile.role === 'owner';
-  const form = useForm({
-    resolver: standardSchemaResolver(
-      createProfileFormSchema(isOwner ? user.birthDate : null, today),
-    ),
-    defaultValues: initialValues,
-  });
+  const form = useSchemaForm(
+    createProfileFormSchema(isOwner ? user.birthDate : null, today),
+    initialValues,
+  );
   const { isDirty, errors } = form.formState;
   const { leaveScreen } = useUnsavedChangesGuard(isDirty);
 

@@ -43,12 +43,12 @@ export function MeasurementCard({
   const numberFieldStyle = useFlexibleWidth(MIN_FIELD_WIDTH);
   const name = `measurements.${index}` as const;
   const [measurement, specimen] = useWatch({ control, name: [name, 'specimen'] });
-  const { errors, isSubmitted } = useFormState({ control });
+  const { errors } = useFormState({ control });
   const fieldErrors = errors.measurements?.[index];
   const { analyte, unit, value, originalRange } = measurement;
 
   function setMeasurement(values: MeasurementValues): void {
-    form.setValue(name, values, { shouldDirty: true, shouldValidate: isSubmitted });
+    form.setValue(name, values, { shouldDirty: true });
   }
 
   function selectUnit(nextUnit: string): void {

@@ -1,7 +1,7 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useFieldArray, useForm, type UseFormReturn } from 'react-hook-form';
+import { useFieldArray, type UseFormReturn } from 'react-hook-form';
 import { getAnalyteKey, listAnalyteCodes } from '../../../../domain/labs/analytes.ts';
 import type { LabResult, Specimen } from '../../../../domain/labs/labResult.ts';
+import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import { labFormSchema, type LabFormValues } from './labForm';
 import {
@@ -38,12 +38,10 @@ export function useLabSampleForm(
   editedResult?: LabResult,
 ): LabSampleFormState {
   const { condition } = useCurrentProfile();
-  const form = useForm({
-    resolver: standardSchemaResolver(labFormSchema),
-    defaultValues: editedResult
-      ? toSampleValues(editedResult)
-      : createSampleValues(initialAnalyte, history),
-  });
+  const form = useSchemaForm(
+    labFormSchema,
+    editedResult ? toSampleValues(editedResult) : createSampleValues(initialAnalyte, history),
+  );
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'measurements' });
 
   function addMeasurement(): void {

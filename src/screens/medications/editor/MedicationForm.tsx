@@ -1,10 +1,10 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { applyMedicationDraft } from '../../../../domain/medications/medicationEdits.ts';
 import { Card } from '../../../components/Card';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { useUnsavedChangesGuard } from '../../../components/forms/useUnsavedChangesGuard';
 import { playSaveHaptic } from '../../../components/playSaveHaptic';
 import { translate } from '../../../i18n/translate';
@@ -32,13 +32,13 @@ export function MedicationForm({ medication }: { medication?: StoredMedication }
   const today = useToday();
   const saveMedication = useSaveMedication();
   const { medicationIds, setMedicationReminder } = useReminderSettings();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: standardSchemaResolver(medicationFormSchema),
-    defaultValues: getMedicationFormValues(medication, {
+  const { control, handleSubmit, formState } = useSchemaForm(
+    medicationFormSchema,
+    getMedicationFormValues(medication, {
       today,
       hasReminder: !medication || medicationIds.includes(medication.id),
     }),
-  });
+  );
   const { field: reminderField } = useController({ control, name: 'hasReminder' });
   const timingKind = useWatch({ control, name: 'timing.kind' });
   const changeStart = useChangeStart(control, medication, today);

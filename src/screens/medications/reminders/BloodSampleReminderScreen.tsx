@@ -1,8 +1,8 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import type { SampleSchedule } from '../../../../domain/medications/reminderPlan.ts';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { useUnsavedChangesGuard } from '../../../components/forms/useUnsavedChangesGuard';
 import { showToast } from '../../../components/overlays/toastStore';
 import { playSaveHaptic } from '../../../components/playSaveHaptic';
@@ -28,10 +28,10 @@ export function BloodSampleReminderScreen(): ReactElement {
   const profile = useCurrentProfile();
   const { reminders } = usePlatformServices();
   const { sampleSchedule, setSampleSchedule } = useReminderSettings();
-  const { control, handleSubmit, reset, formState } = useForm({
-    resolver: standardSchemaResolver(sampleFormSchema),
-    defaultValues: getSampleFormValues(sampleSchedule, new Date()),
-  });
+  const { control, handleSubmit, reset, formState } = useSchemaForm(
+    sampleFormSchema,
+    getSampleFormValues(sampleSchedule, new Date()),
+  );
   const { field: enabledField } = useController({ control, name: 'isEnabled' });
   const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);
 

@@ -1,12 +1,11 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import type { CustomFood } from '../../../../domain/foods/customFood.ts';
 import { createCustomFoodSnapshot } from '../../../../domain/foods/snapshots.ts';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { useUnsavedChangesGuard } from '../../../components/forms/useUnsavedChangesGuard';
 import { ListCard } from '../../../components/ListCard';
 import { playSaveHaptic } from '../../../components/playSaveHaptic';
@@ -35,10 +34,10 @@ export function CustomFoodForm({ record, route, navigation }: CustomFoodFormProp
   const { saveRecord } = useRecordWriter();
   const customFoods = useFoodLibrary().data?.savedFoods.customFoodsById.values() ?? [];
   const otherFoods = [...customFoods].filter(({ id }) => id !== record?.id);
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: record ? createFoodValues(record) : createBlankValues(route.params),
-    resolver: standardSchemaResolver(createCustomFoodSchema(otherFoods)),
-  });
+  const { control, handleSubmit, formState } = useSchemaForm(
+    createCustomFoodSchema(otherFoods),
+    record ? createFoodValues(record) : createBlankValues(route.params),
+  );
   const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);
 
   async function saveFood(fields: CustomFood): Promise<void> {

@@ -1,9 +1,9 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import type { CustomRecipe, RecipeIngredient } from '../../../../domain/foods/customRecipe.ts';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { useUnsavedChangesGuard } from '../../../components/forms/useUnsavedChangesGuard';
 import { playSaveHaptic } from '../../../components/playSaveHaptic';
 import { translate } from '../../../i18n/translate';
@@ -25,10 +25,10 @@ export function RecipeForm({ record, route, navigation }: RecipeFormProps): Reac
   const { recipeId, addedIngredient } = route.params;
   const profile = useCurrentProfile();
   const { saveRecord } = useRecordWriter();
-  const { control, handleSubmit, formState, getValues } = useForm({
-    defaultValues: createRecipeValues(record),
-    resolver: standardSchemaResolver(recipeSchema),
-  });
+  const { control, handleSubmit, formState, getValues } = useSchemaForm(
+    recipeSchema,
+    createRecipeValues(record),
+  );
   const { field, fieldState } = useController({ control, name: 'ingredients' });
   const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);
 
