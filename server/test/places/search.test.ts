@@ -106,6 +106,8 @@ describe('GET /places by city or postcode', () => {
     ['saint louis', 'St. Louis, MO'],
     ['zurich', 'Zürich, Switzerland'],
     ['munchen', 'München'],
+    ['München, Germany', 'München'],
+    ['Boston, Lincolnshire, UK', 'Boston, United Kingdom'],
     ['Muenchen', 'München'],
     ['Duesseldorf, Germany', 'Düsseldorf, Germany'],
     ['Den Haag', 'The Hague, Netherlands'],
@@ -138,14 +140,18 @@ describe('GET /places by city or postcode', () => {
     ]);
   });
 
-  it.each(['Nowhereville', 'Nowhereville, Texas', '00000', '?'])(
-    'resolves %j to nothing',
-    async (city) => {
-      expect(await searchPlaces({ city })).toEqual({
-        items: [],
-        isTruncated: false,
-        localities: [],
-      });
-    },
-  );
+  it.each([
+    'Nowhereville',
+    'Nowhereville, Texas',
+    'Boston, France',
+    'München, Texas',
+    '00000',
+    '?',
+  ])('resolves %j to nothing', async (city) => {
+    expect(await searchPlaces({ city })).toEqual({
+      items: [],
+      isTruncated: false,
+      localities: [],
+    });
+  });
 });

@@ -37,6 +37,19 @@ function listDivisionNames({ country, adminCode }: CityRegion): string[] {
   return DIVISION_NAMES[`${country}.${adminCode}`] ?? [];
 }
 
+function listCountryNames(country: string): string[] {
+  return [COUNTRY_NAMES.of(country) ?? country, ...(COUNTRY_ALIASES[country] ?? [])];
+}
+
+/** Returns the keys of the names of `countries` and of every known state, province and nation. */
+export function listRegionKeys(countries: string[]): string[] {
+  return [
+    ...countries.flatMap(listCountryNames),
+    ...Object.entries(states.abbr).flat(),
+    ...Object.values(DIVISION_NAMES).flat(),
+  ].map(toCityKey);
+}
+
 /** Returns "MA" in the US, "ON, Canada" in Canada and Australia, and otherwise the country. */
 export function formatRegion(region: CityRegion): string {
   const { country, adminCode } = region;
@@ -48,8 +61,7 @@ export function formatRegion(region: CityRegion): string {
 
 /** True when `text` names the division of `region`, its country, or both in that order. */
 export function matchesRegion(region: CityRegion, text: string): boolean {
-  const { country } = region;
-  const countryNames = [country, COUNTRY_NAMES.of(country), ...(COUNTRY_ALIASES[country] ?? [])];
+  const countryNames = [region.country, ...listCountryNames(region.country)];
   const key = toCityKey(text);
   return ['', ...listDivisionNames(region)].some((divisionName) =>
     ['', ...countryNames].some((countryName) => toCityKey(`${divisionName}${countryName}`) === key),

@@ -3,7 +3,7 @@ import { calculateDistanceKm } from '../../../../../domain/places/coordinates.ts
 import type { Locality } from '../../../../../domain/places/place.ts';
 import type { Queryable } from '../../../db/pool.ts';
 import { findPlaceClusters } from '../places.repository.ts';
-import { findCities } from './cityIndex.ts';
+import { findCities, isInRegion, isKnownRegion } from './cityIndex.ts';
 import {
   contractUmlauts,
   listSiblingPostcodeKeys,
@@ -115,10 +115,16 @@ async function findNamedCities(
   country: string,
 ): Promise<Locality[]> {
   const cityText = text.replace(/[^\s,]*\d[^\s,]*/g, '');
-  const [cityName = ''] = cityText.split(',');
+  const [cityName = '', ...regionTexts] = cityText.split(',');
+  const knownRegion = regionTexts.findLast(isKnownRegion);
   for (const candidate of new Set([cityText, cityName, contractUmlauts(cityName)])) {
     const cities = candidate.trim() === '' ? [] : await resolveCity(database, candidate, country);
-    if (cities.length > 0) return cities;
+    // `resolveCity` has already matched the region that `cityText` includes.
+    const matches =
+      candidate === cityText || knownRegion === undefined
+        ? cities
+        : cities.filter((city) => isInRegion(city, knownRegion));
+    if (matches.length > 0) return matches;
   }
   return [];
 }
