@@ -27,7 +27,7 @@ const PREPARATION_PATTERNS = [
   /\b(powder|concentrate|ready.to.feed)\b/i,
 ];
 
-function mentionsPreparation(text: string): boolean {
+export function mentionsPreparation(text: string): boolean {
   return PREPARATION_PATTERNS.some((pattern) => pattern.test(text));
 }
 

@@ -40,6 +40,12 @@ describe('listSearchResults', () => {
     expect(names).toEqual(['Potatoes, boiled', 'Potatoes, raw']);
   });
 
+  it('does not rank a recent food first when the query names another preparation', () => {
+    const names = searchFoods({ query: 'potato raw' }).map(({ foodName }) => foodName);
+
+    expect(names).toEqual(['Potatoes, raw', 'Potatoes, boiled']);
+  });
+
   it('gives a recent food the current values of the catalog', () => {
     expect(searchFoods({ query: 'potato' })[0].per100g.phe_mg).toBe(76);
   });

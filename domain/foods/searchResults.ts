@@ -1,6 +1,8 @@
 import type { FoodSnapshot } from './food.ts';
 import { searchFoodIndex, type FoodIndex } from './foodIndex.ts';
 import type { FoodLibrary } from './foodLibrary.ts';
+import { mentionsPreparation } from './foodName.ts';
+import { matchesSearchQuery, splitSearchWords } from './searchText.ts';
 import { isOwnFood } from './snapshots.ts';
 
 export const FOOD_FILTERS = ['all', 'recent', 'favorites', 'own'] as const;
@@ -23,6 +25,12 @@ type SearchInput = {
   catalogFoods: readonly FoodSnapshot[];
 };
 
+/** The catalog also returns boiled potatoes for "potato raw", and those must not rank first. */
+function omitOtherPreparations(foods: readonly FoodSnapshot[], query: string): FoodSnapshot[] {
+  const preparation = splitSearchWords(query).filter(mentionsPreparation).join(' ');
+  return foods.filter(({ foodName }) => matchesSearchQuery(foodName, preparation));
+}
+
 /**
  * Lists the matching recent foods, then favorites and own foods, then the other catalog results,
  * each once. A library food that the catalog returned matches too, which covers typos and
@@ -31,9 +39,10 @@ type SearchInput = {
 export function listSearchResults(input: SearchInput): FoodSnapshot[] {
   const { query, filter, library, catalogFoods } = input;
   const { recentFoodIndex, savedFoods } = library;
+  const catalogMatches = omitOtherPreparations(catalogFoods, query);
   const listMatches = (index: FoodIndex) => [
     ...searchFoodIndex(index, query),
-    ...catalogFoods.filter(({ foodId }) => index.foodsById.has(foodId)),
+    ...catalogMatches.filter(({ foodId }) => index.foodsById.has(foodId)),
   ];
   const matches = [
     ...listMatches(recentFoodIndex),
