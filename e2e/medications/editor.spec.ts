@@ -17,7 +17,7 @@ import {
 test('adds a suggested medication on chosen weekdays', async ({ user, profile, openPhone }) => {
   const { page } = await openPhone({ user, profile });
   await openRecords(page);
-  await getButton(page, 'Add medication').last().click();
+  await getButton(page, 'Add medication').click();
 
   await page.getByRole('radio', { name: 'Certain days' }).click();
   await getButton(page, 'Pegvaliase').click();

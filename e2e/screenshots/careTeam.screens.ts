@@ -1,4 +1,5 @@
 import { addCaregiver, createProfile } from '../../dev/node/api/profiles.ts';
+import { sendRequest } from '../../dev/node/api/sendRequest.ts';
 import { MAX_MEMBER_COUNT } from '../../domain/invites/invite.ts';
 import { getBirthDate, openProfileRow } from '../profiles/profileActions.ts';
 import { confirmDialog } from '../support/dialogs.ts';
@@ -47,12 +48,18 @@ test('an owner', async ({ user, createUser, openPhone }) => {
 test('a caregiver', async ({ user, profile, createUser, openPhone }) => {
   const caregiver = await createUser({ name: 'Sam' });
   await addCaregiver(user, profile.id, caregiver);
-  const { page } = await openPhone({ user: caregiver, profile });
+  const { page, restartApp } = await openPhone({ user: caregiver, profile });
 
   await openProfileRow(page, 'Care team');
   await expect(page.getByRole('button', { name: 'Leave this care team' })).toBeVisible();
   await captureScreen(page, 'care-team-caregiver', { isFullHeight: true });
   await captureDialog(page, 'Leave this care team', 'care-team-leave-dialog');
+
+  await sendRequest(user, 'DELETE', `/profiles/${profile.id}/members/${caregiver.user.id}`);
+  await restartApp();
+  await expect(page.getByText('Who are you counting for?')).toBeVisible();
+  await expect(page.getByText('You no longer have access')).toBeVisible();
+  await captureScreen(page, 'care-team-removed');
 });
 
 test('invites that fail to load', async ({ user, profile, openPhone }) => {

@@ -96,7 +96,7 @@ test('empty states and new forms', async ({ user, profile, openPhone }) => {
   await expect(page.getByText('No medications yet')).toBeVisible();
   await captureScreen(page, 'medications-empty');
 
-  await getButton(page, 'Add medication').last().click();
+  await getButton(page, 'Add a medication').click();
   await page.getByRole('radio', { name: 'Certain days' }).click();
   await getButton(page, 'Save').click();
   await expect(page.getByText('Enter the dose')).toBeVisible();

@@ -117,6 +117,6 @@ test('profiles that cannot be fetched', async ({ user, openPhone }) => {
 
   await page.route('**/profiles', (route) => route.abort());
   await (await heldRequest).abort();
-  await expect(page.getByText('Your profiles couldn’t be fetched')).toBeVisible();
+  await expect(page.getByText('We couldn’t load your profiles')).toBeVisible();
   await captureScreen(page, 'profiles-picker-error');
 });

@@ -15,14 +15,14 @@ test('reminders that may be late or missing', async ({ user, profile, openPhone 
   await openMedication(page);
   await reminderSwitch.click();
   await expect(page.getByText('Reminders may come late.').last()).toBeVisible();
-  await captureScreen(page, 'reminders-exact-alarms-denied');
+  await captureScreen(page, 'reminders-exact-alarms-denied', { isFullHeight: true });
 
   await withDevPanel((panel) =>
     panel.getByRole('button', { name: 'Deliver next reminder' }).click(),
   );
   await page.getByRole('button', { name: 'Open', exact: true }).click();
   await expect(page.getByText('From your reminder')).toBeVisible();
-  await captureScreen(page, 'reminders-opened-dose');
+  await captureScreen(page, 'reminders-opened-dose', { isFullHeight: true });
 
   await setDevSwitch('Reminder scheduling fails', true);
   await getButton(page, /^Mark given/)

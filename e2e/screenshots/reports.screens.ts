@@ -32,7 +32,7 @@ test('earlier reports that fail to load', async ({ user, profile, openPhone }) =
   await captureScreen(page, 'reports-loading', { isFullHeight: true });
 
   await (await heldRequest).abort();
-  await expect(page.getByText('Earlier reports couldn’t be loaded')).toBeVisible();
+  await expect(page.getByText('We couldn’t load the earlier reports')).toBeVisible();
   await captureScreen(page, 'reports-load-error', { isFullHeight: true });
 });
 

@@ -5,7 +5,9 @@ import { createThemedStyles, useColors } from '../design/theme';
 import { RADIUS, SIZE, SPACING } from '../design/tokens';
 import { AppText, type TextColor } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useConfirmationStore } from './overlays/confirmationStore';
 import { Touchable } from './Touchable';
+import { useIsLargeTextLayout } from './useIsLargeTextLayout';
 import { usePressHandler, type PressHandler } from './usePressHandler';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'link' | 'dangerLink';
@@ -45,7 +47,13 @@ export function Button({
   const styles = useStyles();
   const colors = useColors();
   const { handlePress, isRunning } = usePressHandler(onPress);
-  const showsProgress = isRunning || isBusy;
+  // A handler that awaits a confirmation is waiting for the user, and not working.
+  const isAwaitingAnswer = useConfirmationStore(
+    (state) => isRunning && state.confirmation !== null,
+  );
+  const showsProgress = (isRunning && !isAwaitingAnswer) || isBusy;
+  // Large text gets the width of the decorative icon.
+  const showsIcon = !useIsLargeTextLayout() && !showsProgress;
   const color = LABEL_COLORS[variant];
 
   return (
@@ -57,7 +65,7 @@ export function Button({
       style={[styles.button, isCompact && styles.compact, styles[variant], style]}
     >
       {showsProgress && <ActivityIndicator color={colors[color]} size="small" aria-hidden />}
-      {icon && !showsProgress && <Icon name={icon} size={18} color={color} />}
+      {icon && showsIcon && <Icon name={icon} size={18} color={color} />}
       <AppText variant={isCompact ? 'bodyStrong' : 'header'} color={color} align="center">
         {label}
       </AppText>

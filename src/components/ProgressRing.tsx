@@ -4,6 +4,7 @@ import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { getFillColor, type Tone } from '../design/colors';
 import { useColors } from '../design/theme';
+import { SIZE } from '../design/tokens';
 import { useAnimatedFraction } from './useAnimatedFraction';
 
 type ProgressRingProps = { fraction: number; tone?: Tone; size?: number; children: ReactNode };
@@ -14,7 +15,7 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 export function ProgressRing({
   fraction,
   tone = 'accent',
-  size = 132,
+  size = SIZE.ring,
   children,
 }: ProgressRingProps): ReactElement {
   const colors = useColors();

@@ -1,42 +1,35 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles } from '../design/theme';
+import { StyleSheet } from 'react-native';
 import { RADIUS, SIZE, SPACING } from '../design/tokens';
-import { translate } from '../i18n/translate';
 import { Card } from './Card';
 import { Column } from './layout/Column';
 import { Row } from './layout/Row';
+import { Skeleton } from './Skeleton';
+import { SkeletonShape } from './SkeletonShape';
 
-/** Stands in for a card while its content loads. */
+/** Stands in for a list card while its content loads. */
 export function SkeletonCard({ rowCount = 3 }: { rowCount?: number }): ReactElement {
-  const styles = useStyles();
   return (
-    <Card
-      accessible
-      role="progressbar"
-      aria-label={translate('common.loading')}
-      style={styles.card}
-    >
-      {Array.from({ length: rowCount }, (_, index) => (
-        <Row key={index} gap="sm">
-          <View style={styles.box} />
-          <Column fill gap="xs">
-            <View style={[styles.line, { width: index % 2 === 0 ? '70%' : '55%' }]} />
-            <View style={[styles.line, { width: '40%' }]} />
-          </Column>
-        </Row>
-      ))}
-    </Card>
+    <Skeleton>
+      <Card style={styles.card}>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <Row key={index} gap="sm">
+            <SkeletonShape
+              width={SIZE.touchTarget}
+              height={SIZE.touchTarget}
+              borderRadius={RADIUS.input}
+            />
+            <Column fill gap="xs">
+              <SkeletonShape width={index % 2 === 0 ? '70%' : '55%'} />
+              <SkeletonShape width="40%" />
+            </Column>
+          </Row>
+        ))}
+      </Card>
+    </Skeleton>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
-  box: {
-    width: SIZE.touchTarget,
-    height: SIZE.touchTarget,
-    borderRadius: RADIUS.input,
-    backgroundColor: colors.raised,
-  },
-  line: { height: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: colors.raised },
-}));
+});

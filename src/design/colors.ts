@@ -13,6 +13,7 @@ export type ThemeColors = Record<Tone, string> & {
   buttonText: string;
   overLimitBar: string;
   switchThumb: string;
+  skeleton: string;
   backdrop: string;
 };
 
@@ -35,6 +36,7 @@ export const DARK_COLORS: ThemeColors = {
   error: '#FF6B73',
   neutral: '#A7ABB1',
   switchThumb: '#FFFFFF',
+  skeleton: '#242528',
   backdrop: '#000000B8',
 };
 
@@ -57,6 +59,7 @@ export const LIGHT_COLORS: ThemeColors = {
   error: '#B4233B',
   neutral: '#475569',
   switchThumb: '#FFFFFF',
+  skeleton: '#E3E9F0',
   backdrop: '#0F172A66',
 };
 

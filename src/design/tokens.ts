@@ -5,7 +5,7 @@ export type SpacingName = keyof typeof SPACING;
 
 export const RADIUS = { input: 14, card: 20, sheet: 28, pill: 999 } as const;
 
-export const SIZE = { touchTarget: 44, input: 50, button: 52, bar: 7 } as const;
+export const SIZE = { touchTarget: 44, input: 50, button: 52, bar: 7, ring: 132 } as const;
 
 export const PRESSED_OPACITY = 0.6;
 export const VALUE_ANIMATION_MS = 400;

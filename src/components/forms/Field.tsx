@@ -10,6 +10,8 @@ export type FieldProps = {
   isLabelHidden?: boolean;
   hint?: string;
   error?: string;
+  /** Marks the control as invalid, and leaves the message to a wider `FieldError`. */
+  isErrorHidden?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -19,6 +21,7 @@ export function Field({
   isLabelHidden = false,
   hint,
   error,
+  isErrorHidden = false,
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
@@ -26,7 +29,7 @@ export function Field({
     <View style={[styles.field, style]}>
       {!isLabelHidden && <AppText variant="secondary">{label}</AppText>}
       {children}
-      <FieldError message={error} />
+      {!isErrorHidden && <FieldError message={error} />}
       {hint && !error ? <AppText variant="caption">{hint}</AppText> : null}
     </View>
   );

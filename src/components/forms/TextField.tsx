@@ -21,6 +21,7 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
+  isErrorHidden,
   style,
   icon,
   suffix,
@@ -36,7 +37,14 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={error}
+      isErrorHidden={isErrorHidden}
+      style={style}
+    >
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {icon && <Icon name={icon} color="secondaryText" />}
         <TextInput

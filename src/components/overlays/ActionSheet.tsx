@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { Icon, type IconName } from '../Icon';
+import type { Tone } from '../../design/colors';
+import type { IconName } from '../Icon';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import type { PressHandler } from '../usePressHandler';
@@ -10,6 +11,7 @@ export type SheetAction = {
   label: string;
   description?: string;
   icon?: IconName;
+  tone?: Tone;
   isDestructive?: boolean;
   /** Marks the current choice when the sheet lists options. */
   isSelected?: boolean;
@@ -30,21 +32,24 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
   return (
     <Sheet {...sheetProps}>
       <ListCard>
-        {actions.map(({ label, description, icon, isDestructive, isSelected, onPress }, index) => (
-          <ListRow
-            key={index}
-            title={label}
-            titleColor={isDestructive ? 'error' : 'text'}
-            subtitle={description}
-            leading={icon && <Icon name={icon} color={isDestructive ? 'error' : 'secondaryText'} />}
-            isSelected={isSelected}
-            hasChevron={false}
-            onPress={() => {
-              sheetProps.onClose();
-              return onPress();
-            }}
-          />
-        ))}
+        {actions.map(
+          ({ label, description, icon, tone, isDestructive, isSelected, onPress }, index) => (
+            <ListRow
+              key={index}
+              title={label}
+              titleColor={isDestructive ? 'error' : 'text'}
+              subtitle={description}
+              icon={icon}
+              tone={isDestructive ? 'error' : tone}
+              isSelected={isSelected}
+              hasChevron={false}
+              onPress={() => {
+                sheetProps.onClose();
+                return onPress();
+              }}
+            />
+          ),
+        )}
       </ListCard>
     </Sheet>
   );

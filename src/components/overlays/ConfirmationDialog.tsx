@@ -45,23 +45,24 @@ export function ConfirmationDialog({
             {title}
           </AppText>
           {message ? <AppText color="secondaryText">{message}</AppText> : null}
+          {/* The buttons scroll too, so that a message that is cut off never looks complete. */}
+          <View style={styles.buttons}>
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={() => answerConfirmation(true)}
+            />
+            <Button variant="secondary" label={cancelLabel} onPress={cancelConfirmation} />
+          </View>
         </ScrollView>
-        <View style={styles.buttons}>
-          <Button
-            variant={isDestructive ? 'danger' : 'primary'}
-            label={confirmLabel}
-            onPress={() => answerConfirmation(true)}
-          />
-          <Button variant="secondary" label={cancelLabel} onPress={cancelConfirmation} />
-        </View>
       </Card>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
-  dialog: { width: '100%', maxWidth: 380, maxHeight: '85%', padding: 0, gap: 0 },
-  content: { padding: SPACING.lg, paddingBottom: SPACING.xs, gap: SPACING.xs },
-  buttons: { padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.xs },
+  overlay: { alignItems: 'center', justifyContent: 'center', padding: SPACING.md },
+  dialog: { width: '100%', maxWidth: 360, maxHeight: '90%', padding: 0, gap: 0 },
+  content: { padding: SPACING.lg, gap: SPACING.xs },
+  buttons: { paddingTop: SPACING.sm, gap: SPACING.xs },
 });

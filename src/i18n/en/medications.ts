@@ -25,7 +25,7 @@ export const medications = {
     noneActiveTitle: 'No active medications',
     noneStoppedTitle: 'No stopped medications',
     noneStoppedMessage: 'A medication that you stop is kept here with its history.',
-    add: 'Add medication',
+    add: 'Add a medication',
     reminderOn: 'Reminder on',
   },
   verbs: {
@@ -98,7 +98,7 @@ export const medications = {
     done: 'Record deleted',
   },
   editor: {
-    addTitle: 'Add medication',
+    addTitle: 'New medication',
     editTitle: 'Edit medication',
     name: 'Name',
     nameRequired: 'Enter the medication’s name',

@@ -11,7 +11,7 @@ export const ownFoods = {
   },
   name: 'Name',
   nameMissing: 'Enter a name',
-  deleted: 'Deleted %{name}',
+  deleted: '%{name} deleted',
   historyNote: 'Changes apply from now on. What’s already logged keeps its values.',
   food: {
     newTitle: 'New custom food',

@@ -49,7 +49,7 @@ export const profiles = {
     emptyTitle: 'Who are you counting for?',
     emptyMessage:
       'Add a profile for yourself or someone you care for. If they already have one, ask its owner for an invite code.',
-    loadFailedTitle: 'Your profiles couldn’t be fetched',
+    loadFailedTitle: 'We couldn’t load your profiles',
     loadFailedMessage: 'Check your signal and try again.',
   },
   invite: {

@@ -50,7 +50,7 @@ export const reports = {
     title: 'Earlier reports',
     emptyTitle: 'No reports yet',
     emptyMessage: 'Reports you create are kept here for everyone on the care team.',
-    loadFailed: 'Earlier reports couldn’t be loaded',
+    loadFailed: 'We couldn’t load the earlier reports',
     made: 'Made %{date} by %{name}',
     share: 'Share report for %{range}',
     delete: 'Delete report for %{range}',

@@ -60,6 +60,7 @@ export const sync = {
     'device-links': 'Device',
     'daily-activities': 'Activity',
   },
+  needsFirstPull: 'This opens once %{name}’s records have reached this phone.',
   deletedRecord: {
     title: 'This has been deleted',
     message: 'Someone on the care team may have removed it.',

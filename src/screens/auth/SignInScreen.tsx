@@ -33,6 +33,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>):
     defaultValues: { email: '', password: '' },
   });
   const { control, formState, getValues, reset, setFocus } = form;
+  const isSessionExpired = session.status === 'signedOut' && session.reason === 'expired';
   const submitError = formState.errors.root?.message;
 
   // Registration returns here with an address that already has an account.
@@ -50,11 +51,9 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>):
         <AppText variant="headline" role="heading" maxFontSizeMultiplier={1.4}>
           {translate('auth.headline')}
         </AppText>
-        <AppText variant="lead">{translate('auth.tagline')}</AppText>
+        {!isSessionExpired && <AppText variant="lead">{translate('auth.tagline')}</AppText>}
       </Column>
-      {session.status === 'signedOut' && session.reason === 'expired' && (
-        <Banner message={translate('auth.sessionExpired')} />
-      )}
+      {isSessionExpired && <Banner message={translate('auth.sessionExpired')} />}
       <Card style={styles.form}>
         <FormEmailField
           control={control}

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { toLocalDate } from '../../../domain/dates/localDate.ts';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { ActionSheet } from '../../components/overlays/ActionSheet';
+import { useIsLargeTextLayout } from '../../components/useIsLargeTextLayout';
+import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import { formatDate } from '../../i18n/formatDate';
 import { formatRoleName } from '../../i18n/formatProfile';
 import { translate } from '../../i18n/translate';
@@ -14,8 +15,6 @@ import { useMemberActions } from './useMemberActions';
 
 type MemberRowProps = { profile: LocalProfile; member: Member };
 
-const MIN_TRAILING_BADGE_WIDTH = 360;
-
 export function MemberRow({ profile, member }: MemberRowProps): ReactElement {
   const user = useCurrentUser();
   const { transferOwnership, removeMember } = useMemberActions(profile);
@@ -23,8 +22,18 @@ export function MemberRow({ profile, member }: MemberRowProps): ReactElement {
   const { name, role } = member;
   const canManage = profile.role === 'owner' && role !== 'owner';
   const month = formatDate(toLocalDate(new Date(member.addedAt)), 'monthYear');
-  const isNarrow = useWindowDimensions().width < MIN_TRAILING_BADGE_WIDTH;
+  const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeTextLayout();
   const roleBadge = <RoleBadge memberRole={role} />;
+  const optionsButton = canManage && (
+    <IconButton
+      icon="ellipsis-horizontal"
+      variant="plain"
+      color="secondaryText"
+      label={translate('careTeam.options', { name })}
+      onPress={() => setIsMenuOpen(true)}
+    />
+  );
 
   return (
     <>
@@ -32,19 +41,14 @@ export function MemberRow({ profile, member }: MemberRowProps): ReactElement {
         avatarName={name}
         title={member.userId === user.id ? translate('careTeam.you', { name }) : name}
         subtitle={translate('careTeam.since', { month })}
-        badges={isNarrow && roleBadge}
-        trailing={!isNarrow && roleBadge}
-        action={
-          canManage && (
-            <IconButton
-              icon="ellipsis-horizontal"
-              variant="plain"
-              color="secondaryText"
-              label={translate('careTeam.options', { name })}
-              onPress={() => setIsMenuOpen(true)}
-            />
-          )
+        badges={
+          <>
+            {isNarrow && roleBadge}
+            {isLargeText && optionsButton}
+          </>
         }
+        trailing={!isNarrow && roleBadge}
+        action={!isLargeText && optionsButton}
       />
       {isMenuOpen && (
         <ActionSheet

@@ -15,13 +15,9 @@ import { translate } from '../../i18n/translate';
 import { useRecords } from '../../services/data/useRecords';
 import { useToday } from '../../services/diary/useToday';
 import { QueryView } from '../shared/QueryView';
-import { formatMetricValue } from '../trends/trendMetrics';
+import { formatMetricValue, METRIC_STYLES } from '../trends/trendMetrics';
 
-const METRIC_ROWS = [
-  { metric: 'sleepMinutes', icon: 'moon-outline', tone: 'violet' },
-  { metric: 'restingHr', icon: 'pulse-outline', tone: 'blue' },
-  { metric: 'steps', icon: 'footsteps-outline', tone: 'teal' },
-] as const;
+const METRICS = ['sleepMinutes', 'restingHr', 'steps'] as const;
 
 export function LatestReadingsCard(): ReactElement {
   const from = addDays(useToday(), -FIRST_IMPORT_DAY_COUNT);
@@ -41,12 +37,12 @@ export function LatestReadingsCard(): ReactElement {
           <>
             <SectionLabel label={translate('devices.latest.title')} />
             <ListCard>
-              {METRIC_ROWS.map(({ metric, ...iconProps }) => {
+              {METRICS.map((metric) => {
                 const latest = getMetricValues(selectDailyMetrics(activities), metric).at(-1);
                 return (
                   <ListRow
                     key={metric}
-                    {...iconProps}
+                    {...METRIC_STYLES[metric]}
                     title={
                       latest
                         ? formatMetricValue(metric, latest.value)

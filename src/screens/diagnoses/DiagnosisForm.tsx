@@ -54,6 +54,7 @@ export function DiagnosisForm({
       title={translate(diagnosis ? 'diagnoses.editTitle' : 'diagnoses.newTitle')}
       subtitle={profile.name}
       onSubmit={handleSubmit(saveDiagnosis)}
+      fieldErrors={formState.errors}
     >
       <FormTextField control={control} name="name" label={translate('diagnoses.name')} />
       <FormDateField

@@ -61,13 +61,20 @@ export function EmergencyCardView({ content }: { content: EmergencyCardContent }
           })}
         </ListCard>
       )}
-      {content.sections.map(({ title, lines }) => (
+      {content.sections.map(({ title, items }) => (
         <Card key={title}>
           <SectionLabel label={title} />
-          {lines.map((line, index) => (
-            <AppText key={index} variant="lead" color="text" selectable>
-              {line}
-            </AppText>
+          {items.map(({ text, detail }, index) => (
+            <Column key={index}>
+              <AppText variant={detail ? 'header' : 'lead'} color="text" selectable>
+                {text}
+              </AppText>
+              {detail ? (
+                <AppText variant="lead" color="text" selectable>
+                  {detail}
+                </AppText>
+              ) : null}
+            </Column>
           ))}
         </Card>
       ))}

@@ -15,7 +15,9 @@ import { formatTiming } from '../../services/medications/formatSchedule';
 
 type EmergencyRecords = { card?: EmergencyCard; medications: Medication[]; diagnoses: Diagnosis[] };
 
-type TextSection = { title: string; lines: string[] };
+type SectionItem = { text: string; detail?: string };
+
+type TextSection = { title: string; items: SectionItem[] };
 
 /** What the card shows on screen and in shared text. */
 export type EmergencyCardContent = {
@@ -27,11 +29,12 @@ export type EmergencyCardContent = {
   sections: TextSection[];
 };
 
-function describeMedication(medication: Medication, today: LocalDate): string {
+function describeMedication(medication: Medication, today: LocalDate): SectionItem {
   const revision = findRevisionOnDate(medication, today);
-  return revision
-    ? joinDetails(medication.name, revision.dose, formatTiming(revision.timing))
-    : joinDetails(medication.name, medication.dose, medication.schedule);
+  const detail = revision
+    ? joinDetails(revision.dose, formatTiming(revision.timing))
+    : joinDetails(medication.dose, medication.schedule);
+  return { text: medication.name, detail };
 }
 
 export function buildEmergencyCardContent(
@@ -45,13 +48,16 @@ export function buildEmergencyCardContent(
   const sections = [
     {
       title: translate('emergency.sickDayPlan'),
-      lines: card?.sickDayPlan ? [card.sickDayPlan] : [],
+      items: card?.sickDayPlan ? [{ text: card.sickDayPlan }] : [],
     },
     {
       title: translate('emergency.medications'),
-      lines: activeMedications.map((medication) => describeMedication(medication, today)),
+      items: activeMedications.map((medication) => describeMedication(medication, today)),
     },
-    { title: translate('emergency.diagnoses'), lines: diagnoses.map(({ name }) => name) },
+    {
+      title: translate('emergency.diagnoses'),
+      items: diagnoses.map(({ name }) => ({ text: name })),
+    },
   ];
   const ageText = joinDetails(
     formatAge(profile.birthDate, today),
@@ -62,7 +68,7 @@ export function buildEmergencyCardContent(
     summary: [translate(`emergency.conditionNames.${profile.condition}`), ageText].join('\n'),
     conditionDetails: card?.conditionDetails ?? '',
     contacts: card?.contacts ?? [],
-    sections: sections.filter(({ lines }) => lines.length > 0),
+    sections: sections.filter(({ items }) => items.length > 0),
   };
 }
 
@@ -71,7 +77,10 @@ export function formatEmergencyCardText(content: EmergencyCardContent): string {
   const paragraphs = [
     [`${translate('emergency.title')}: ${content.name}`, content.summary, content.conditionDetails],
     contactLines.length > 0 ? [`${translate('emergency.contacts')}:`, ...contactLines] : [],
-    ...content.sections.map(({ title, lines }) => [`${title}:`, ...lines]),
+    ...content.sections.map(({ title, items }) => [
+      `${title}:`,
+      ...items.map(({ text, detail }) => joinDetails(text, detail)),
+    ]),
   ];
   return paragraphs
     .map((lines) => lines.filter(Boolean).join('\n'))

@@ -36,7 +36,7 @@ export function LabsPane(): ReactElement {
       <ListCard>
         <ListRow
           icon="notifications-outline"
-          tone="blue"
+          tone="violet"
           title={translate('labs.reminder')}
           subtitle={translate('labs.reminderHint')}
           onPress={() => navigation.navigate('BloodSampleReminder')}

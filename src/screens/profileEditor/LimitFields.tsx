@@ -3,8 +3,8 @@ import {
   TRACKED_NUTRIENT_KEYS,
   type TrackedNutrientKey,
 } from '../../../domain/nutrition/nutrients.ts';
+import { AddButton } from '../../components/AddButton';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { ActionSheet, type SheetAction } from '../../components/overlays/ActionSheet';
 import { SectionLabel } from '../../components/SectionLabel';
 import { translate } from '../../i18n/translate';
@@ -64,13 +64,7 @@ export function LimitFields(): ReactElement | null {
         />
       ))}
       {untrackedNutrients.length > 0 && (
-        <Button
-          variant="link"
-          icon="add-circle-outline"
-          label={translate('limits.addNutrient')}
-          onPress={() => setIsAdding(true)}
-          style={{ alignSelf: 'flex-start' }}
-        />
+        <AddButton label={translate('limits.addNutrient')} onPress={() => setIsAdding(true)} />
       )}
       {isAdding && (
         <ActionSheet

@@ -65,6 +65,7 @@ export function ProfilePickerScreen({
             <ProfileRow
               key={profile.id}
               profile={profile}
+              isSelected={profile.id === activeProfile?.id}
               onPress={() => openProfile(profile.id)}
             />
           ))}

@@ -14,11 +14,17 @@ import { RoleBadge } from '../shared/RoleBadge';
 type ProfileRowProps = {
   profile: LocalProfile;
   onPress?: PressHandler;
+  isSelected?: boolean;
   /** Replaces the role badge. */
   trailing?: ReactNode;
 };
 
-export function ProfileRow({ profile, onPress, trailing }: ProfileRowProps): ReactElement {
+export function ProfileRow({
+  profile,
+  onPress,
+  isSelected,
+  trailing,
+}: ProfileRowProps): ReactElement {
   const today = useToday();
   const isNarrow = useIsNarrowLayout();
   const isLargeText = useIsLargeTextLayout();
@@ -39,7 +45,8 @@ export function ProfileRow({ profile, onPress, trailing }: ProfileRowProps): Rea
         </>
       }
       trailing={!isNarrow && accessory}
-      hasChevron={onPress !== undefined}
+      isSelected={isSelected}
+      hasChevron={onPress !== undefined && !isSelected && !isLargeText}
       onPress={onPress}
     />
   );

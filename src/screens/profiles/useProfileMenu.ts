@@ -70,7 +70,7 @@ export function useProfileMenu(): MenuItem[][] {
       },
       {
         route: 'EmergencyCard',
-        icon: 'call-outline',
+        icon: 'medkit-outline',
         tone: 'error',
         title: translate('emergency.title'),
         subtitle: translate('profiles.tab.emergencyCardDetail'),

@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { toLocalDate } from '../../../domain/dates/localDate.ts';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout/Row';
 import { ListRow } from '../../components/ListRow';
 import { requestDeletionConfirmation } from '../../components/overlays/requestDeletionConfirmation';
 import { showToast } from '../../components/overlays/toastStore';
+import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
+import { SPACING } from '../../design/tokens';
 import { formatDate, formatDateRange } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
 import { showErrorToast } from '../shared/describeError';
@@ -15,6 +18,7 @@ type ReportRowProps = { report: Report; reports: Reports };
 
 export function ReportRow({ report, reports }: ReportRowProps): ReactElement {
   const getMemberName = useMemberName();
+  const isNarrow = useIsNarrowLayout();
   const [isDownloading, setIsDownloading] = useState(false);
   const range = formatDateRange(report);
   const origin = translate('reports.earlier.made', {
@@ -41,10 +45,12 @@ export function ReportRow({ report, reports }: ReportRowProps): ReactElement {
 
   return (
     <ListRow
+      icon={isNarrow ? undefined : 'document-text-outline'}
+      tone="neutral"
       title={range}
       subtitle={isDownloading ? translate('reports.steps.downloading') : origin}
       action={
-        <Row gap="xxs">
+        <Row style={styles.actions}>
           <IconButton
             icon="share-outline"
             variant="plain"
@@ -64,3 +70,7 @@ export function ReportRow({ report, reports }: ReportRowProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { columnGap: 0, marginHorizontal: -SPACING.xs },
+});

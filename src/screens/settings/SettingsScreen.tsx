@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { version } from '../../../package.json';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { DeleteButton } from '../../components/DeleteButton';
 import { Column } from '../../components/layout/Column';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -84,8 +84,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         />
       </ListCard>
       <SignOutButton />
-      <Button
-        variant="dangerLink"
+      <DeleteButton
         label={translate('settings.deleteAccount.title')}
         onPress={() => navigation.navigate('DeleteAccount')}
       />

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { LOADING_QUERY, type LocalQuery } from '../../services/data/localQuery';
+import type { LocalQuery } from '../../services/data/localQuery';
 import { useHasCompletedFirstPull } from '../../services/sync/useHasCompletedFirstPull';
+import { FirstPullState } from './FirstPullState';
 import { QueryView } from './QueryView';
-import { SyncBanner } from './SyncBanner';
 
 type QueryScreenProps<Data> = {
   title: string;
@@ -27,8 +27,7 @@ export function QueryScreen<Data>({
   if (query.status === 'ready' && !isWaitingForPull) return children(query.data);
   return (
     <ScreenLayout header={<StackHeader title={title} />}>
-      {isWaitingForPull && <SyncBanner />}
-      <QueryView query={isWaitingForPull ? LOADING_QUERY : query}>{children}</QueryView>
+      {isWaitingForPull ? <FirstPullState /> : <QueryView query={query}>{children}</QueryView>}
     </ScreenLayout>
   );
 }

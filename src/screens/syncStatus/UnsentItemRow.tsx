@@ -52,6 +52,7 @@ export function UnsentItemRow({ item, onRetry, onDiscard }: UnsentItemRowProps):
                 variant="link"
                 label={translate('common.edit')}
                 onPress={() => openEditor(editorRoute)}
+                style={styles.firstAction}
               />
             )}
             <Button variant="link" label={translate('common.retry')} onPress={onRetry} />
@@ -69,4 +70,5 @@ export function UnsentItemRow({ item, onRetry, onDiscard }: UnsentItemRowProps):
 
 const styles = StyleSheet.create({
   actions: { rowGap: 0 },
+  firstAction: { justifyContent: 'flex-start' },
 });

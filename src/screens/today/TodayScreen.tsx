@@ -11,6 +11,7 @@ import { SyncBanner } from '../shared/SyncBanner';
 import { DayView } from './DayView';
 import { LimitChangeNotices } from './LimitChangeNotices';
 import { TodayHeader } from './TodayHeader';
+import { TodaySkeleton } from './TodaySkeleton';
 import { useSelectedDate } from './useSelectedDate';
 import { getWeekRange } from './week/weekRange';
 import { WeekStrip } from './week/WeekStrip';
@@ -34,7 +35,7 @@ export function TodayScreen(): ReactElement {
       {hasCompletedFirstPull && <SyncBanner />}
       <LimitChangeNotices />
       <MedicationChangeNotices />
-      <QueryView query={weekRecords}>
+      <QueryView query={weekRecords} skeleton={<TodaySkeleton />}>
         {(records) => (
           <>
             <WeekStrip

@@ -10,6 +10,7 @@ import { CorrelationCard } from './correlation/CorrelationCard';
 import { IntakeCard } from './intake/IntakeCard';
 import { LabTrendCard } from './LabTrendCard';
 import { MetricCards } from './MetricCards';
+import { TrendsSkeleton } from './TrendsSkeleton';
 import { useMetricValues } from './useMetricValues';
 
 /** Memoized, so that a change of sync status does not redraw every chart. */
@@ -24,7 +25,7 @@ export const TrendCards = memo(function TrendCards({ range }: { range: DateRange
   });
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<TrendsSkeleton />}>
       {({ days, labSeriesList, metricValues }) => (
         <>
           <IntakeCard range={range} days={days.filter(({ date }) => date >= range.from)} />

@@ -12,6 +12,7 @@ import { formatBalance } from '../../logging/formatBalance';
 import { useComparableDay } from '../../logging/useComparableDay';
 import { RequestState } from '../RequestState';
 import { RecipeBrowser } from './RecipeBrowser';
+import { RecipesSkeleton } from './RecipesSkeleton';
 import { useRecipes } from './useRecipes';
 
 export function RecipesPane({ sectionControl }: { sectionControl: ReactNode }): ReactElement {
@@ -40,7 +41,7 @@ export function RecipesPane({ sectionControl }: { sectionControl: ReactNode }): 
       {list ? (
         <RecipeBrowser list={list} day={day} onRetry={() => query.refetch()} />
       ) : (
-        <RequestState query={query} section="recipes" />
+        <RequestState query={query} section="recipes" skeleton={<RecipesSkeleton />} />
       )}
     </ScreenLayout>
   );

@@ -1,4 +1,5 @@
 import { isPartnerRecipe, type Recipe } from '../../../../domain/recipes/recipe.ts';
+import { splitIntoRows } from '../../../components/layout/splitIntoRows';
 import { translate } from '../../../i18n/translate';
 import type { RecipeList } from './useRecipes';
 
@@ -7,12 +8,12 @@ export type RecipeListItem =
   | { kind: 'row'; key: string; recipes: Recipe[] }
   | { kind: 'partnerUnavailable'; key: string; name: string };
 
-function splitIntoRows(recipes: Recipe[], columnCount: number): RecipeListItem[] {
-  return recipes.flatMap(({ id }, index) =>
-    index % columnCount === 0
-      ? { kind: 'row', key: id, recipes: recipes.slice(index, index + columnCount) }
-      : [],
-  );
+function createRowItems(recipes: Recipe[], columnCount: number): RecipeListItem[] {
+  return splitIntoRows(recipes, columnCount).map((row) => ({
+    kind: 'row',
+    key: row.map(({ id }) => id).join(),
+    recipes: row,
+  }));
 }
 
 /** Lays out Plumtally's section and then the partner's. A section without content is omitted. */
@@ -22,7 +23,7 @@ export function buildRecipeListItems(
   columnCount: number,
 ): RecipeListItem[] {
   const items: RecipeListItem[] = [];
-  const ownRows = splitIntoRows(
+  const ownRows = createRowItems(
     recipes.filter((recipe) => !isPartnerRecipe(recipe)),
     columnCount,
   );
@@ -37,7 +38,7 @@ export function buildRecipeListItems(
   const partnerItems: RecipeListItem[] =
     fetchedAt === null
       ? [{ kind: 'partnerUnavailable', key: 'unavailable', name }]
-      : splitIntoRows(recipes.filter(isPartnerRecipe), columnCount);
+      : createRowItems(recipes.filter(isPartnerRecipe), columnCount);
   if (partnerItems.length > 0) {
     const label = translate('discover.recipes.partner', { name });
     items.push({ kind: 'heading', key: 'partner', label }, ...partnerItems);

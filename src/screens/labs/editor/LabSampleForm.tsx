@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { isBodyMeasurement } from '../../../../domain/labs/analytes.ts';
 import type { LabResult } from '../../../../domain/labs/labResult.ts';
-import { Button } from '../../../components/Button';
+import { AddButton } from '../../../components/AddButton';
 import { FormDateField } from '../../../components/forms/FormDateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormTextField } from '../../../components/forms/FormTextField';
@@ -97,12 +97,7 @@ export function LabSampleForm({
           onRemove={isRemovable(index) ? () => actions.removeMeasurement(index) : undefined}
         />
       ))}
-      <Button
-        variant="link"
-        icon="add-circle-outline"
-        label={translate('labs.editor.addAnalyte')}
-        onPress={actions.addMeasurement}
-      />
+      <AddButton label={translate('labs.editor.addAnalyte')} onPress={actions.addMeasurement} />
       <FormTextField
         control={control}
         name="note"

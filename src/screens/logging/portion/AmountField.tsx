@@ -34,6 +34,8 @@ export function AmountField({ input, autoFocus }: AmountFieldProps): ReactElemen
           {...LARGE_NUMBER_INPUT_PROPS}
           label={translate('logging.portion.amount')}
           isLabelHidden
+          error={input.error}
+          isErrorHidden
           value={input.text}
           onChangeText={input.setText}
           suffix={hasSuffix ? formatMeasure(measure) : undefined}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AddButton } from '../../../components/AddButton';
 import { Button } from '../../../components/Button';
 import { ScreenLayout } from '../../../components/layout/ScreenLayout';
 import { StackHeader } from '../../../components/layout/StackHeader';
@@ -54,8 +55,7 @@ export function DosesScreen({ navigation, route }: StackScreenProps<'Doses'>): R
         {(day) => <DayDoseList day={day} reminderTime={route.params?.time} />}
       </QueryView>
       {hasMedications && (
-        <Button
-          variant="link"
+        <AddButton
           label={translate('medications.doses.addMedication')}
           onPress={() => navigation.navigate('MedicationEditor')}
         />

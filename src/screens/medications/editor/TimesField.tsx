@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { MEDICATION_LIMITS } from '../../../../domain/medications/medication.ts';
-import { Button } from '../../../components/Button';
+import { AddButton } from '../../../components/AddButton';
 import { FieldError } from '../../../components/forms/FieldError';
 import { TimeField } from '../../../components/forms/TimeField';
 import { Column } from '../../../components/layout/Column';
-import { Row } from '../../../components/layout/Row';
 import { translate } from '../../../i18n/translate';
 import type { MedicationFormControl } from './medicationFormSchema';
 
@@ -34,14 +33,10 @@ export function TimesField({ control }: { control: MedicationFormControl }): Rea
       ))}
       <FieldError message={fieldState.error?.message} />
       {times.length < MEDICATION_LIMITS.timeCount && !times.includes(null) && (
-        <Row>
-          <Button
-            variant="link"
-            icon="add"
-            label={translate('medications.editor.addTime')}
-            onPress={() => field.onChange([...times, null])}
-          />
-        </Row>
+        <AddButton
+          label={translate('medications.editor.addTime')}
+          onPress={() => field.onChange([...times, null])}
+        />
       )}
     </Column>
   );

@@ -2,24 +2,20 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   AMINO_ACID_KEYS,
-  getNutrientUnit,
   isAminoAcid,
   type NutrientKey,
 } from '../../../../domain/nutrition/nutrients.ts';
 import { AppText } from '../../../components/AppText';
-import { FormNumberField } from '../../../components/forms/FormNumberField';
-import { Row } from '../../../components/layout/Row';
-import { useFlexibleWidth } from '../../../components/layout/useFlexibleWidth';
-import { formatNutrientName } from '../../../i18n/formatNutrient';
+import { splitIntoRows } from '../../../components/layout/splitIntoRows';
+import { useIsNarrowLayout } from '../../../components/useIsNarrowLayout';
 import { translate } from '../../../i18n/translate';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 import type { CustomFoodFieldsProps } from './customFoodValues';
-
-const MIN_FIELD_WIDTH = 130;
+import { NutrientFieldRow } from './NutrientFieldRow';
 
 /** The label's amounts, with the profile's tracked amino acids before the others. */
 export function NutrientFields({ control }: CustomFoodFieldsProps): ReactElement {
-  const fieldStyle = useFlexibleWidth(MIN_FIELD_WIDTH);
+  const columnCount = useIsNarrowLayout() ? 1 : 2;
   const isFormula = useWatch({ control, name: 'isFormula' });
   const trackedAminoAcids = useCurrentProfile().trackedNutrients.filter(isAminoAcid);
   const nutrients = new Set<NutrientKey>([
@@ -34,21 +30,9 @@ export function NutrientFields({ control }: CustomFoodFieldsProps): ReactElement
       <AppText variant="secondary">
         {translate(`ownFoods.food.${isFormula ? 'formulaZeroHint' : 'emptyMeansUnknown'}`)}
       </AppText>
-      <Row gap="sm" align="flex-start" wrap>
-        {[...nutrients].map((nutrient) => (
-          <FormNumberField
-            key={nutrient}
-            control={control}
-            name={`amounts.${nutrient}`}
-            label={formatNutrientName(
-              isFormula && nutrient === 'protein_g' ? 'protein_equivalent_g' : nutrient,
-            )}
-            suffix={translate(`nutrition.units.${getNutrientUnit(nutrient)}`)}
-            placeholder={translate('nutrition.unknown')}
-            style={fieldStyle}
-          />
-        ))}
-      </Row>
+      {splitIntoRows([...nutrients], columnCount).map((rowNutrients) => (
+        <NutrientFieldRow key={rowNutrients[0]} control={control} nutrients={rowNutrients} />
+      ))}
     </>
   );
 }

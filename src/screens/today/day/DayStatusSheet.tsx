@@ -27,6 +27,7 @@ export function DayStatusSheet({ day, onClose }: DayStatusSheetProps): ReactElem
       label: translate(`nutrition.dayStatuses.${status}`),
       description: translate(`today.day.statusDescriptions.${status}`),
       icon: DAY_STATUS_ICONS[status],
+      tone: 'violet' as const,
       isSelected: day.dayStatus === status,
       onPress: () => setDayStatus(status),
     })),

@@ -3,9 +3,10 @@ import { getExchangeSizeMg } from '../../../../domain/nutrition/exchanges.ts';
 import type { ProfileUnits } from '../../../../domain/profiles/profile.ts';
 import { useIsNarrowLayout } from '../../../components/useIsNarrowLayout';
 import { useScaledWindowWidth } from '../../../components/useScaledWindowWidth';
+import { SIZE } from '../../../design/tokens';
 import { useCurrentProfile } from '../../../services/data/useCurrentProfile';
 
-const RING_SIZE = { regular: 132, compact: 116 };
+const RING_SIZE = { regular: SIZE.ring, compact: 116 };
 /** The window width at the default font size. */
 const MIN_SIDE_BY_SIDE_WIDTH = 300;
 const MAX_BAR_COUNT = { besideRegularRing: 2, besideCompactRing: 4 };
