@@ -5,7 +5,8 @@ import { createDateAxis, createValueAxis } from './chartAxes';
 import { ChartBar } from './ChartBar';
 import { ChartFrame } from './ChartFrame';
 import { DENSE_VALUE_COUNT, type Plot } from './chartLayout';
-import { ChartMarkers, type MarkerStyle, type PositionedMarker } from './ChartMarkers';
+import { ChartMarkers, type MarkerStyle } from './ChartMarkers';
+import { positionBarMarkers, positionDenseMarkers } from './dailyMarkers';
 import { LimitLine } from './LimitLine';
 import { isHollowShape } from './markerShapes';
 
@@ -13,7 +14,7 @@ import { isHollowShape } from './markerShapes';
 export type DailyBar = MarkerStyle & {
   /** Null leaves a gap. */
   value: number | null;
-  /** Stacked above the bar. */
+  /** Stacked above the bar, or drawn along the date axis in a long range. */
   markers: MarkerStyle[];
   limit?: Limit | null;
   title: string;
@@ -27,35 +28,7 @@ type DailyBarChartProps = {
   bars: readonly DailyBar[];
 };
 
-const MARKER_RADIUS = 3;
-const DENSE_DOT_RADIUS = 1.75;
 const DENSE_PADDING_DAYS = 3;
-const MARKER_SPACING = 9;
-
-function positionMarkers(
-  bar: DailyBar,
-  dayIndex: number,
-  plot: Plot,
-  isDense: boolean,
-): PositionedMarker[] {
-  const { value, shape, tone, markers } = bar;
-  const x = plot.scaleX(dayIndex);
-  const y = plot.scaleY(value ?? 0);
-  const hasCap = !isDense && value !== null && shape !== 'dot' && !isHollowShape(shape);
-  const stackedMarkers = [...(hasCap ? [{ shape, tone }] : []), ...markers].map(
-    (marker, index) => ({
-      ...marker,
-      x,
-      y: y - MARKER_SPACING * (index + 0.8),
-      radius: MARKER_RADIUS,
-    }),
-  );
-  if (!isDense || value === null) return stackedMarkers;
-  return [
-    { shape, tone, x, y, radius: shape === 'dot' ? DENSE_DOT_RADIUS : MARKER_RADIUS },
-    ...stackedMarkers,
-  ];
-}
 
 /** A long range draws each day as its `shape` in place of a bar. */
 export function DailyBarChart({ summary, range, bars }: DailyBarChartProps): ReactElement {
@@ -82,7 +55,7 @@ export function DailyBarChart({ summary, range, bars }: DailyBarChartProps): Rea
         <LimitLine plot={plot} values={bars.map(({ limit }) => limit?.max ?? null)} />
         <LimitLine plot={plot} values={bars.map(({ limit }) => limit?.min ?? null)} />
         <ChartMarkers
-          markers={bars.flatMap((bar, dayIndex) => positionMarkers(bar, dayIndex, plot, isDense))}
+          markers={isDense ? positionDenseMarkers(bars, plot) : positionBarMarkers(bars, plot)}
         />
       </>
     );

@@ -18,7 +18,8 @@ function formatPortion(amount: number, unit: string, servingLabel: string | null
 /** Returns the amount as typed, followed by its weight if that differs. */
 function formatEntryAmount(entry: FoodEntry): string {
   const { kind, amount, unit, servingLabel, grams, foodDetails } = entry;
-  if (kind === 'quickAdd') return 'quick add';
+  // The app names an unnamed quick add "Quick add".
+  if (kind === 'quickAdd') return /^quick add$/i.test(entry.foodName) ? '' : 'quick add';
 
   const baseUnit = foodDetails?.baseUnit ?? 'g';
   const weight = grams === null ? null : `${formatNumber(grams, 2)}\u00a0${baseUnit}`;
