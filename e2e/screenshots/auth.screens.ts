@@ -37,11 +37,12 @@ test('password reset', async ({ user, openPhone }) => {
 });
 
 test('an expired session', async ({ user, profile, openPhone, runSql }) => {
-  const { page, restartApp } = await openPhone({ user, profile });
+  const { page, goOffline, goOnline } = await openPhone({ user, profile });
   await expect(page.getByText('Nothing logged today')).toBeVisible();
+  await goOffline();
   await runSql('DELETE FROM sessions WHERE user_id = $1', [user.user.id]);
 
-  await restartApp();
+  await goOnline();
 
   await expect(page.getByText('Please sign in again.')).toBeVisible();
   await captureScreen(page, 'auth-session-expired', { isFullHeight: true });

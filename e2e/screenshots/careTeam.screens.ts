@@ -25,6 +25,10 @@ test('an owner', async ({ user, createUser, openPhone }) => {
   await captureScreen(page, 'care-team-invite', { isFullHeight: true });
   await captureDialog(page, 'Revoke', 'care-team-revoke-dialog');
 
+  await page.getByRole('button', { name: 'to their own profile' }).click();
+  await expect(page.getByText('Invite code for Maya')).toBeVisible();
+  await captureScreen(page, 'care-team-patient-invite', { isFullHeight: true });
+
   await page.getByRole('button', { name: `Options for ${LONG_NAME}` }).click();
   await captureScreen(page, 'care-team-member-menu');
   await captureDialog(page, 'Make owner', 'care-team-transfer-dialog');

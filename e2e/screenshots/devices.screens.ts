@@ -28,6 +28,11 @@ test('devices: connecting', async ({ user, profile, openPhone }) => {
   await captureScreen(page, 'devices-ownership');
   await page.getByRole('button', { name: 'Continue' }).click();
 
+  await page.getByRole('button', { name: 'Connect Fitbit' }).click();
+  await expect(page.getByText('Whose Fitbit account is it?')).toBeVisible();
+  await captureScreen(page, 'devices-vendor-ownership');
+  await page.getByRole('button', { name: 'Close' }).last().click();
+
   await connectFitbit(page, profile.id);
   await expect(getDeviceCard(page, 'Fitbit')).toContainText('Last synced');
   await expect(page.getByText('pending')).toHaveCount(0);

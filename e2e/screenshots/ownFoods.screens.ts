@@ -83,4 +83,8 @@ test('a recipe without a cooked weight', async ({ user, profile, openPhone }) =>
   await getOption(page, 'g').click();
   await expect(getButton(page, 'Add the cooked weight')).toBeAttached();
   await captureScreen(page, 'own-foods-recipe-portion', { isFullHeight: true });
+
+  await getButton(page, 'Add the cooked weight').click();
+  await expect(getButton(page, 'Delete recipe')).toBeAttached();
+  await captureScreen(page, 'own-foods-saved-recipe', { isFullHeight: true });
 });

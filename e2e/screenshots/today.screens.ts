@@ -228,4 +228,9 @@ test('a profile whose first pull has not completed', async ({ user, profile, ope
   await openProfileRow(page, 'Limits and units');
   await expect(page.getByText('This opens once')).toBeVisible();
   await captureScreen(page, 'profiles-limits-first-sync');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openProfileRow(page, 'Care team');
+  await expect(page.getByText('The care team appears once')).toBeVisible();
+  await captureScreen(page, 'care-team-first-sync');
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import '../../dev/testing/configureTestingLibrary';
 import { Button } from './Button';
+import { answerConfirmation, requestConfirmation } from './overlays/confirmationStore';
 import { OverlayHost } from './overlays/OverlayHost';
 import { hideToast } from './overlays/toastStore';
 
@@ -26,6 +27,15 @@ it('ignores a second press while the first is running', () => {
   fireEvent.press(button);
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('is not busy while its confirmation dialog is open', async () => {
+  const button = renderButton(() => requestConfirmation({ title: 'Save?', confirmLabel: 'Yes' }));
+
+  fireEvent.press(button);
+
+  expect(button).not.toBeBusy();
+  await act(async () => answerConfirmation(false));
 });
 
 it('shows a failure', async () => {

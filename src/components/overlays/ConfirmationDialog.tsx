@@ -62,7 +62,7 @@ export function ConfirmationDialog({
 
 const styles = StyleSheet.create({
   overlay: { alignItems: 'center', justifyContent: 'center', padding: SPACING.md },
-  dialog: { width: '100%', maxWidth: 360, maxHeight: '90%', padding: 0, gap: 0 },
+  dialog: { width: '100%', maxWidth: 360, maxHeight: '85%', padding: 0, overflow: 'hidden' },
   content: { padding: SPACING.lg, gap: SPACING.xs },
   buttons: { paddingTop: SPACING.sm, gap: SPACING.xs },
 });

@@ -4,7 +4,7 @@ import {
   EMERGENCY_CARD_LIMITS,
   type EmergencyCard,
 } from '../../../domain/profiles/emergencyCard.ts';
-import { Button } from '../../components/Button';
+import { AddButton } from '../../components/AddButton';
 import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -93,9 +93,7 @@ export function EmergencyCardForm({ card }: { card?: EmergencyCard }): ReactElem
         );
       })}
       {contacts.fields.length < EMERGENCY_CARD_LIMITS.contactCount && (
-        <Button
-          variant="secondary"
-          icon="add"
+        <AddButton
           label={translate('emergency.editor.addContact')}
           onPress={() => contacts.append(EMPTY_CONTACT)}
         />

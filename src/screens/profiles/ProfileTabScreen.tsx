@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { PageHeader } from '../../components/layout/PageHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { SPACING } from '../../design/tokens';
 import { translate } from '../../i18n/translate';
 import { useCurrentProfile } from '../../services/data/useCurrentProfile';
 import { useCurrentUser } from '../../services/session/useCurrentUser';
@@ -40,6 +42,7 @@ export function ProfileTabScreen(): ReactElement {
               label={translate('profiles.tab.switch')}
               accessibilityLabel={translate('profiles.tab.switchLabel')}
               onPress={() => navigation.navigate('ProfilePicker')}
+              style={styles.switchButton}
             />
           }
         />
@@ -54,3 +57,7 @@ export function ProfileTabScreen(): ReactElement {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  switchButton: { marginVertical: SPACING.xxs },
+});
