@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createTestPhone } from '../../../dev/testing/testPhone';
 
@@ -10,7 +10,8 @@ async function editEmergencyCard() {
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 function waitForFormToClose() {
