@@ -1,3 +1,4 @@
+import { createProfile } from '../../dev/node/api/profiles.ts';
 import { putRecord } from '../../dev/node/api/records.ts';
 import {
   connectFitbit,
@@ -91,4 +92,30 @@ test('devices: unavailable', async ({ user, profile, openPhone }) => {
   await openDevices(page);
   await expect(page.getByText('isn’t available on this phone')).toBeVisible();
   await captureWhenVisible(page, 'Needs connection', 'devices-unavailable-offline');
+});
+
+test('devices: a phone linked to a sibling, and a failed Fitbit import', async ({
+  user,
+  profile,
+  openPhone,
+}) => {
+  const sibling = await createProfile(user, { name: 'Leo' });
+  await putRecord(user, sibling.id, 'device-links', {
+    kind: 'vendor',
+    provider: 'googleHealth',
+    status: 'error',
+    lastSyncAt: new Date().toISOString(),
+    missingMetrics: [],
+  });
+  const { page } = await openPhone({ user, profile });
+  await openDevices(page);
+  await connectHealthStore(page);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Switch profile' }).click();
+  await page.getByRole('button', { name: /^Leo/ }).click();
+
+  await openDevices(page);
+
+  await expect(page.getByText('Fitbit didn’t answer last time')).toBeVisible();
+  await captureWhenVisible(page, 'connected to Maya’s profile', 'devices-linked-elsewhere');
 });

@@ -138,3 +138,18 @@ test('recipes that fail to load, then a partner’s', async ({ user, profile, op
   await expect(page.getByText('hasn’t checked them')).toBeVisible();
   await captureScreen(page, 'recipes-partner-detail', { isFullHeight: true });
 });
+
+test('a recipe that is withdrawn while it is open', async ({ user, profile, openPhone }) => {
+  const { page, goOffline, goOnline } = await openPhone({ user, profile, now: new Date() });
+  await openRecipes(page);
+  await searchRecipes(page, 'sample');
+  await getListItem(page, 'Sample poached pears').click();
+  await goOffline();
+  await page.route('**/recipes', (route) => route.fulfill({ json: { items: [], partner: null } }));
+  await page.clock.fastForward('02:00');
+
+  await goOnline();
+
+  await expect(page.getByText('no longer available')).toBeVisible();
+  await captureScreen(page, 'recipes-withdrawn');
+});

@@ -107,3 +107,30 @@ test('a record that is deleted while it is open', async ({ user, profile, openPh
   await expect(page.getByText('This has been deleted')).toBeVisible();
   await captureScreen(page, 'faults-deleted-record');
 });
+
+test('changes that the server forbids', async ({ user, profile, openPhone }) => {
+  const { page } = await openPhone({ user, profile });
+  await page.route('**/mood-symptom-entries/*', (route) =>
+    route.fulfill({ status: 403, json: { code: 'forbidden', message: 'injected' } }),
+  );
+  await getButton(page, 'Mood/Symptom').click();
+  await page.getByRole('radio', { name: 'Good' }).click();
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('weren’t allowed for this profile').last()).toBeVisible();
+  await captureScreen(page, 'faults-sync-forbidden');
+});
+
+test('a pull onto full storage', async ({ user, profile, openPhone }) => {
+  const { page, setDevSwitch, goOffline, goOnline } = await openPhone({ user, profile });
+  await expect(page.getByText('Nothing logged today')).toBeVisible();
+  await goOffline();
+  await logFood(user, profile.id, { query: 'banana', grams: 118 });
+  await setDevSwitch('Storage is full', true);
+
+  await goOnline();
+
+  await expect(page.getByText('couldn’t store the latest changes')).toBeVisible();
+  await captureScreen(page, 'faults-sync-storage');
+});

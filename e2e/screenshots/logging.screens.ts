@@ -5,6 +5,7 @@ import {
   getFoodRow,
   getOption,
   getSearchField,
+  submitEntry,
 } from '../logging/loggingActions.ts';
 import { expect, test } from '../support/test.ts';
 import { getDateDaysAgo, putPheMaximum } from '../today/todayPage.ts';
@@ -52,6 +53,14 @@ test('food search without results', async ({ user, profile, openPhone }) => {
   await getButton(page, 'Food').click();
   await expect(page.getByText('What’s on the plate?')).toBeVisible();
   await captureScreen(page, 'logging-search-empty');
+
+  await getOption(page, 'Recent').click();
+  await expect(page.getByText('No recent foods yet')).toBeVisible();
+  await captureScreen(page, 'logging-search-no-recent');
+
+  await getOption(page, 'Favorites').click();
+  await expect(page.getByText('No favorites yet')).toBeVisible();
+  await captureScreen(page, 'logging-search-no-favorites');
 
   await getOption(page, 'My foods').click();
   await expect(page.getByText('No foods of your own yet')).toBeVisible();
@@ -107,4 +116,18 @@ test('quick add and barcode', async ({ user, profile, openPhone }) => {
 
   await getOption(page, 'Not measured').click();
   await captureScreen(page, 'logging-unmeasured');
+});
+
+test('a saved quick add', async ({ user, profile, openPhone }) => {
+  const { page } = await openPhone({ user, profile });
+  await getButton(page, 'Quick add').click();
+  await getOption(page, 'Protein').click();
+  await getField(page, 'Protein').fill('1.5');
+  await getField(page, 'Name (optional)').fill('Party cake');
+  await submitEntry(page);
+
+  await getFoodRow(page, 'Party cake').click();
+
+  await expect(getButton(page, 'Delete entry')).toBeVisible();
+  await captureScreen(page, 'logging-quick-add-editor', { isFullHeight: true });
 });

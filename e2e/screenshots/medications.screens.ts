@@ -10,6 +10,7 @@ import {
   putMedication,
 } from '../medications/medicationsPage.ts';
 import { signIn } from '../profiles/profileActions.ts';
+import { confirmDialog } from '../support/dialogs.ts';
 import { pickTime } from '../support/pickers.ts';
 import { expect, test } from '../support/test.ts';
 import { openTimeline } from '../timeline/timelinePage.ts';
@@ -184,4 +185,21 @@ test('a replaced change', async ({ user, profile, createUser, openPhone }) => {
   await stopMedicationThenEditNote(phone, careTeam, 'outdated');
   await expect(phone.page.getByText(/was replaced/)).toBeVisible();
   await captureScreen(phone.page, 'medications-change-replaced');
+});
+
+test('no active and no stopped medications', async ({ user, profile, openPhone }) => {
+  await putMedication(user, profile.id, { active: false, stopDate: getDateDaysAgo(2) });
+  const { page } = await openPhone({ user, profile });
+  await openRecords(page);
+  await expect(page.getByText('No active medications')).toBeVisible();
+  await captureScreen(page, 'medications-none-active');
+
+  await getButton(page, /Stopped medications/).click();
+  await getButton(page, /^Sapropterin/).click();
+  await getButton(page, 'Restart this medication').click();
+  await confirmDialog(page, 'Restart');
+  await getButton(page, 'Stop this medication').waitFor();
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('No stopped medications')).toBeVisible();
+  await captureScreen(page, 'medications-none-stopped');
 });
