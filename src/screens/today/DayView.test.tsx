@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { buildEntryWrite, NOW, PHE_LIMIT, renderToday } from './testing/todayFixtures';
+import { buildEntryWrite, NOW, PHE_LIMIT, renderToday } from '../../../dev/testing/todayFixtures';
 
 const BREAKFAST = buildEntryWrite({ phe_mg: 50 }, { meal: 'breakfast' });
 const PREVIOUS_LUNCH = buildEntryWrite(

@@ -2,7 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSimulatedPhone } from '../../../dev/node/simulatedPhone/simulatedPhone';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { addMemberPhone, createTestPhone } from '../../../dev/testing/testPhone';
-import { buildEntryWrite, buildLimitWrite, NOW, PHE_LIMIT } from './testing/todayFixtures';
+import {
+  buildEntryWrite,
+  buildLimitWrite,
+  NOW,
+  PHE_LIMIT,
+} from '../../../dev/testing/todayFixtures';
 
 beforeEach(() => jest.useFakeTimers({ now: NOW, advanceTimers: true }));
 afterEach(() => jest.useRealTimers());

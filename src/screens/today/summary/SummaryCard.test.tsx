@@ -5,7 +5,7 @@ import {
   NOW,
   PHE_LIMIT,
   renderToday,
-} from '../testing/todayFixtures';
+} from '../../../../dev/testing/todayFixtures';
 
 const INCOMPLETE_DAY = [
   PHE_LIMIT,

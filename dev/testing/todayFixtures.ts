@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { createTestPhone } from '../../../../dev/testing/testPhone';
-import { toLocalDate } from '../../../../domain/dates/localDate.ts';
-import { buildEntry, buildLimitSet } from '../../../../domain/diary/testing/diaryFactories.ts';
-import type { ProfileFields } from '../../../../domain/profiles/profile.ts';
-import type { RecordWrite } from '../../../storage/recordTypes';
+import { renderScreen } from './renderScreen';
+import { createTestPhone } from './testPhone';
+import { toLocalDate } from '../../domain/dates/localDate.ts';
+import { buildEntry, buildLimitSet } from '../../domain/diary/testing/diaryFactories.ts';
+import type { ProfileFields } from '../../domain/profiles/profile.ts';
+import type { RecordWrite } from '../../src/storage/recordTypes';
 
 export const NOW = new Date('2026-03-10T12:30:00');
 
